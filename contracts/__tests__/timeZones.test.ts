@@ -1,0 +1,44 @@
+import fc from "fast-check";
+
+import { getInstant, getLocalDate, getUtcOffsetMs, HOUR_MS } from "contracts/timeZones";
+
+const NEW_YORK = "America/New_York";
+
+describe("getLocalDate", () => {
+  it("agrees with Intl for any instant and zone", () => {
+    const instants = fc.integer({ min: Date.UTC(2015, 0), max: Date.UTC(2040, 0) });
+    const timeZones = fc.constantFrom(...Intl.supportedValuesOf("timeZone"));
+
+    fc.assert(
+      fc.property(instants, timeZones, (instant, timeZone) => {
+        const expectedDate = new Date(instant).toLocaleDateString("sv-SE", { timeZone });
+        expect(getLocalDate(instant, timeZone)).toBe(expectedDate);
+      }),
+      { seed: 1, numRuns: 300 },
+    );
+  });
+});
+
+describe("getUtcOffsetMs", () => {
+  it("changes at the exact instant of a DST transition", () => {
+    const transitionAt = Date.parse("2027-03-14T07:00:00Z");
+
+    expect(getUtcOffsetMs(transitionAt - 1, NEW_YORK)).toBe(-5 * HOUR_MS);
+    expect(getUtcOffsetMs(transitionAt, NEW_YORK)).toBe(-4 * HOUR_MS);
+  });
+
+  it("throws for an unknown time zone", () => {
+    expect(() => getUtcOffsetMs(0, "Mars/Olympus")).toThrow(RangeError);
+  });
+});
+
+describe("getInstant", () => {
+  it.each([
+    ["an ordinary time", "2027-01-10", "09:00", "2027-01-10T14:00:00Z"],
+    ["a time after a transition on the same day", "2027-03-14", "09:00", "2027-03-14T13:00:00Z"],
+    ["a skipped time to the hour after", "2027-03-14", "02:30", "2027-03-14T07:30:00Z"],
+    ["a repeated time to its first occurrence", "2027-11-07", "01:30", "2027-11-07T05:30:00Z"],
+  ])("resolves %s", (_description, date, time, expectedInstant) => {
+    expect(getInstant(date, time, NEW_YORK)).toBe(Date.parse(expectedInstant));
+  });
+});

@@ -1,0 +1,113 @@
+// Local time is computed from an IANA zone name instead of the local getters of Date, because the
+// server handles many zones and a running JavaScript engine may cache the previous system zone.
+// The time zone plugin of dayjs is not used: it parses toLocaleString output, which Hermes cannot.
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Assumed to contain at most one offset transition in every zone. */
+const PERIOD_MS = 14 * DAY_MS;
+
+interface OffsetPeriod {
+  initialOffsetMs: number;
+  finalOffsetMs: number;
+  transitionAt: number;
+}
+
+interface ZoneCache {
+  formatter: Intl.DateTimeFormat;
+  periodsByIndex: Map<number, OffsetPeriod>;
+}
+
+const cachesByTimeZone = new Map<string, ZoneCache>();
+
+function getZoneCache(timeZone: string): ZoneCache {
+  let cache = cachesByTimeZone.get(timeZone);
+  if (!cache) {
+    const formatter = new Intl.DateTimeFormat("en-US", {
+      timeZone,
+      hour12: false,
+      weekday: "short",
+      hour: "2-digit",
+      minute: "2-digit",
+    });
+    cache = { formatter, periodsByIndex: new Map() };
+    cachesByTimeZone.set(timeZone, cache);
+  }
+  return cache;
+}
+
+const WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+
+/** `instant` must be a whole minute. */
+function computeOffsetMs(formatter: Intl.DateTimeFormat, instant: number): number {
+  const text = formatter.format(instant);
+  const weekday = WEEKDAY_NAMES.findIndex((name) => text.includes(name));
+  const time = /(\d+):(\d+)/.exec(text);
+  if (weekday === -1 || !time) {
+    throw new RangeError(`Expected a weekday and HH:mm from Intl, received "${text}"`);
+  }
+  const utcDate = new Date(instant);
+  const dayDifference = ((weekday - utcDate.getUTCDay() + 8) % 7) - 1;
+  // With hour12: false, some engines format midnight as 24:00.
+  const hourDifference = (Number(time[1]) % 24) - utcDate.getUTCHours();
+  const minuteDifference = Number(time[2]) - utcDate.getUTCMinutes();
+  return dayDifference * DAY_MS + hourDifference * HOUR_MS + minuteDifference * MINUTE_MS;
+}
+
+function computeOffsetPeriod(formatter: Intl.DateTimeFormat, periodIndex: number): OffsetPeriod {
+  let lowerBound = periodIndex * PERIOD_MS;
+  let upperBound = lowerBound + PERIOD_MS;
+  const initialOffsetMs = computeOffsetMs(formatter, lowerBound);
+  const finalOffsetMs = computeOffsetMs(formatter, upperBound);
+  while (initialOffsetMs !== finalOffsetMs && upperBound - lowerBound > MINUTE_MS) {
+    const midpoint = Math.floor((lowerBound + upperBound) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (computeOffsetMs(formatter, midpoint) === initialOffsetMs) {
+      lowerBound = midpoint;
+    } else {
+      upperBound = midpoint;
+    }
+  }
+  return { initialOffsetMs, finalOffsetMs, transitionAt: upperBound };
+}
+
+/** Throws a RangeError if `timeZone` is unknown. Cached, because Intl calls are slow on Hermes. */
+export function getUtcOffsetMs(instant: number, timeZone: string): number {
+  const { formatter, periodsByIndex } = getZoneCache(timeZone);
+  const periodIndex = Math.floor(instant / PERIOD_MS);
+  let period = periodsByIndex.get(periodIndex);
+  if (!period) {
+    period = computeOffsetPeriod(formatter, periodIndex);
+    periodsByIndex.set(periodIndex, period);
+  }
+  return instant < period.transitionAt ? period.initialOffsetMs : period.finalOffsetMs;
+}
+
+/** Returns the calendar date (`YYYY-MM-DD`) of `instant` in `timeZone`. */
+export function getLocalDate(instant: number, timeZone: string): string {
+  return new Date(instant + getUtcOffsetMs(instant, timeZone)).toISOString().slice(0, 10);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns 0 for Sunday to 6 for Saturday. */
+export function getWeekday(date: string): number {
+  return new Date(date).getUTCDay();
+}
+
+/**
+ * Returns the instant at which clocks in `timeZone` show `time` (`HH:mm`) on `date`. A time that
+ * occurs twice gives the first occurrence; a skipped time moves forward by the length of the gap.
+ */
+export function getInstant(date: string, time: string, timeZone: string): number {
+  const wallClock = Date.parse(`${date}T${time}:00Z`);
+  const withEarlierOffset = wallClock - getUtcOffsetMs(wallClock - DAY_MS, timeZone);
+  const withLaterOffset = wallClock - getUtcOffsetMs(wallClock + DAY_MS, timeZone);
+  const exactInstant = [withEarlierOffset, withLaterOffset].find(
+    (instant) => instant + getUtcOffsetMs(instant, timeZone) === wallClock,
+  );
+  return exactInstant ?? withEarlierOffset;
+}
