@@ -1,0 +1,71 @@
+import type { ProductId, StorePurchase } from "contracts/storeProducts";
+
+export interface StoreProduct {
+  productId: ProductId;
+  period: "month" | "year";
+  /** The amount billed each period, as the store formats it, such as `$4.99` or `4,99 €`. */
+  displayPrice: string;
+  /** The same amount in millionths of the currency unit, for comparing products. */
+  priceMicros: number;
+  /** ISO 4217. */
+  currencyCode: string;
+}
+
+/** A paid purchase. It grants nothing until the server has verified it. */
+export interface StoreTransaction {
+  /** Stable across reads, which a signed `purchaseToken` need not be. */
+  transactionId: string;
+  purchase: StorePurchase;
+}
+
+export type PurchaseResult =
+  | { status: "purchased"; transaction: StoreTransaction }
+  | { status: "cancelled" }
+  /** Awaits a parent's approval or a deferred payment; the transaction listener reports the end. */
+  | { status: "pending" };
+
+export const STORE_BILLING_ERROR_CODES = [
+  "storeUnreachable",
+  /** Restrictions, the store account, its country or a declined payment prevent the purchase. */
+  "notAllowed",
+  /** The store account has a subscription already: restore it. */
+  "alreadyOwned",
+  "productUnavailable",
+  "failed",
+] as const;
+export type StoreBillingErrorCode = (typeof STORE_BILLING_ERROR_CODES)[number];
+
+export class StoreBillingError extends Error {
+  readonly code: StoreBillingErrorCode;
+
+  constructor(code: StoreBillingErrorCode, message: string, options?: ErrorOptions) {
+    super(message, options);
+    this.name = "StoreBillingError";
+    this.code = code;
+  }
+}
+
+/** The App Store or Google Play. Every promise rejects only with a `StoreBillingError`. */
+export interface StoreBilling {
+  /** In the order of `PRODUCT_IDS`. Rejects with `productUnavailable` if the store sells none. */
+  listProducts(): Promise<StoreProduct[]>;
+  purchaseProduct(productId: ProductId): Promise<PurchaseResult>;
+  /** The current subscription and every unfinished transaction. Never prompts: safe at launch. */
+  listTransactions(): Promise<StoreTransaction[]>;
+  /**
+   * Refreshes from the store, then lists the transactions. iOS asks for the account's password, so
+   * call it only from a button. Resolves with null if the user cancels that prompt.
+   */
+  restoreTransactions(): Promise<StoreTransaction[] | null>;
+  /**
+   * Call after the server has verified the purchase, also if it found it expired or refunded; iOS
+   * lists it until then. Safe to repeat. Does nothing on Android, where the server acknowledges.
+   */
+  finishTransaction(transactionId: string): Promise<void>;
+  /**
+   * Reports transactions that complete outside `purchaseProduct`, such as a pending one. Earlier
+   * ones are not replayed: call `listTransactions` after subscribing and on each foreground.
+   */
+  addTransactionListener(listener: (transaction: StoreTransaction) => void): () => void;
+  openSubscriptionManagement(): Promise<void>;
+}
