@@ -1,0 +1,37 @@
+import * as v from "valibot";
+
+import { createTextSchema } from "contracts/fields";
+
+const schemasByName = {
+  deleteAccount: {
+    request: v.strictObject({
+      /** An unused code from Sign in with Apple; null if the device cannot obtain one. */
+      appleAuthorizationCode: v.nullable(createTextSchema(1, 1024)),
+    }),
+    response: v.null(),
+  },
+};
+
+type SchemasByName = typeof schemasByName;
+
+export type CallableName = keyof SchemasByName;
+export type CallableRequest<Name extends CallableName> = v.InferOutput<
+  SchemasByName[Name]["request"]
+>;
+export type CallableResponse<Name extends CallableName> = v.InferOutput<
+  SchemasByName[Name]["response"]
+>;
+
+/** The request and response schemas of every callable function. */
+export const callableSchemas: {
+  [Name in CallableName]: {
+    request: v.GenericSchema<unknown, CallableRequest<Name>>;
+    response: v.GenericSchema<unknown, CallableResponse<Name>>;
+  };
+} = schemasByName;
+
+/** The `details` of a `failed-precondition` error that the app handles specifically. */
+export const errorDetailsSchema = v.object({
+  reason: v.picklist(["account-deleted", "recent-sign-in-required"]),
+});
+export type ErrorDetails = v.InferOutput<typeof errorDetailsSchema>;

@@ -1,0 +1,27 @@
+import { getFirestore, type Transaction } from "firebase-admin/firestore";
+import { HttpsError } from "firebase-functions/https";
+
+import type { ErrorDetails } from "contracts/callables";
+import { getDeletionMarkerCollection } from "functions/src/documents";
+
+export async function isAccountDeleted(transaction: Transaction, uid: string): Promise<boolean> {
+  const marker = await transaction.get(getDeletionMarkerCollection().doc(uid));
+  return marker.exists;
+}
+
+/**
+ * Runs `runOperations` in a transaction, unless the account `uid` is deleted. Every write on behalf
+ * of a user needs this check, because an ID token stays valid for up to an hour after the deletion.
+ */
+export function runUserTransaction<Result>(
+  uid: string,
+  runOperations: (transaction: Transaction) => Result | Promise<Result>,
+): Promise<Result> {
+  return getFirestore().runTransaction(async (transaction) => {
+    if (await isAccountDeleted(transaction, uid)) {
+      const details: ErrorDetails = { reason: "account-deleted" };
+      throw new HttpsError("failed-precondition", "The account is deleted", details);
+    }
+    return runOperations(transaction);
+  });
+}

@@ -1,0 +1,51 @@
+import { randomUUID } from "node:crypto";
+
+import { deleteApp, getApps, initializeApp } from "firebase/app";
+import {
+  GoogleAuthProvider,
+  initializeAuth,
+  signInAnonymously,
+  signInWithCredential,
+} from "firebase/auth";
+import { getFunctions, httpsCallable } from "firebase/functions";
+
+import { connectToEmulators, emulatorFirebaseOptions } from "dev/connectToEmulators";
+
+afterAll(() => Promise.all(getApps().map((app) => deleteApp(app))));
+
+/** Creates a Firebase app of its own. `call` validates nothing, so it can send invalid requests. */
+export function createSignedOutClient() {
+  const app = initializeApp(emulatorFirebaseOptions, randomUUID());
+  const auth = initializeAuth(app);
+  const functions = getFunctions(app);
+  connectToEmulators(auth, functions);
+
+  async function call(name, request) {
+    const { data } = await httpsCallable(functions, name)(request);
+    return data;
+  }
+  return { auth, functions, call };
+}
+
+export function createUniqueEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** The Auth emulator accepts unsigned JSON as a Google or Apple ID token. */
+export function createProviderIdToken(email) {
+  return JSON.stringify({ sub: email, email, email_verified: true });
+}
+
+/** Signs in to a new account, or to the existing account of `email`. */
+export async function createSignedInClient(email = createUniqueEmail()) {
+  const client = createSignedOutClient();
+  const credential = GoogleAuthProvider.credential(createProviderIdToken(email));
+  const { user } = await signInWithCredential(client.auth, credential);
+  return { ...client, uid: user.uid, email };
+}
+
+export async function createAnonymousClient() {
+  const client = createSignedOutClient();
+  const { user } = await signInAnonymously(client.auth);
+  return { ...client, uid: user.uid };
+}
