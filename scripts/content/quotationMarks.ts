@@ -35,3 +35,8 @@ export function removeUnmatchedQuotationMarks(text: string): string {
     unmatchedIndexes.has(index) ? "" : mark,
   );
 }
+
+/** Removes a pair of quotation marks that encloses all of `text`. */
+export function removeEnclosingQuotationMarks(text: string): string {
+  return text.replace(/^“([^“”]*)”$/, "$1").replace(/^‘([^‘]*)’$/, "$1");
+}

@@ -4,7 +4,10 @@ import path from "node:path";
 import * as v from "valibot";
 
 import type { Translation } from "contracts/content";
-import { removeUnmatchedQuotationMarks } from "scripts/content/quotationMarks";
+import {
+  removeEnclosingQuotationMarks,
+  removeUnmatchedQuotationMarks,
+} from "scripts/content/quotationMarks";
 
 const REFERENCE_PATTERN =
   /^((?:[1-3] )?[A-Z][a-z]+(?: of [A-Z][a-z]+)?) ([1-9]\d*):([1-9]\d*)(?:-([1-9]\d*))?$/;
@@ -79,5 +82,6 @@ export function getPassageText(reference: string, translation: Translation): str
     }
     verseTexts.push(verseText);
   }
-  return removeUnmatchedQuotationMarks(normalizeWhitespace(verseTexts.join(" ")));
+  const passageText = normalizeWhitespace(verseTexts.join(" "));
+  return removeEnclosingQuotationMarks(removeUnmatchedQuotationMarks(passageText));
 }

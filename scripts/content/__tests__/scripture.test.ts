@@ -25,8 +25,15 @@ describe("getPassageText", () => {
   });
 
   it("keeps quotation marks that match across the verses of a range", () => {
-    expect(getPassageText("Matthew 11:28-30", "WEB")).toMatch(/^“Come to me.+\.”$/);
+    expect(getPassageText("John 11:25-26", "WEB")).toMatch(/, “I am the resurrection.+\?”$/);
   });
+
+  it.each(["Matthew 11:28-30", "Numbers 6:24-26"])(
+    "removes the quotation marks that enclose all of %s",
+    (reference) => {
+      expect(getPassageText(reference, "WEB")).not.toMatch(/[“”‘’]/);
+    },
+  );
 
   it("throws on a verse that the WEB leaves empty", () => {
     expect(() => getPassageText("Acts 8:36-38", "WEB")).toThrow("Acts 8:37 is missing or empty");
