@@ -28,7 +28,7 @@ export const STORE_BILLING_ERROR_CODES = [
   "storeUnreachable",
   /** Restrictions, the store account, its country or a declined payment prevent the purchase. */
   "notAllowed",
-  /** The store account has a subscription already: restore it. */
+  /** The store account has a subscription, possibly paused or on hold: restore or manage it. */
   "alreadyOwned",
   "productUnavailable",
   "failed",
@@ -50,7 +50,7 @@ export interface StoreBilling {
   /** In the order of `PRODUCT_IDS`. Rejects with `productUnavailable` if the store sells none. */
   listProducts(): Promise<StoreProduct[]>;
   purchaseProduct(productId: ProductId): Promise<PurchaseResult>;
-  /** The current subscription and every unfinished transaction. Never prompts: safe at launch. */
+  /** Every unfinished transaction, then the current subscription. Never prompts: safe at launch. */
   listTransactions(): Promise<StoreTransaction[]>;
   /**
    * Refreshes from the store, then lists the transactions. iOS asks for the account's password, so
