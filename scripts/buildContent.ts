@@ -2,6 +2,7 @@ import { mkdirSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
 import verseReferences from "content/verseReferences.json";
+import { readPrayerSessions } from "scripts/content/prayerSessions";
 import { buildVerses } from "scripts/content/verses";
 
 const OUTPUT_DIRECTORY = path.join(__dirname, "../src/generated");
@@ -12,3 +13,7 @@ function writeGeneratedFile(fileName: string, rows: readonly object[]): void {
 }
 
 writeGeneratedFile("verses.json", buildVerses(verseReferences));
+writeGeneratedFile(
+  "prayerSessions.json",
+  readPrayerSessions(path.join(__dirname, "../content/prayerSessions")),
+);
