@@ -1,6 +1,20 @@
 import * as v from "valibot";
 
+import { entitlementSchema } from "contracts/entitlement";
 import { createTextSchema } from "contracts/fields";
+import {
+  getThoughtRequestSchema,
+  getThoughtResponseSchema,
+  listPrayerSessionsRequestSchema,
+  listPrayerSessionsResponseSchema,
+  listThoughtsRequestSchema,
+  listThoughtsResponseSchema,
+} from "contracts/library";
+import {
+  registerInstallationRequestSchema,
+  unregisterInstallationRequestSchema,
+} from "contracts/push";
+import { storePurchaseSchema } from "contracts/storeProducts";
 
 const schemasByName = {
   deleteAccount: {
@@ -10,6 +24,16 @@ const schemasByName = {
     }),
     response: v.null(),
   },
+  listThoughts: { request: listThoughtsRequestSchema, response: listThoughtsResponseSchema },
+  getThought: { request: getThoughtRequestSchema, response: getThoughtResponseSchema },
+  listPrayerSessions: {
+    request: listPrayerSessionsRequestSchema,
+    response: listPrayerSessionsResponseSchema,
+  },
+  verifyPurchase: { request: storePurchaseSchema, response: entitlementSchema },
+  getEntitlement: { request: v.null(), response: entitlementSchema },
+  registerInstallation: { request: registerInstallationRequestSchema, response: v.null() },
+  unregisterInstallation: { request: unregisterInstallationRequestSchema, response: v.null() },
 };
 
 type SchemasByName = typeof schemasByName;
@@ -32,6 +56,6 @@ export const callableSchemas: {
 
 /** The `details` of a `failed-precondition` error that the app handles specifically. */
 export const errorDetailsSchema = v.object({
-  reason: v.picklist(["account-deleted", "recent-sign-in-required"]),
+  reason: v.picklist(["account-deleted", "purchase-rejected", "recent-sign-in-required"]),
 });
 export type ErrorDetails = v.InferOutput<typeof errorDetailsSchema>;

@@ -82,7 +82,7 @@ async function fetchLastTransaction(
   }
 }
 
-function getLapseReason(status: Status | undefined, expiresAt: number): LapseReason | null {
+function getLapseReason(status: Status, expiresAt: number): LapseReason | null {
   switch (status) {
     case Status.ACTIVE:
     case Status.BILLING_GRACE_PERIOD:
@@ -91,7 +91,7 @@ function getLapseReason(status: Status | undefined, expiresAt: number): LapseRea
       return "suspended";
     case Status.REVOKED:
       return "refunded";
-    default:
+    case Status.EXPIRED:
       return "expired";
   }
 }
@@ -106,12 +106,14 @@ async function decodeSubscription(
     return null;
   }
   const renewal = await verifier.verifyAndDecodeRenewalInfo(signedRenewalInfo);
+  const currentStatus =
+    revocationDate === undefined ? v.parse(v.enum(Status), status) : Status.REVOKED;
   const expiresAt = Math.max(expiresDate, renewal.gracePeriodExpiresDate ?? 0);
   return {
     productId,
     expiresAt,
     willRenew: renewal.autoRenewStatus === AutoRenewStatus.ON,
-    lapseReason: revocationDate === undefined ? getLapseReason(status, expiresAt) : "refunded",
+    lapseReason: getLapseReason(currentStatus, expiresAt),
     needsAcknowledgement: false,
     replacedPurchaseId: null,
   };
