@@ -28,7 +28,8 @@ describe("parsePrayerSession", () => {
 
     expect(parsePrayerSession(FILE_PATH, FILE_TEXT)).toStrictEqual({
       success: true,
-      session: {
+      withdrawn: false,
+      item: {
         id: "evening",
         title: "Evening",
         focus: "thanks",

@@ -1,0 +1,25 @@
+import type { LockedThought, Thought } from "contracts/content";
+import { compareThoughts } from "contracts/library";
+import { lockThought } from "functions/src/library/thoughts";
+import { type ContentEntry, getActiveItems } from "scripts/content/contentFiles";
+
+interface StarterThoughts {
+  thoughts: Thought[];
+  lockedThoughts: LockedThought[];
+}
+
+/** Returns what `listThoughts` gives a caller without premium at `now`, for the app's bundle. */
+export function buildStarterThoughts(
+  entries: readonly ContentEntry<Thought>[],
+  now: number,
+): StarterThoughts {
+  const publishedThoughts = getActiveItems(entries)
+    .filter(({ publishedAt }) => publishedAt <= now)
+    .sort(compareThoughts);
+  return {
+    thoughts: publishedThoughts.filter(({ premium }) => !premium),
+    lockedThoughts: publishedThoughts
+      .filter(({ premium }) => premium)
+      .map((thought) => lockThought(thought)),
+  };
+}
