@@ -1,0 +1,3 @@
+const { defineExtension } = require("../defineExtension");
+
+module.exports = defineExtension({ type: "shield-config", name: "GateShieldConfiguration" });
