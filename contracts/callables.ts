@@ -15,8 +15,11 @@ import {
   unregisterInstallationRequestSchema,
 } from "contracts/push";
 import { storePurchaseSchema } from "contracts/storeProducts";
+import { syncPullSchemas, syncPushSchemas } from "contracts/sync";
 
 const schemasByName = {
+  syncPush: syncPushSchemas,
+  syncPull: syncPullSchemas,
   deleteAccount: {
     request: v.strictObject({
       /** An unused code from Sign in with Apple; null if the device cannot obtain one. */

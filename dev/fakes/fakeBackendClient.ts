@@ -13,7 +13,7 @@ export interface FakeBackendClient extends BackendClient {
 }
 
 export function createFakeBackendClient(initialHandlers: Handlers = {}): FakeBackendClient {
-  const handlers = { ...initialHandlers };
+  const handlers: Handlers = { ...initialHandlers };
   return {
     setHandler(name, handler) {
       handlers[name] = handler;

@@ -15,6 +15,8 @@ export {
   setFakeSubscription,
 } from "dev/functions/devCallables";
 export { registerInstallation } from "functions/src/registerInstallation";
+export { syncPull } from "functions/src/syncPull";
+export { syncPush } from "functions/src/syncPush";
 export { unregisterInstallation } from "functions/src/unregisterInstallation";
 
 initializeApp();

@@ -18,7 +18,10 @@ import { createRecheckEntitlements } from "functions/src/recheckEntitlements";
 import { createSendThoughtReminders } from "functions/src/sendThoughtReminders";
 import { createVerifyPurchase } from "functions/src/verifyPurchase";
 
+export { purgeDeletedData } from "functions/src/purgeDeletedData";
 export { registerInstallation } from "functions/src/registerInstallation";
+export { syncPull } from "functions/src/syncPull";
+export { syncPush } from "functions/src/syncPush";
 export { unregisterInstallation } from "functions/src/unregisterInstallation";
 
 initializeApp();

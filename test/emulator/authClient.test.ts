@@ -34,6 +34,8 @@ async function requestEmailCredential(authClient, email = createUniqueEmail()) {
   return { provider: "email", email, link: oobLink };
 }
 
+afterEach(() => jest.useRealTimers());
+
 describe("email links", () => {
   it("signs in with the link that was sent", async () => {
     const authClient = createAuthClient();
@@ -120,6 +122,8 @@ describe("sessions", () => {
   });
 
   it("reports a network failure as unreachable", async () => {
+    // After a failed request the SDK leaves its 30 s timer running, which would delay the exit.
+    jest.useFakeTimers({ doNotFake: ["nextTick"] });
     const server = createServer((request) => request.socket.destroy()).listen(0, "127.0.0.1");
     await once(server, "listening");
     const auth = initializeAuth(initializeApp(emulatorFirebaseOptions, "disconnected"));

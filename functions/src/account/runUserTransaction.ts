@@ -4,6 +4,11 @@ import { HttpsError } from "firebase-functions/https";
 import type { ErrorDetails } from "contracts/callables";
 import { getDeletionMarkerCollection } from "functions/src/documents";
 
+export function createAccountDeletedError(): HttpsError {
+  const details: ErrorDetails = { reason: "account-deleted" };
+  return new HttpsError("failed-precondition", "The account is deleted", details);
+}
+
 export async function isAccountDeleted(transaction: Transaction, uid: string): Promise<boolean> {
   const marker = await transaction.get(getDeletionMarkerCollection().doc(uid));
   return marker.exists;
@@ -19,8 +24,7 @@ export function runUserTransaction<Result>(
 ): Promise<Result> {
   return getFirestore().runTransaction(async (transaction) => {
     if (await isAccountDeleted(transaction, uid)) {
-      const details: ErrorDetails = { reason: "account-deleted" };
-      throw new HttpsError("failed-precondition", "The account is deleted", details);
+      throw createAccountDeletedError();
     }
     return runOperations(transaction);
   });

@@ -1,0 +1,17 @@
+import { onSchedule } from "firebase-functions/scheduler";
+
+import {
+  removeExpiredMarkers,
+  resumeInterruptedDeletions,
+} from "functions/src/account/accountDeletion";
+import { purgeDeletedRows } from "functions/src/sync/purgeDeletedRows";
+
+export const purgeDeletedData = onSchedule(
+  { schedule: "every day 03:00", timeoutSeconds: 540 },
+  async () => {
+    const now = Date.now();
+    await resumeInterruptedDeletions(now);
+    await removeExpiredMarkers(now);
+    await purgeDeletedRows(now);
+  },
+);

@@ -1,0 +1,8 @@
+import { requireAccount } from "functions/src/authentication";
+import { defineCallable } from "functions/src/defineCallable";
+import { createFirestoreRowStore } from "functions/src/sync/createFirestoreRowStore";
+import { pullRows } from "functions/src/sync/pullRows";
+
+export const syncPull = defineCallable("syncPull", requireAccount, (request, { uid }) =>
+  pullRows(createFirestoreRowStore(uid), request),
+);

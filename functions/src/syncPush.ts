@@ -1,0 +1,8 @@
+import { requireAccount } from "functions/src/authentication";
+import { defineCallable } from "functions/src/defineCallable";
+import { createFirestoreRowStore } from "functions/src/sync/createFirestoreRowStore";
+import { pushRows } from "functions/src/sync/pushRows";
+
+export const syncPush = defineCallable("syncPush", requireAccount, (request, { uid }) =>
+  pushRows(createFirestoreRowStore(uid), request, Date.now()),
+);

@@ -1,0 +1,144 @@
+import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
+import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { firestore } from "test/emulator/support/admin";
+import {
+  createAnonymousClient,
+  createSignedInClient,
+  createSignedOutClient,
+} from "test/emulator/support/clients";
+import { buildPushedEntries, buildPushedEntry, buildPushRequest } from "test/sync/pushRequests";
+
+const PULL_REQUEST = { lastPulledAt: null };
+const PUSH_REQUEST = buildPushRequest([buildPushedEntry()]);
+
+function push({ functions }, rows, installationId = undefined) {
+  const request = buildPushRequest(rows, installationId);
+  return createFirebaseBackendClient(functions).call("syncPush", request);
+}
+
+async function pullBodies({ functions }) {
+  const { rows } = await createFirebaseBackendClient(functions).call("syncPull", PULL_REQUEST);
+  return rows.map(({ row }) => row.body);
+}
+
+describe.each([
+  ["syncPush", PUSH_REQUEST],
+  ["syncPull", PULL_REQUEST],
+  ["deleteAccount", { appleAuthorizationCode: null }],
+])("%s", (name, request) => {
+  it("refuses a call without a token", async () => {
+    const response = createSignedOutClient().call(name, request);
+
+    await expect(response).rejects.toHaveProperty("code", "functions/unauthenticated");
+  });
+
+  it("refuses an anonymous token", async () => {
+    const client = await createAnonymousClient();
+
+    const response = client.call(name, request);
+
+    await expect(response).rejects.toHaveProperty("code", "functions/permission-denied");
+  });
+
+  it("refuses another user's uid in the payload and leaves that user's rows", async () => {
+    const [client, owner] = [await createSignedInClient(), await createSignedInClient()];
+    await push(owner, [buildPushedEntry({ body: "owner" })]);
+
+    const response = client.call(name, { ...request, uid: owner.uid });
+
+    await expect(response).rejects.toHaveProperty("code", "functions/invalid-argument");
+    expect(await pullBodies(owner)).toEqual(["owner"]);
+  });
+});
+
+describe("a deleted user's unexpired token", () => {
+  it.each([
+    ["syncPush", PUSH_REQUEST],
+    ["syncPull", PULL_REQUEST],
+  ])("is refused by %s, which writes nothing", async (name, request) => {
+    const client = await createSignedInClient();
+    await client.call("deleteAccount", { appleAuthorizationCode: null });
+
+    const response = createFirebaseBackendClient(client.functions).call(name, request);
+
+    await expect(response).rejects.toHaveProperty("code", "account-deleted");
+    expect(await firestore.doc(`users/${client.uid}`).listCollections()).toEqual([]);
+  });
+});
+
+describe("pushing and pulling", () => {
+  it("returns a pushed row to another device of the account", async () => {
+    const phone = await createSignedInClient();
+    const tablet = await createSignedInClient(phone.email);
+    const { table, row } = buildPushedEntry();
+    await phone.call("syncPush", PUSH_REQUEST);
+
+    const { rows } = await tablet.call("syncPull", PULL_REQUEST);
+
+    expect(rows).toEqual([{ table, id: row.id, row: { ...row, dirty: false, serverVersion: 1 } }]);
+  });
+
+  it("separates the rows of two users that have the same id", async () => {
+    const [first, second] = [await createSignedInClient(), await createSignedInClient()];
+
+    await push(first, [buildPushedEntry({ body: "first" })]);
+    await push(second, [buildPushedEntry({ body: "second" })]);
+
+    expect([await pullBodies(first), await pullBodies(second)]).toEqual([["first"], ["second"]]);
+  });
+
+  it("preserves a text with a NUL character and an unpaired surrogate", async () => {
+    const client = await createSignedInClient();
+    const body = `a\0b${"🙏".slice(0, 1)}`;
+
+    await push(client, [buildPushedEntry({ body })]);
+
+    expect(await pullBodies(client)).toEqual([body]);
+  });
+
+  it("keeps both texts when two devices push one entry simultaneously", async () => {
+    const client = await createSignedInClient();
+
+    await Promise.all(
+      ["a", "b"].map((name) => push(client, [buildPushedEntry({ body: name })], name)),
+    );
+
+    const bodies = await pullBodies(client);
+    expect(bodies.sort()).toEqual(["a", "b"]);
+  });
+
+  it("recognizes a repeated push of a stored row", async () => {
+    const client = await createSignedInClient();
+    const expectedResponse = await push(client, [buildPushedEntry()]);
+
+    expect(await push(client, [buildPushedEntry()])).toEqual(expectedResponse);
+  });
+
+  it.each([
+    ["an id that contains a slash", buildPushedEntry({ id: "a/b/c" })],
+    ["a premium field", buildPushedEntry({ premium: true })],
+    ["a role field", buildPushedEntry({ role: "admin" })],
+    ["a uid field", { ...buildPushedEntry(), uid: "other" }],
+    ["an unknown table", { ...buildPushedEntry(), table: "entitlements" }],
+    ["an empty body", buildPushedEntry({ body: "" })],
+    ["no fields", null],
+  ])("refuses only the row with %s", async (_, invalidRow) => {
+    const client = await createSignedInClient();
+    const [first, last] = buildPushedEntries(2, { body: "valid" });
+
+    const { results } = await push(client, [first, invalidRow, last]);
+
+    expect(results.map(({ status }) => status)).toEqual(["accepted", "invalid", "accepted"]);
+    expect(await pullBodies(client)).toEqual(["valid", "valid"]);
+  });
+
+  it.each([
+    ["rows", buildPushedEntries(MAX_BATCH_ROW_COUNT + 1)],
+    ["bytes", buildPushedEntries(100, { body: "a".repeat(10_000) })],
+  ])("refuses a batch with too many %s", async (_, rows) => {
+    const client = await createSignedInClient();
+
+    await expect(push(client, rows)).rejects.toHaveProperty("code", "invalid-request");
+    expect(await pullBodies(client)).toEqual([]);
+  });
+});
