@@ -29,16 +29,6 @@ const CONTENT_REQUESTS = [
   ["listPrayerSessions", { cursor: null }],
 ];
 
-beforeAll(async () => {
-  await publishItems("thoughts", [thought]);
-  await publishItems("prayerSessions", [session]);
-});
-
-afterAll(async () => {
-  await firestore.doc(`thoughts/${thought.id}`).delete();
-  await firestore.doc(`prayerSessions/${session.id}`).delete();
-});
-
 /** Submits an active purchase that expires at `expiresAt`, then sets the store's `status`. */
 async function createSubscriber({
   createClient = createSignedInClient,
@@ -84,6 +74,16 @@ const CALLERS_WITH_PREMIUM = [
 ];
 
 describe.each(CONTENT_REQUESTS)("%s", (name, request) => {
+beforeAll(async () => {
+  await publishItems("thoughts", [thought]);
+  await publishItems("prayerSessions", [session]);
+});
+
+afterAll(async () => {
+  await firestore.doc(`thoughts/${thought.id}`).delete();
+  await firestore.doc(`prayerSessions/${session.id}`).delete();
+});
+
   it.each(CALLERS_WITHOUT_PREMIUM)(
     "gives %s the id without the premium text",
     async (_description, createClient) => {

@@ -7,8 +7,10 @@ import type { PurchaseVerifier, StoreSubscription } from "functions/src/purchase
 
 type PlayPurchase = androidpublisher_v3.Schema$SubscriptionPurchaseV2;
 
-/** 400: malformed token. 404: unknown token. 410: expired more than 60 days ago. */
-const invalidTokenErrorSchema = v.object({ status: v.picklist([400, 404, 410]) });
+// 400: malformed token. 404: unknown token. 410: expired more than 60 days ago. The code is read
+// from the API's error body, because a failed request for an access token can have the same status.
+const invalidTokenBodySchema = v.object({ error: v.object({ code: v.picklist([400, 404, 410]) }) });
+const invalidTokenErrorSchema = v.object({ response: v.object({ data: invalidTokenBodySchema }) });
 
 const paidLineItemSchema = v.looseObject({ productId: productIdSchema, expiryTime: v.string() });
 
