@@ -74,15 +74,15 @@ const CALLERS_WITH_PREMIUM = [
 ];
 
 describe.each(CONTENT_REQUESTS)("%s", (name, request) => {
-beforeAll(async () => {
-  await publishItems("thoughts", [thought]);
-  await publishItems("prayerSessions", [session]);
-});
+  beforeAll(async () => {
+    await publishItems("thoughts", [thought]);
+    await publishItems("prayerSessions", [session]);
+  });
 
-afterAll(async () => {
-  await firestore.doc(`thoughts/${thought.id}`).delete();
-  await firestore.doc(`prayerSessions/${session.id}`).delete();
-});
+  afterAll(async () => {
+    await firestore.doc(`thoughts/${thought.id}`).delete();
+    await firestore.doc(`prayerSessions/${session.id}`).delete();
+  });
 
   it.each(CALLERS_WITHOUT_PREMIUM)(
     "gives %s the id without the premium text",
