@@ -4,7 +4,7 @@ minutes: 2
 premium: false
 steps:
   - text: Look at the food in front of you, or remember your last meal. Not long ago, it was rain and soil.
-    scripture: Psalm 104:14
+    scripture: Psalm 104:13
     seconds: 30
   - text: Someone planted it, picked it, drove it through the night and put it on a shelf. Thank God for those hands.
     seconds: 35
