@@ -1,14 +1,13 @@
-import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 
 import { XML } from "expo/config-plugins";
 
+import { listRepositoryFiles, readRepositoryFile } from "test/native/repositoryFiles";
+
 const MAIN_DIRECTORY = "modules/gate-guard/android/src/main";
 
-const filePaths = readdirSync(MAIN_DIRECTORY, { recursive: true, encoding: "utf8" })
-  .filter((relativePath) => /\.(kt|xml)$/.test(relativePath))
-  .map((relativePath) => path.join(MAIN_DIRECTORY, relativePath));
-const sourceText = filePaths.map((filePath) => readFileSync(filePath, "utf8")).join("\n");
+const filePaths = listRepositoryFiles(MAIN_DIRECTORY);
+const sourceText = filePaths.map((filePath) => readRepositoryFile(filePath)).join("\n");
 
 function createElement(name: string, attributes = {}) {
   return { $: { "android:name": name, ...attributes } };

@@ -1,7 +1,9 @@
 import { spawnSync } from "node:child_process";
-import { mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
+
+import { listRepositoryFiles } from "test/native/repositoryFiles";
 
 const TEST_RUNNER_PATH = "test/native/TestRunner.kt";
 const COMPILE_TIMEOUT_MS = 300_000;
@@ -9,9 +11,7 @@ const COMPILE_TIMEOUT_MS = 300_000;
 // The version that React Native's Gradle plugin compiles with.
 const KOTLIN_LANGUAGE_VERSION = "2.1";
 
-const kotlinPaths = readdirSync("modules", { recursive: true, encoding: "utf8" })
-  .map((relativePath) => path.join("modules", relativePath))
-  .filter((filePath) => /\/android\/src\/.*\.kt$/.test(filePath));
+const kotlinPaths = listRepositoryFiles("*.kt");
 
 // A module keeps its Android-free sources and their tests in directories named `core`.
 const corePaths = kotlinPaths.filter((filePath) => filePath.includes("/core/"));
@@ -33,7 +33,7 @@ describe("ktlint", () => {
   it(
     "accepts every Kotlin file",
     () => {
-      expect(() => runCommand("ktlint", [...kotlinPaths, TEST_RUNNER_PATH])).not.toThrow();
+      expect(() => runCommand("ktlint", kotlinPaths)).not.toThrow();
     },
     COMPILE_TIMEOUT_MS,
   );
