@@ -7,6 +7,7 @@ const DOCUMENT_PATHS = [
   "users/owner",
   "users/owner/rows/journalEntries_entry",
   "users/owner/installations/phone",
+  "users/owner/pushHistory/thoughts",
   "entitlements/owner",
   "deletionMarkers/owner",
   "thoughts/thought",
