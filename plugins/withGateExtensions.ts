@@ -7,33 +7,22 @@ import { type ConfigPlugin, IOSConfig, withFinalizedMod, withPlugins } from "exp
 /** Relative to the generated ios directory. The GateGuard pod compiles the same files. */
 const SHARED_SOURCE_PATH = "../modules/gate-guard/ios/Shared";
 
-function findOrCreateSharedGroup(project: XcodeProject): PBXFileSystemSynchronizedRootGroup {
-  const { children } = project.rootObject.props.mainGroup.props;
-  for (const child of children) {
-    if (PBXFileSystemSynchronizedRootGroup.is(child) && child.props.path === SHARED_SOURCE_PATH) {
-      return child;
-    }
-  }
-  const group = PBXFileSystemSynchronizedRootGroup.create(project, {
+function configureExtensions(projectPath: string, appGroup: string): void {
+  const project = XcodeProject.open(projectPath);
+  const sharedGroup = PBXFileSystemSynchronizedRootGroup.create(project, {
     path: SHARED_SOURCE_PATH,
     sourceTree: "SOURCE_ROOT",
     explicitFileTypes: {},
     explicitFolders: [],
   });
-  children.push(group);
-  return group;
-}
-
-function configureExtensions(projectPath: string, appGroup: string): void {
-  const project = XcodeProject.open(projectPath);
-  const sharedGroup = findOrCreateSharedGroup(project);
+  project.rootObject.props.mainGroup.props.children.push(sharedGroup);
   for (const target of project.rootObject.props.targets) {
     if (
       PBXNativeTarget.is(target) &&
       target.props.productType === "com.apple.product-type.app-extension"
     ) {
       const groups = target.props.fileSystemSynchronizedGroups ?? [];
-      target.props.fileSystemSynchronizedGroups = [...new Set([...groups, sharedGroup])];
+      target.props.fileSystemSynchronizedGroups = [...groups, sharedGroup];
       // Each extension's Info.plist expands this setting into GateAppGroup.
       for (const { props } of target.props.buildConfigurationList.props.buildConfigurations) {
         Object.assign(props.buildSettings, { GATE_APP_GROUP: appGroup });
