@@ -1,0 +1,37 @@
+import type { ComponentType } from "react";
+
+import type { AppLifecycle } from "src/services/appLifecycle/AppLifecycle";
+import type { Clock } from "src/services/clock/Clock";
+import type { DateTimePickerProps } from "src/services/dateTimePicker/DateTimePicker";
+import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
+import type { GateGuard } from "src/services/gateGuard/GateGuard";
+import type { Haptics } from "src/services/haptics/Haptics";
+import type { Identifiers } from "src/services/identifiers/Identifiers";
+import type { Links } from "src/services/links/Links";
+import type { Logger } from "src/services/logger/Logger";
+import type { NetworkStatus } from "src/services/network/NetworkStatus";
+import type { NotificationPermission } from "src/services/notificationPermission/NotificationPermission";
+import type { Sharing } from "src/services/sharing/Sharing";
+import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
+
+/** Components that only a phone can draw. */
+export interface NativeComponents {
+  AppTokenLabel: ComponentType<AppTokenLabelProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}
+
+/** Everything outside JavaScript that the app uses. The entry point passes it to `App`. */
+export interface Services {
+  appLifecycle: AppLifecycle;
+  clock: Clock;
+  components: NativeComponents;
+  gateGuard: GateGuard;
+  haptics: Haptics;
+  identifiers: Identifiers;
+  links: Links;
+  logger: Logger;
+  networkStatus: NetworkStatus;
+  notificationPermission: NotificationPermission;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+}

@@ -1,0 +1,76 @@
+import * as v from "valibot";
+
+import type { Row, TableName } from "contracts/rows";
+import type { Clock } from "src/services/clock/Clock";
+import { createDocumentStore, type DocumentStore } from "src/services/database/documentStore";
+import { createGateEventStore, type GateEventStore } from "src/services/database/gateEventStore";
+import { createJsonStorage } from "src/services/database/jsonStorage";
+import { createRowStore } from "src/services/database/rowStore";
+import { FORMAT_VERSION_KEY, KEY_PREFIX } from "src/services/database/storageKeys";
+import type { DatabaseObserver, TableStore } from "src/services/database/TableStore";
+import { createTaskQueue } from "src/services/database/taskQueue";
+import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
+
+/** Increase this, and migrate in `open`, when a stored value would no longer be valid. */
+export const STORAGE_FORMAT_VERSION = 1;
+
+export class NewerFormatError extends Error {
+  override name = "NewerFormatError";
+
+  constructor(formatVersion: number) {
+    super(`Stored formatVersion ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`);
+  }
+}
+
+export interface Database {
+  /** Call first. Rejects with NewerFormatError, and writes nothing, if a later release wrote the data. */
+  open(): Promise<void>;
+  tables: { [Table in TableName]: TableStore<Row<Table>> };
+  /** The same object as `tables.gateEvents`, with its additional queries. */
+  gateEvents: GateEventStore;
+  documents: DocumentStore;
+  /** Removes every row and document. The observer is not called. */
+  clear(): Promise<void>;
+}
+
+export function createDatabase(
+  storage: KeyValueStorage,
+  clock: Clock,
+  observer: DatabaseObserver,
+): Database {
+  const jsonStorage = createJsonStorage(storage, clock, observer.onInvalidValue);
+  const enqueueTask = createTaskQueue();
+  const context = { jsonStorage, enqueueTask, observer };
+  const gateEvents = createGateEventStore(context);
+
+  return {
+    open: () =>
+      enqueueTask(async () => {
+        const { value: formatVersion } = await jsonStorage.readValue(FORMAT_VERSION_KEY, v.number());
+        if (formatVersion === undefined) {
+          await jsonStorage.writeValues([[FORMAT_VERSION_KEY, STORAGE_FORMAT_VERSION]]);
+        } else if (formatVersion > STORAGE_FORMAT_VERSION) {
+          throw new NewerFormatError(formatVersion);
+        }
+      }),
+    tables: {
+      journalEntries: createRowStore("journalEntries", context),
+      prayerLogs: createRowStore("prayerLogs", context),
+      prayerRequests: createRowStore("prayerRequests", context),
+      savedThoughts: createRowStore("savedThoughts", context),
+      savedVerses: createRowStore("savedVerses", context),
+      reminders: createRowStore("reminders", context),
+      guardedApps: createRowStore("guardedApps", context),
+      gateSchedules: createRowStore("gateSchedules", context),
+      gateEvents,
+    },
+    gateEvents,
+    documents: createDocumentStore(context),
+    clear: () =>
+      enqueueTask(async () => {
+        const suffixes = await jsonStorage.listKeySuffixes(KEY_PREFIX);
+        const keys = suffixes.map((suffix) => KEY_PREFIX + suffix);
+        await jsonStorage.removeValues(keys.filter((key) => key !== FORMAT_VERSION_KEY));
+      }),
+  };
+}

@@ -1,0 +1,55 @@
+import { type Row, rowSchemas, type TableName } from "contracts/rows";
+import { splitIntoBatches } from "src/services/database/batches";
+import { createKeyIndex } from "src/services/database/keyIndex";
+import { planRowUpdates } from "src/services/database/rowUpdates";
+import { getRowIndexKey, getRowKeyPrefix } from "src/services/database/storageKeys";
+import type { StoreContext, TableStore } from "src/services/database/TableStore";
+
+/** The tables that the Gate needs. Each has an index, so that the launch scans no keys. */
+export const LAUNCH_TABLES: TableName[] = ["guardedApps", "gateSchedules", "prayerRequests"];
+
+/** Bounds the time for which parsing one batch blocks the JavaScript thread. */
+const ROWS_PER_BATCH = 200;
+
+/** Stores each row of `table` under its own key. */
+export function createRowStore<Table extends TableName>(
+  table: Table,
+  { jsonStorage, enqueueTask, observer }: StoreContext,
+): TableStore<Row<Table>> {
+  const keyPrefix = getRowKeyPrefix(table);
+  const idIndex = LAUNCH_TABLES.includes(table)
+    ? createKeyIndex(jsonStorage, getRowIndexKey(table), keyPrefix)
+    : null;
+
+  async function readRows(ids: string[]): Promise<Row<Table>[]> {
+    const keys = ids.map((id) => keyPrefix + id);
+    const storedValues = await jsonStorage.readValues(keys, rowSchemas[table]);
+    return storedValues.flatMap(({ value }) => (value ? [value] : []));
+  }
+
+  return {
+    async readAll(onBatch) {
+      const ids = await enqueueTask(() => idIndex?.read() ?? jsonStorage.listKeySuffixes(keyPrefix));
+      for (const batchIds of splitIntoBatches(ids, ROWS_PER_BATCH)) {
+        await enqueueTask(async () => onBatch(await readRows(batchIds)));
+      }
+    },
+
+    update: (inputs, getNextRow) =>
+      enqueueTask(async () => {
+        const storedRows = await readRows(inputs.map(({ id }) => id));
+        const { rows, changedRows, removedIds } = planRowUpdates(
+          table,
+          storedRows,
+          inputs,
+          getNextRow,
+        );
+        await idIndex?.add(changedRows.map(({ id }) => id));
+        await jsonStorage.writeValues(changedRows.map((row) => [keyPrefix + row.id, row]));
+        await jsonStorage.removeValues(removedIds.map((id) => keyPrefix + id));
+        // Unchanged rows are reported too: an earlier write may have stored them and then rejected.
+        observer.onRowsChanged(table, { rows, removedIds });
+        await idIndex?.remove(removedIds);
+      }),
+  };
+}

@@ -1,0 +1,17 @@
+import { shareAsync } from "expo-sharing";
+import { Share } from "react-native";
+import { captureRef } from "react-native-view-shot";
+
+import type { Sharing } from "src/services/sharing/Sharing";
+
+export const deviceSharing: Sharing = {
+  async shareText(text) {
+    await Share.share({ message: text });
+  },
+  async shareViewAsImage(view) {
+    const imagePath = await captureRef(view, { format: "png", result: "tmpfile" });
+    // captureRef returns a file URI on Android and a bare path on iOS.
+    const imageUri = imagePath.startsWith("/") ? `file://${imagePath}` : imagePath;
+    await shareAsync(imageUri, { mimeType: "image/png", UTI: "public.png" });
+  },
+};
