@@ -72,6 +72,11 @@ export default defineConfig(
     },
   },
   {
+    // StyleSheet.create infers the style names, which an annotation would only repeat.
+    files: ["**/*.styles.ts"],
+    rules: { "@typescript-eslint/explicit-function-return-type": "off" },
+  },
+  {
     files: ["**/*.js", "**/*.mjs", ...TEST_FILES],
     extends: [typescript.configs.disableTypeChecked],
     languageOptions: {

@@ -46,7 +46,10 @@ export function createDatabase(
   return {
     open: () =>
       enqueueTask(async () => {
-        const { value: formatVersion } = await jsonStorage.readValue(FORMAT_VERSION_KEY, v.number());
+        const { value: formatVersion } = await jsonStorage.readValue(
+          FORMAT_VERSION_KEY,
+          v.number(),
+        );
         if (formatVersion === undefined) {
           await jsonStorage.writeValues([[FORMAT_VERSION_KEY, STORAGE_FORMAT_VERSION]]);
         } else if (formatVersion > STORAGE_FORMAT_VERSION) {

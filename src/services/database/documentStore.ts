@@ -1,8 +1,4 @@
-import {
-  assertValidValue,
-  type Schema,
-  type StoredValue,
-} from "src/services/database/jsonStorage";
+import { assertValidValue, type Schema, type StoredValue } from "src/services/database/jsonStorage";
 import { DOCUMENT_PREFIX } from "src/services/database/storageKeys";
 import type { StoreContext } from "src/services/database/TableStore";
 

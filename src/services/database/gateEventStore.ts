@@ -5,7 +5,10 @@ import { DAY_MS } from "contracts/timeZones";
 import { splitIntoBatches } from "src/services/database/batches";
 import { createKeyIndex } from "src/services/database/keyIndex";
 import { planRowUpdates } from "src/services/database/rowUpdates";
-import { DIRTY_GATE_EVENT_DAYS_KEY, GATE_EVENT_DAY_PREFIX } from "src/services/database/storageKeys";
+import {
+  DIRTY_GATE_EVENT_DAYS_KEY,
+  GATE_EVENT_DAY_PREFIX,
+} from "src/services/database/storageKeys";
 import type { RowLocator, StoreContext, TableStore } from "src/services/database/TableStore";
 
 export interface GateEventStore extends TableStore<GateEvent> {
@@ -130,7 +133,10 @@ export function createGateEventStore(context: StoreContext): GateEventStore {
         const plans = storedDays.map((storedDay) => {
           const dayInputs = inputsByDay.get(storedDay.day) ?? [];
           const plan = planRowUpdates("gateEvents", storedDay.events, dayInputs, getNextRow);
-          const replacedIds = new Set([...plan.removedIds, ...plan.changedRows.map(({ id }) => id)]);
+          const replacedIds = new Set([
+            ...plan.removedIds,
+            ...plan.changedRows.map(({ id }) => id),
+          ]);
           if (replacedIds.size > 0) {
             const keptEvents = storedDay.events.filter(({ id }) => !replacedIds.has(id));
             changedDays.push({ ...storedDay, events: [...keptEvents, ...plan.changedRows] });

@@ -7,8 +7,7 @@ import type { KeyValueStorage, StorageEntry } from "src/services/storage/KeyValu
 export type JsonEntry = [key: string, value: unknown];
 
 export type StoredValue<Value> =
-  | { status: "valid"; value: Value }
-  | { status: "missing" | "invalid"; value: undefined };
+  { status: "valid"; value: Value } | { status: "missing" | "invalid"; value: undefined };
 
 /** Validated JSON values. A storage failure rejects; it never reads as a missing value. */
 export interface JsonStorage {

@@ -29,7 +29,9 @@ export function createRowStore<Table extends TableName>(
 
   return {
     async readAll(onBatch) {
-      const ids = await enqueueTask(() => idIndex?.read() ?? jsonStorage.listKeySuffixes(keyPrefix));
+      const ids = await enqueueTask(
+        () => idIndex?.read() ?? jsonStorage.listKeySuffixes(keyPrefix),
+      );
       for (const batchIds of splitIntoBatches(ids, ROWS_PER_BATCH)) {
         await enqueueTask(async () => onBatch(await readRows(batchIds)));
       }

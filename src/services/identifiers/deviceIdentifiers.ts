@@ -8,7 +8,9 @@ const INSTALLATION_ID_KEY = "installationId";
 const UUID_BYTE_COUNT = 16;
 
 // Readable by the background sync while the phone is locked, and never restored to another phone.
-const SECURE_STORE_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+const SECURE_STORE_OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
 
 function createUuid(): string {
   // Hermes has no global `crypto` from which uuid could read random values.

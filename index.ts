@@ -1,0 +1,16 @@
+import { registerRootComponent } from "expo";
+import { createElement } from "react";
+import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
+
+import { App } from "src/app/App";
+import { createDeviceServices } from "src/app/createDeviceServices";
+
+const services = createDeviceServices();
+
+registerRootComponent(() =>
+  createElement(
+    SafeAreaProvider,
+    { initialMetrics: initialWindowMetrics },
+    createElement(App, { services }),
+  ),
+);

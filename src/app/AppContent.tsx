@@ -1,0 +1,35 @@
+import { PortalProvider } from "@gorhom/portal";
+import { NavigationContainer } from "@react-navigation/native";
+import { type ReactElement, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { ErrorBoundary } from "src/components/ErrorBoundary/ErrorBoundary";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { RootNavigator } from "src/navigation/RootNavigator";
+import { selectOpenGate } from "src/redux/gate/gateSlice";
+import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import { GateScreen } from "src/screens/GateScreen/GateScreen";
+import { useAppTheme } from "src/style/themes";
+
+/** The Gate is a layer above the navigator, so the screen below it keeps its state. */
+export function AppContent(): ReactElement {
+  const dispatch = useAppDispatch();
+  const theme = useAppTheme();
+  const gate = useAppSelector(selectOpenGate);
+
+  useEffect(() => dispatch(firstFrameRendered()), [dispatch]);
+
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <View aria-hidden={gate !== null} collapsable={false} style={StyleSheet.absoluteFill}>
+        {/* A second boundary keeps the Gate working if a screen throws. */}
+        <ErrorBoundary>
+          <PortalProvider>
+            <RootNavigator />
+          </PortalProvider>
+        </ErrorBoundary>
+      </View>
+      {gate && <GateScreen key={gate.requestId} gate={gate} />}
+    </NavigationContainer>
+  );
+}

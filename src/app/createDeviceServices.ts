@@ -1,0 +1,34 @@
+import { createDeviceAppLifecycle } from "src/services/appLifecycle/deviceAppLifecycle";
+import { deviceClock } from "src/services/clock/deviceClock";
+import { DeviceDateTimePicker } from "src/services/dateTimePicker/DeviceDateTimePicker";
+import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel";
+import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
+import { deviceHaptics } from "src/services/haptics/deviceHaptics";
+import { deviceIdentifiers } from "src/services/identifiers/deviceIdentifiers";
+import { deviceLinks } from "src/services/links/deviceLinks";
+import { consoleLogger } from "src/services/logger/consoleLogger";
+import { createDeviceNetworkStatus } from "src/services/network/deviceNetworkStatus";
+import { deviceNotificationPermission } from "src/services/notificationPermission/deviceNotificationPermission";
+import type { Services } from "src/services/Services";
+import { deviceSharing } from "src/services/sharing/deviceSharing";
+import { deviceStorage } from "src/services/storage/deviceStorage";
+
+export function createDeviceServices(): Services {
+  return {
+    appLifecycle: createDeviceAppLifecycle(),
+    clock: deviceClock,
+    components: {
+      AppTokenLabel: DeviceAppTokenLabel,
+      DateTimePicker: DeviceDateTimePicker,
+    },
+    gateGuard: createDeviceGateGuard(),
+    haptics: deviceHaptics,
+    identifiers: deviceIdentifiers,
+    links: deviceLinks,
+    logger: consoleLogger,
+    networkStatus: createDeviceNetworkStatus(),
+    notificationPermission: deviceNotificationPermission,
+    sharing: deviceSharing,
+    storage: deviceStorage,
+  };
+}

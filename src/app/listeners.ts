@@ -1,0 +1,21 @@
+import { startDeviceListeners } from "src/redux/device/deviceListeners";
+import { startGateListeners } from "src/redux/gate/gateListeners";
+import { startGuardListeners } from "src/redux/guard/guardListeners";
+import { startRowListeners } from "src/redux/rows/rowListeners";
+import type { AppDispatch } from "src/redux/storeTypes";
+import type { Unsubscribe } from "src/services/Unsubscribe";
+
+/** Starts all work that follows an event rather than a tap. */
+export function startListeners(dispatch: AppDispatch): Unsubscribe {
+  const subscriptions = [
+    ...dispatch(startDeviceListeners()),
+    ...dispatch(startGateListeners()),
+    ...dispatch(startGuardListeners()),
+    ...dispatch(startRowListeners()),
+  ];
+  return () => {
+    for (const unsubscribe of subscriptions) {
+      unsubscribe();
+    }
+  };
+}

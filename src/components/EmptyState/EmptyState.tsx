@@ -1,0 +1,39 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "src/components/AppText/AppText";
+import { ArchLandscape } from "src/components/ArchLandscape/ArchLandscape";
+import type { ActionProps } from "src/components/Banner/Banner";
+import { Button } from "src/components/Button/Button";
+import { styles } from "src/components/EmptyState/EmptyState.styles";
+import type { IconName } from "src/components/Icon/Icon";
+import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
+import { useAppTheme } from "src/style/themes";
+
+interface Props {
+  icon: IconName;
+  title: string;
+  message?: string;
+  action?: ActionProps;
+}
+
+/** For a screen or list that is empty, denied or failed. Place it in a container that scrolls. */
+export function EmptyState({ icon, title, message, action }: Props): ReactElement {
+  const timeOfDay = useAppTheme().dark ? "dusk" : "dawn";
+  const illustrationWidth = useIsCompactHeight() ? 84 : 116;
+
+  return (
+    <View style={styles.container}>
+      <ArchLandscape timeOfDay={timeOfDay} width={illustrationWidth} icon={icon} />
+      <AppText role="heading" variant="sectionTitle" align="center" style={styles.title}>
+        {title}
+      </AppText>
+      {message && (
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      )}
+      {action && <Button variant="soft" style={styles.action} {...action} />}
+    </View>
+  );
+}

@@ -1,0 +1,37 @@
+import { Component, type ReactNode } from "react";
+
+import { EmptyState } from "src/components/EmptyState/EmptyState";
+import { Screen } from "src/components/Screen/Screen";
+
+interface Props {
+  children: ReactNode;
+}
+
+interface State {
+  hasError: boolean;
+}
+
+/** React logs the error itself. */
+export class ErrorBoundary extends Component<Props, State> {
+  override state: State = { hasError: false };
+
+  static getDerivedStateFromError(): State {
+    return { hasError: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.hasError) {
+      return this.props.children;
+    }
+    return (
+      <Screen>
+        <EmptyState
+          icon="refresh"
+          title="Something went wrong"
+          message="Everything you saved is still on this phone."
+          action={{ title: "Try again", onPress: () => this.setState({ hasError: false }) }}
+        />
+      </Screen>
+    );
+  }
+}

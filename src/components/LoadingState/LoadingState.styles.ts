@@ -1,0 +1,13 @@
+import { StyleSheet } from "react-native";
+
+import { spacing } from "src/style/layout";
+
+export const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
+});

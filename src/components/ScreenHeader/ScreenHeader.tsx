@@ -1,0 +1,42 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+
+import { AppText } from "src/components/AppText/AppText";
+import { IconButton } from "src/components/IconButton/IconButton";
+import { styles } from "src/components/ScreenHeader/ScreenHeader.styles";
+
+interface Props {
+  title?: string;
+  /** Adds a row with a Back button above the title. */
+  onBack?: () => void;
+  /** Buttons at the end of the top row. */
+  actions?: ReactNode;
+}
+
+export function ScreenHeader({ title, onBack, actions }: Props): ReactElement {
+  const heading = title && (
+    <AppText role="heading" variant="screenTitle" style={styles.title}>
+      {title}
+    </AppText>
+  );
+
+  return (
+    <View style={!onBack && styles.tabHeader}>
+      <View style={styles.row}>
+        {onBack ? (
+          <IconButton
+            icon="chevron-back"
+            color="accent"
+            label="Back"
+            onPress={onBack}
+            style={styles.backButton}
+          />
+        ) : (
+          heading
+        )}
+        <View style={styles.actions}>{actions}</View>
+      </View>
+      {onBack && heading}
+    </View>
+  );
+}

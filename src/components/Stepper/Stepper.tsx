@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { TextInput, View } from "react-native";
+
+import { AppText } from "src/components/AppText/AppText";
+import { FieldError } from "src/components/FieldError/FieldError";
+import { IconButton } from "src/components/IconButton/IconButton";
+import { createStyles } from "src/components/Stepper/Stepper.styles";
+import { useStyles } from "src/hooks/useStyles";
+
+const MAX_DIGIT_COUNT = 3;
+
+interface Props {
+  label: string;
+  unit: string;
+  /** NaN while the field is empty. */
+  value: number;
+  range: { minimum: number; maximum: number };
+  error: string | undefined;
+  /** The buttons stay within `range`; a typed value may be outside it. */
+  onChange: (value: number) => void;
+}
+
+export function Stepper({ label, unit, value, range, error, onChange }: Props): ReactElement {
+  const styles = useStyles(createStyles);
+
+  function stepBy(step: number): void {
+    onChange(Math.min(Math.max((value || 0) + step, range.minimum), range.maximum));
+  }
+
+  function changeText(text: string): void {
+    if (/^\d*$/.test(text)) {
+      onChange(Number.parseInt(text, 10));
+    }
+  }
+
+  return (
+    <View style={styles.field}>
+      <View style={styles.row}>
+        <AppText style={styles.label}>{label}</AppText>
+        <View style={styles.controls}>
+          <IconButton
+            icon="remove-circle-outline"
+            color="accent"
+            label={`Decrease ${label}`}
+            disabled={value <= range.minimum}
+            onPress={() => stepBy(-1)}
+          />
+          <TextInput
+            role="spinbutton"
+            aria-label={label}
+            inputMode="numeric"
+            returnKeyType="done"
+            maxLength={MAX_DIGIT_COUNT}
+            maxFontSizeMultiplier={1.3}
+            selectTextOnFocus
+            value={Number.isNaN(value) ? "" : String(value)}
+            onChangeText={changeText}
+            style={[styles.input, error !== undefined && styles.invalidInput]}
+          />
+          <AppText variant="bodyStrong" style={styles.unit}>
+            {unit}
+          </AppText>
+          <IconButton
+            icon="add-circle-outline"
+            color="accent"
+            label={`Increase ${label}`}
+            disabled={value >= range.maximum}
+            onPress={() => stepBy(1)}
+          />
+        </View>
+      </View>
+      <FieldError message={error} />
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { StyleSheet } from "react-native";
+
+import { opacity, radius, size, spacing } from "src/style/layout";
+import type { AppTheme } from "src/style/themes";
+
+const THUMB_SIZE = 26;
+export const THUMB_TRAVEL = 20;
+
+export const createStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    target: { minHeight: size.touchTarget, justifyContent: "center" },
+    disabled: { opacity: opacity.disabled },
+    track: {
+      width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
+      padding: spacing.xxs,
+      borderRadius: radius.pill,
+      backgroundColor: colors.controlBorder,
+    },
+    trackOn: { backgroundColor: colors.success },
+    thumb: {
+      width: THUMB_SIZE,
+      height: THUMB_SIZE,
+      borderRadius: radius.pill,
+      backgroundColor: colors.card,
+    },
+  });

@@ -1,0 +1,62 @@
+import gatePrayers from "content/gatePrayers.json";
+import type { Translation, Verse } from "contracts/content";
+import { getTimeOfDay } from "src/domain/localTime";
+import { listVerses } from "src/domain/verses";
+
+/** A longer verse does not fit above the Gate's buttons at its type size. */
+export const MAX_GATE_VERSE_LENGTH = 130;
+
+/** Maps a string to a non-negative integer, so that a random id can serve as a random seed. */
+export function hashSeed(seed: string): number {
+  let hash = 0;
+  for (const character of seed) {
+    hash = (hash * 31 + (character.codePointAt(0) ?? 0)) % 2_147_483_647;
+  }
+  return hash;
+}
+
+export function selectItem<Item>(items: Item[], index: number): Item {
+  const item = items[index % items.length];
+  if (item === undefined) {
+    throw new RangeError("items must not be empty");
+  }
+  return item;
+}
+
+/** Chooses a short verse that is not among the latest of `recentVerseIds`, which is newest first. */
+export function chooseGateVerse(
+  seed: string,
+  translation: Translation,
+  recentVerseIds: string[],
+): Verse {
+  const shortVerses = listVerses(translation).filter(
+    ({ text }) => text.length <= MAX_GATE_VERSE_LENGTH,
+  );
+  const excludedIds = new Set(recentVerseIds.slice(0, shortVerses.length / 2));
+  const candidates = shortVerses.filter(({ id }) => !excludedIds.has(id));
+  return selectItem(candidates, hashSeed(seed));
+}
+
+function listPrayersForHour(hour: number): string[] {
+  switch (getTimeOfDay(hour)) {
+    case "dawn": {
+      return [...gatePrayers.morning, ...gatePrayers.anyTime];
+    }
+    case "night": {
+      return [...gatePrayers.night, ...gatePrayers.anyTime];
+    }
+    default: {
+      return gatePrayers.anyTime;
+    }
+  }
+}
+
+export function chooseGatePrayer(seed: string, hour: number, previousPrayer?: string): string {
+  const candidates = listPrayersForHour(hour).filter((prayer) => prayer !== previousPrayer);
+  return selectItem(candidates, hashSeed(seed));
+}
+
+/** The native shield shows one prayer for a whole day, so it never names a time of day. */
+export function getShieldPrayer(dayIndex: number): string {
+  return selectItem(gatePrayers.anyTime, dayIndex);
+}

@@ -1,0 +1,23 @@
+import * as v from "valibot";
+
+import { TRANSLATIONS } from "contracts/content";
+import { unlockWindowMinSchema, waitSecondsSchema } from "contracts/rows";
+import { DEFAULT_GATE_TIMING } from "src/domain/gateTiming";
+
+export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
+
+/** Every field has a default, so settings that were stored before a field existed stay valid. */
+export const settingsSchema = v.object({
+  hasCompletedOnboarding: v.optional(v.boolean(), false),
+  acknowledgedInvalidKeys: v.optional(v.array(v.string()), []),
+  translation: v.optional(v.picklist(TRANSLATIONS), "WEB"),
+  theme: v.optional(v.picklist(THEME_PREFERENCES), "system"),
+  defaultGateTiming: v.optional(
+    v.object({ waitSeconds: waitSecondsSchema, unlockWindowMin: unlockWindowMinSchema }),
+    DEFAULT_GATE_TIMING,
+  ),
+});
+
+export type Settings = v.InferOutput<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});

@@ -1,0 +1,44 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import type { ReactElement } from "react";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { Icon, type IconName } from "src/components/Icon/Icon";
+import type { TabParamList } from "src/navigation/routes";
+import { HomeScreen } from "src/screens/HomeScreen/HomeScreen";
+import { size } from "src/style/layout";
+import { useAppTheme } from "src/style/themes";
+import { typography } from "src/style/typography";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
+  Home: { active: "home", inactive: "home-outline" },
+};
+
+export function TabNavigator(): ReactElement {
+  const { colors } = useAppTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Tabs.Navigator
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        tabBarAccessibilityLabel: route.name,
+        tabBarActiveTintColor: colors.accent,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: typography.tab,
+        tabBarStyle: { height: size.button + insets.bottom },
+        tabBarIcon: ({ focused }) => (
+          <Icon
+            name={TAB_ICONS[route.name][focused ? "active" : "inactive"]}
+            color={focused ? "accent" : "textSecondary"}
+            size={size.iconLg}
+          />
+        ),
+      })}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}

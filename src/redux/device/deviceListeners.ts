@@ -1,0 +1,30 @@
+import { clockRead, lifecycleChanged, networkChanged } from "src/redux/device/deviceSlice";
+import type { AppThunk } from "src/redux/storeTypes";
+import type { Unsubscribe } from "src/services/Unsubscribe";
+
+export function readClock(): AppThunk<void> {
+  return (dispatch, _getState, { clock }) => {
+    dispatch(
+      clockRead({
+        now: clock.now(),
+        timeZone: clock.getTimeZone(),
+        hourFormat: clock.uses24HourClock() ? "24-hour" : "12-hour",
+      }),
+    );
+  };
+}
+
+export function startDeviceListeners(): AppThunk<Unsubscribe[]> {
+  return (dispatch, _getState, { appLifecycle, clock, networkStatus }) => {
+    dispatch(lifecycleChanged(appLifecycle.getState()));
+    return [
+      clock.addTickListener(() => dispatch(readClock())),
+      networkStatus.addListener((isOnline) => dispatch(networkChanged({ isOnline }))),
+      appLifecycle.addStateListener((lifecycleState) => {
+        // Timers do not run in the background, so the stored time may be hours old.
+        dispatch(readClock());
+        dispatch(lifecycleChanged(lifecycleState));
+      }),
+    ];
+  };
+}

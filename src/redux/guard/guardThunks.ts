@@ -1,0 +1,73 @@
+import { buildGateConfiguration } from "src/domain/gateConfiguration";
+import type { GateTiming } from "src/domain/gateTiming";
+import type { GuardedAppDraft } from "src/domain/guardedAppDrafts";
+import {
+  guardConfigured,
+  guardFailed,
+  guardStatusRead,
+  selectEnabledApps,
+  selectOwnApps,
+} from "src/redux/guard/guardSlice";
+import { selectInstallationId } from "src/redux/launch/launchSlice";
+import { deleteRows, saveRows } from "src/redux/rows/writeRows";
+import { selectTranslation, updateSettings } from "src/redux/settings/settingsSlice";
+import type { AppThunk } from "src/redux/storeTypes";
+import type { GatePermission } from "src/services/gateGuard/GateGuard";
+
+/** Sends the current apps and texts to the native guard. A failure shows in the guard state. */
+export function configureGuard(): AppThunk {
+  return async (dispatch, getState, { gateGuard, logger }) => {
+    const state = getState();
+    try {
+      await gateGuard
+        .applyConfiguration(
+          buildGateConfiguration(selectEnabledApps(state), selectTranslation(state)),
+        )
+        .finally(async () => dispatch(guardStatusRead(await gateGuard.getStatus())));
+      dispatch(guardConfigured());
+    } catch (error) {
+      logger.logError(error);
+      dispatch(guardFailed());
+    }
+  };
+}
+
+export function requestGatePermission(permission: GatePermission): AppThunk {
+  return async (dispatch, _getState, { gateGuard }) => {
+    dispatch(guardStatusRead(await gateGuard.requestPermission(permission)));
+    await dispatch(configureGuard());
+  };
+}
+
+/** Makes this installation's rows match `drafts`. Repeating it after a failure duplicates no row. */
+export function saveGuardedApps(
+  drafts: GuardedAppDraft[],
+  defaultGateTiming: GateTiming,
+): AppThunk {
+  return async (dispatch, getState, { clock, identifiers }) => {
+    const savedApps = selectOwnApps(getState());
+    const now = clock.now();
+    const inputs = drafts.map(({ timing, ...app }, index) => {
+      const savedApp = savedApps.find(({ platformToken }) => platformToken === app.platformToken);
+      return {
+        ...app,
+        ...(timing ?? defaultGateTiming),
+        id: savedApp?.id ?? identifiers.createUuid(),
+        installationId: selectInstallationId(getState()),
+        // The offset preserves the order of apps that are added together.
+        createdAt: savedApp?.createdAt ?? now + index,
+      };
+    });
+    const removedIds = savedApps
+      .map(({ id }) => id)
+      .filter((savedId) => !inputs.some(({ id }) => id === savedId));
+
+    await dispatch(updateSettings({ defaultGateTiming }));
+    // Delete first, so that the number of shielded apps never exceeds the iOS limit in between.
+    await dispatch(deleteRows("guardedApps", removedIds));
+    for (const input of inputs) {
+      // One write per row: after a partly failed batch, the state would lack rows that storage has.
+      await dispatch(saveRows("guardedApps", [input]));
+    }
+  };
+}

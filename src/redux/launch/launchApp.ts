@@ -1,0 +1,32 @@
+import { readClock } from "src/redux/device/deviceListeners";
+import { refreshPendingRequest } from "src/redux/gate/gateThunks";
+import { installationIdRead, launchFailed, launchSucceeded } from "src/redux/launch/launchSlice";
+import { loadRecentGateEvents, loadTable } from "src/redux/rows/loadRows";
+import { loadSettings } from "src/redux/settings/settingsSlice";
+import type { AppThunk } from "src/redux/storeTypes";
+import { NewerFormatError } from "src/services/database/Database";
+import { LAUNCH_TABLES } from "src/services/database/rowStore";
+
+/** Reads only what Home and the Gate need; the number of reads does not grow with the data. */
+export function launchApp(): AppThunk {
+  return async (dispatch, _getState, { database, identifiers, logger }) => {
+    dispatch(readClock());
+    try {
+      await database.open();
+      const [installationId] = await Promise.all([
+        identifiers.getInstallationId(),
+        dispatch(loadSettings()),
+        dispatch(loadRecentGateEvents()),
+        ...LAUNCH_TABLES.map((table) => dispatch(loadTable(table))),
+      ]);
+      dispatch(installationIdRead(installationId));
+    } catch (error) {
+      logger.logError(error);
+      dispatch(launchFailed(error instanceof NewerFormatError ? "newerFormat" : "failed"));
+      return;
+    }
+    // Read before the first frame, so that Home never appears ahead of a pending Gate.
+    await dispatch(refreshPendingRequest()).catch((error: unknown) => logger.logError(error));
+    dispatch(launchSucceeded());
+  };
+}

@@ -1,0 +1,57 @@
+import { createAction, createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
+import type { RootState } from "src/redux/rootReducer";
+
+export type LaunchStatus = "loading" | "ready" | "failed" | "newerFormat";
+
+interface LaunchState {
+  status: LaunchStatus;
+  /** Empty until the status is `ready`. */
+  installationId: string;
+  /** The storage keys whose values failed validation since the launch. */
+  invalidKeys: Record<string, true>;
+}
+
+const initialState: LaunchState = { status: "loading", installationId: "", invalidKeys: {} };
+
+const launchSlice = createSlice({
+  name: "launch",
+  initialState,
+  reducers: {
+    installationIdRead(state, action: PayloadAction<string>) {
+      state.installationId = action.payload;
+    },
+    launchSucceeded(state) {
+      state.status = "ready";
+    },
+    launchFailed(state, action: PayloadAction<"failed" | "newerFormat">) {
+      state.status = action.payload;
+    },
+    invalidValueFound(state, action: PayloadAction<string>) {
+      state.invalidKeys[action.payload] = true;
+    },
+  },
+});
+
+export const launchReducer = launchSlice.reducer;
+export const { installationIdRead, invalidValueFound, launchFailed, launchSucceeded } =
+  launchSlice.actions;
+
+/** Starts the work that Home and the Gate do not wait for. */
+export const firstFrameRendered = createAction("launch/firstFrameRendered");
+
+/** Resets every slice except `device`. Dispatch `launchApp` afterwards. */
+export const localDataCleared = createAction("launch/localDataCleared");
+
+export const selectLaunchStatus = (state: RootState): LaunchStatus => state.launch.status;
+export const selectIsLaunched = (state: RootState): boolean => state.launch.status === "ready";
+export const selectInstallationId = (state: RootState): string => state.launch.installationId;
+
+export const selectUnacknowledgedInvalidKeys = createSelector(
+  [
+    (state: RootState) => state.launch.invalidKeys,
+    (state: RootState) => state.settings.acknowledgedInvalidKeys,
+  ],
+  (invalidKeys, acknowledgedKeys) =>
+    Object.keys(invalidKeys).filter((key) => !acknowledgedKeys.includes(key)),
+);

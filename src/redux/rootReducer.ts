@@ -1,0 +1,26 @@
+import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
+
+import { deviceReducer } from "src/redux/device/deviceSlice";
+import { gateReducer } from "src/redux/gate/gateSlice";
+import { guardReducer } from "src/redux/guard/guardSlice";
+import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
+import { rowsReducer } from "src/redux/rows/rowSlices";
+import { settingsReducer } from "src/redux/settings/settingsSlice";
+
+const combinedReducer = combineReducers({
+  device: deviceReducer,
+  gate: gateReducer,
+  guard: guardReducer,
+  launch: launchReducer,
+  rows: rowsReducer,
+  settings: settingsReducer,
+});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
+  return combinedReducer(
+    localDataCleared.match(action) ? { device: state?.device } : state,
+    action,
+  );
+}

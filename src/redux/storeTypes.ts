@@ -1,0 +1,26 @@
+import { addListener, type Action, type ThunkDispatch, type UnknownAction } from "@reduxjs/toolkit";
+
+import type { RootState } from "src/redux/rootReducer";
+import type { Database } from "src/services/database/Database";
+import type { Services } from "src/services/Services";
+import type { Unsubscribe } from "src/services/Unsubscribe";
+
+/** The extra argument of every thunk and listener. */
+export interface Dependencies extends Services {
+  database: Database;
+}
+
+export interface AppDispatch {
+  (action: Action<"listenerMiddleware/add">): Unsubscribe;
+  <Result>(thunk: AppThunk<Result>): Result;
+  (action: UnknownAction): void;
+}
+
+export type AppThunk<Result = Promise<void>> = (
+  dispatch: AppDispatch,
+  getState: () => RootState,
+  dependencies: Dependencies,
+) => Result;
+
+/** Dispatch the result to start a listener. An error in its effect goes to the Logger. */
+export const addAppListener = addListener.withTypes<RootState, AppDispatch, Dependencies>();

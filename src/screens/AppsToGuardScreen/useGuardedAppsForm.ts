@@ -1,0 +1,57 @@
+import { useState } from "react";
+
+import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
+import {
+  applySelection,
+  type GuardedAppDraft,
+  type SelectedApp,
+  toDraft,
+} from "src/domain/guardedAppDrafts";
+import { useAppSelector } from "src/hooks/store";
+import { selectOwnApps } from "src/redux/guard/guardSlice";
+import { selectSettings } from "src/redux/settings/settingsSlice";
+
+interface FormValues {
+  drafts: GuardedAppDraft[];
+  defaultTiming: GateTiming;
+}
+
+export interface GuardedAppsForm extends FormValues {
+  hasChanges: boolean;
+  isValid: boolean;
+  selectApps: (apps: SelectedApp[]) => void;
+  updateDraft: (draft: GuardedAppDraft) => void;
+  removeDraft: (draft: GuardedAppDraft) => void;
+  setDefaultTiming: (timing: GateTiming) => void;
+}
+
+export function useGuardedAppsForm(): GuardedAppsForm {
+  const savedValues: FormValues = {
+    drafts: useAppSelector(selectOwnApps).map((app) => toDraft(app)),
+    defaultTiming: useAppSelector(selectSettings).defaultGateTiming,
+  };
+  const [editedValues, setEditedValues] = useState<FormValues | null>(null);
+  const values = editedValues ?? savedValues;
+  const { drafts, defaultTiming } = values;
+
+  function setDrafts(nextDrafts: GuardedAppDraft[]): void {
+    setEditedValues({ ...values, drafts: nextDrafts });
+  }
+
+  return {
+    ...values,
+    hasChanges: JSON.stringify(values) !== JSON.stringify(savedValues),
+    isValid: [defaultTiming, ...drafts.map(({ timing }) => timing ?? defaultTiming)].every(
+      (timing) => isValidGateTiming(timing),
+    ),
+    selectApps: (apps) => setDrafts(applySelection(drafts, apps)),
+    updateDraft: (nextDraft) =>
+      setDrafts(
+        drafts.map((draft) =>
+          draft.platformToken === nextDraft.platformToken ? nextDraft : draft,
+        ),
+      ),
+    removeDraft: (removedDraft) => setDrafts(drafts.filter((draft) => draft !== removedDraft)),
+    setDefaultTiming: (timing) => setEditedValues({ ...values, defaultTiming: timing }),
+  };
+}

@@ -1,0 +1,96 @@
+import { type ReactElement, useRef } from "react";
+import { View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { AppText } from "src/components/AppText/AppText";
+import { Banner } from "src/components/Banner/Banner";
+import { Icon, type IconName } from "src/components/Icon/Icon";
+import { Touchable } from "src/components/Touchable/Touchable";
+import { VerseCard } from "src/components/VerseCard/VerseCard";
+import { getSavedVerseId } from "src/domain/verses";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { useServices } from "src/hooks/useServices";
+import { useStyles } from "src/hooks/useStyles";
+import { selectTimeOfDay } from "src/redux/device/deviceSlice";
+import { rowSlices } from "src/redux/rows/rowSlices";
+import { selectDailyVerse } from "src/redux/verses/verseSelectors";
+import { toggleSavedVerse } from "src/redux/verses/verseThunks";
+import { createStyles } from "src/screens/HomeScreen/HomeScreen.styles";
+import { spacing } from "src/style/layout";
+
+const SHARED_CARD_WIDTH = 360;
+
+interface VerseActionProps {
+  icon: IconName;
+  title: string;
+  onPress: () => void;
+}
+
+function VerseAction({ icon, title, onPress }: VerseActionProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <Touchable aria-label={title} onPress={onPress} style={styles.verseAction}>
+      <Icon name={icon} />
+      <AppText variant="label">{title}</AppText>
+    </Touchable>
+  );
+}
+
+export function DailyVerse(): ReactElement {
+  const styles = useStyles(createStyles);
+  const dispatch = useAppDispatch();
+  const { sharing } = useServices();
+  const verse = useAppSelector(selectDailyVerse);
+  const timeOfDay = useAppSelector(selectTimeOfDay);
+  const savedVerseId = getSavedVerseId(verse);
+  const isSaved = useAppSelector(
+    (state) => !!rowSlices.savedVerses.selectById(state, savedVerseId),
+  );
+  const cardWidth = useSafeAreaFrame().width - 2 * spacing.xl;
+  const sharedCardRef = useRef<View>(null);
+
+  const save = useAsyncAction(() => dispatch(toggleSavedVerse(savedVerseId)));
+  const share = useAsyncAction(async () => {
+    if (sharedCardRef.current) {
+      await sharing.shareViewAsImage(sharedCardRef.current);
+    }
+  });
+
+  return (
+    <>
+      <VerseCard verse={verse} timeOfDay={timeOfDay} width={cardWidth}>
+        <View style={styles.verseActions}>
+          <VerseAction icon="share-outline" title="Share" onPress={share.run} />
+          <VerseAction
+            icon={isSaved ? "bookmark" : "bookmark-outline"}
+            title={isSaved ? "Saved" : "Save"}
+            onPress={save.run}
+          />
+        </View>
+      </VerseCard>
+      {save.hasFailed && (
+        <Banner
+          tone="error"
+          message="That couldn’t be saved."
+          action={{ title: "Retry", onPress: save.run }}
+        />
+      )}
+      {share.hasFailed && (
+        <Banner
+          tone="error"
+          message="The verse couldn’t be shared."
+          action={{ title: "Retry", onPress: share.run }}
+        />
+      )}
+      {/* The shared image: the same card off screen, with a margin and without buttons. */}
+      <View ref={sharedCardRef} aria-hidden collapsable={false} style={styles.sharedCard}>
+        <VerseCard verse={verse} timeOfDay={timeOfDay} width={SHARED_CARD_WIDTH}>
+          <AppText variant="prayer" color="textSecondary" align="center" style={styles.wordmark}>
+            Doorpost
+          </AppText>
+        </VerseCard>
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "src/components/AppText/AppText";
+import { Icon } from "src/components/Icon/Icon";
+import { Touchable } from "src/components/Touchable/Touchable";
+import { formatCount, formatDate } from "src/domain/formatting";
+import { getGreeting } from "src/domain/localTime";
+import { useAppSelector } from "src/hooks/store";
+import { useStyles } from "src/hooks/useStyles";
+import { selectLocalHour, selectToday } from "src/redux/device/deviceSlice";
+import { selectEnabledApps, selectGuardState } from "src/redux/guard/guardSlice";
+import { createStyles } from "src/screens/HomeScreen/HomeScreen.styles";
+import { size } from "src/style/layout";
+
+export function HomeHeader(): ReactElement {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const today = useAppSelector(selectToday);
+  const hour = useAppSelector(selectLocalHour);
+  const isGuarding = useAppSelector(selectGuardState) === "active";
+  const appCount = formatCount(useAppSelector(selectEnabledApps).length, "app");
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.greeting}>
+        <AppText variant="caption" color="textSecondary">
+          {formatDate(today, "dddd, MMMM D")}
+        </AppText>
+        <AppText role="heading" variant="screenTitle">
+          {getGreeting(hour)}
+        </AppText>
+      </View>
+      {isGuarding && (
+        <Touchable
+          aria-label={`${appCount} guarded`}
+          onPress={() => navigation.navigate("AppsToGuard")}
+          style={styles.guardTarget}
+        >
+          <View style={styles.guardChip}>
+            <Icon name="shield-checkmark" color="success" size={size.iconSm} />
+            <AppText variant="label" color="success">
+              {appCount}
+            </AppText>
+          </View>
+        </Touchable>
+      )}
+    </View>
+  );
+}

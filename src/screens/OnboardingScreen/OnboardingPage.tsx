@@ -1,0 +1,101 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import { useSafeAreaFrame } from "react-native-safe-area-context";
+
+import { AppText } from "src/components/AppText/AppText";
+import { ArchLandscape } from "src/components/ArchLandscape/ArchLandscape";
+import { type ActionProps, Banner } from "src/components/Banner/Banner";
+import { Button } from "src/components/Button/Button";
+import { FadeIn } from "src/components/FadeIn/FadeIn";
+import type { IconName } from "src/components/Icon/Icon";
+import { Screen } from "src/components/Screen/Screen";
+import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import type { TimeOfDay } from "src/domain/localTime";
+import { useBackHandler } from "src/hooks/useBackHandler";
+import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
+import { useStyles } from "src/hooks/useStyles";
+import { createStyles } from "src/screens/OnboardingScreen/OnboardingScreen.styles";
+
+const PAGE_COUNT = 3;
+
+export interface PageProps {
+  pageIndex: number;
+  hasError: boolean;
+  onBack: () => void;
+  onSkip: () => void;
+}
+
+interface Props extends PageProps {
+  timeOfDay: TimeOfDay;
+  icon?: IconName;
+  title: string;
+  message: string;
+  action: ActionProps;
+  /** Adds "Not now" below the action. */
+  onDecline?: () => void;
+}
+
+function BackHandler({ onBack }: Pick<Props, "onBack">): null {
+  useBackHandler(onBack);
+  return null;
+}
+
+export function OnboardingPage(props: Props): ReactElement {
+  const { pageIndex, onBack, onDecline } = props;
+  const styles = useStyles(createStyles);
+  const isCompact = useIsCompactHeight();
+  const heightShare = (onDecline ? 0.2 : 0.28) - (isCompact ? 0.08 : 0);
+  const illustrationWidth = Math.round(useSafeAreaFrame().height * heightShare);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          onBack={pageIndex > 0 ? onBack : undefined}
+          actions={
+            <Button
+              variant="quiet"
+              size="small"
+              title="Skip"
+              onPress={props.onSkip}
+              style={styles.skip}
+            />
+          }
+        />
+      }
+      footer={
+        <>
+          {props.hasError && <Banner tone="error" message="That didn’t work. Please try again." />}
+          <View
+            accessible
+            role="img"
+            aria-label={`Page ${pageIndex + 1} of ${PAGE_COUNT}`}
+            style={styles.dots}
+          >
+            {Array.from({ length: PAGE_COUNT }, (_, index) => (
+              <View key={index} style={[styles.dot, index === pageIndex && styles.currentDot]} />
+            ))}
+          </View>
+          <Button {...props.action} />
+          {onDecline && <Button variant="quiet" size="small" title="Not now" onPress={onDecline} />}
+        </>
+      }
+    >
+      {pageIndex > 0 && <BackHandler onBack={onBack} />}
+      <FadeIn key={props.title} durationMs={300} style={styles.page}>
+        <ArchLandscape timeOfDay={props.timeOfDay} icon={props.icon} width={illustrationWidth} />
+        <AppText
+          role="heading"
+          variant={isCompact ? "verse" : "screenTitle"}
+          align="center"
+          style={styles.title}
+        >
+          {props.title}
+        </AppText>
+        <AppText variant={isCompact ? "secondary" : "body"} color="textSecondary" align="center">
+          {props.message}
+        </AppText>
+      </FadeIn>
+    </Screen>
+  );
+}
