@@ -43,6 +43,8 @@ export default defineConfig(
       // Scripts and Expo configuration files run as CommonJS.
       "unicorn/prefer-module": "off",
       "unicorn/prefer-top-level-await": "off",
+      // It mistakes the `match` method of Redux action creators for String.prototype.match.
+      "unicorn/prefer-regexp-test": "off",
       // TypeScript requires the explicit `undefined` that this rule removes.
       "unicorn/no-useless-undefined": "off",
     },

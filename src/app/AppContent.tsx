@@ -17,7 +17,9 @@ export function AppContent(): ReactElement {
   const theme = useAppTheme();
   const gate = useAppSelector(selectOpenGate);
 
-  useEffect(() => dispatch(firstFrameRendered()), [dispatch]);
+  useEffect(() => {
+    dispatch(firstFrameRendered());
+  }, [dispatch]);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>

@@ -1,6 +1,7 @@
 import { createDeviceAppLifecycle } from "src/services/appLifecycle/deviceAppLifecycle";
 import { deviceClock } from "src/services/clock/deviceClock";
 import { DeviceDateTimePicker } from "src/services/dateTimePicker/DeviceDateTimePicker";
+import { createDeviceFirebaseClients } from "src/services/firebase/createDeviceFirebaseClients";
 import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel";
 import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
 import { deviceHaptics } from "src/services/haptics/deviceHaptics";
@@ -15,6 +16,7 @@ import { deviceStorage } from "src/services/storage/deviceStorage";
 
 export function createDeviceServices(): Services {
   return {
+    ...createDeviceFirebaseClients(),
     appLifecycle: createDeviceAppLifecycle(),
     clock: deviceClock,
     components: {

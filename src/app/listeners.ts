@@ -1,3 +1,4 @@
+import { startAuthListeners } from "src/redux/auth/authListeners";
 import { startDeviceListeners } from "src/redux/device/deviceListeners";
 import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
@@ -8,6 +9,7 @@ import type { Unsubscribe } from "src/services/Unsubscribe";
 /** Starts all work that follows an event rather than a tap. */
 export function startListeners(dispatch: AppDispatch): Unsubscribe {
   const subscriptions = [
+    ...dispatch(startAuthListeners()),
     ...dispatch(startDeviceListeners()),
     ...dispatch(startGateListeners()),
     ...dispatch(startGuardListeners()),

@@ -13,6 +13,10 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 
 const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconName }> = {
   Home: { active: "home", inactive: "home-outline" },
+  Feed: { active: "book", inactive: "book-outline" },
+  Prayer: { active: "flame", inactive: "flame-outline" },
+  Journal: { active: "create", inactive: "create-outline" },
+  Settings: { active: "settings", inactive: "settings-outline" },
 };
 
 export function TabNavigator(): ReactElement {

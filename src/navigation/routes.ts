@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { JournalEntry } from "contracts/rows";
+
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation reads the root param list from this global interface. */
 declare global {
   namespace ReactNavigation {
@@ -9,13 +11,33 @@ declare global {
 }
 /* eslint-enable */
 
+/** The initial values of a new journal entry. */
+export type JournalPrefill = Partial<
+  Pick<JournalEntry, "kind" | "title" | "body" | "prayedSince" | "linkedThoughtId" | "linkedLogId">
+>;
+
 export type TabParamList = {
   Home: undefined;
+  Feed: undefined;
+  Prayer: undefined;
+  Journal: undefined;
+  Settings: undefined;
 };
 
 export type RootStackParamList = {
+  Account: undefined;
   AppsToGuard: undefined;
+  GateOptions: undefined;
+  /** Saving a new entry marks the prayer request `answeredRequestId` as answered. */
+  JournalEditor: { entryId: string } | { prefill: JournalPrefill; answeredRequestId?: string };
   Onboarding: undefined;
+  Paywall: undefined;
+  PrayerSession: { sessionId: string };
+  PrivacyPolicy: undefined;
+  Reminders: undefined;
+  Subscription: undefined;
+  Terms: undefined;
+  ThoughtDetail: { thoughtId: string };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

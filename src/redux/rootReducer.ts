@@ -1,5 +1,6 @@
 import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 
+import { authReducer } from "src/redux/auth/authSlice";
 import { deviceReducer } from "src/redux/device/deviceSlice";
 import { gateReducer } from "src/redux/gate/gateSlice";
 import { guardReducer } from "src/redux/guard/guardSlice";
@@ -8,6 +9,7 @@ import { rowsReducer } from "src/redux/rows/rowSlices";
 import { settingsReducer } from "src/redux/settings/settingsSlice";
 
 const combinedReducer = combineReducers({
+  auth: authReducer,
   device: deviceReducer,
   gate: gateReducer,
   guard: guardReducer,
@@ -20,7 +22,7 @@ export type RootState = ReturnType<typeof combinedReducer>;
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   return combinedReducer(
-    localDataCleared.match(action) ? { device: state?.device } : state,
+    localDataCleared.match(action) ? { auth: state?.auth, device: state?.device } : state,
     action,
   );
 }

@@ -1,4 +1,4 @@
-import { addListener, type Action, type ThunkDispatch, type UnknownAction } from "@reduxjs/toolkit";
+import { addListener, type Action, type UnknownAction } from "@reduxjs/toolkit";
 
 import type { RootState } from "src/redux/rootReducer";
 import type { Database } from "src/services/database/Database";
@@ -13,7 +13,7 @@ export interface Dependencies extends Services {
 export interface AppDispatch {
   (action: Action<"listenerMiddleware/add">): Unsubscribe;
   <Result>(thunk: AppThunk<Result>): Result;
-  (action: UnknownAction): void;
+  (action: UnknownAction): UnknownAction;
 }
 
 export type AppThunk<Result = Promise<void>> = (

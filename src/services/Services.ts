@@ -1,6 +1,8 @@
 import type { ComponentType } from "react";
 
 import type { AppLifecycle } from "src/services/appLifecycle/AppLifecycle";
+import type { AuthClient } from "src/services/auth/AuthClient";
+import type { BackendClient } from "src/services/backend/BackendClient";
 import type { Clock } from "src/services/clock/Clock";
 import type { DateTimePickerProps } from "src/services/dateTimePicker/DateTimePicker";
 import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
@@ -23,6 +25,8 @@ export interface NativeComponents {
 /** Everything outside JavaScript that the app uses. The entry point passes it to `App`. */
 export interface Services {
   appLifecycle: AppLifecycle;
+  authClient: AuthClient;
+  backendClient: BackendClient;
   clock: Clock;
   components: NativeComponents;
   gateGuard: GateGuard;

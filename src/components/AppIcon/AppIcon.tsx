@@ -1,52 +1,34 @@
-import { ThemeProvider } from "@react-navigation/native";
 import type { ReactElement } from "react";
-import { Image, View } from "react-native";
+import { Image } from "react-native";
 
 import { styles } from "src/components/AppIcon/AppIcon.styles";
-import { AppText } from "src/components/AppText/AppText";
-import { hashSeed, selectItem } from "src/domain/gateContent";
+import { AppInitial } from "src/components/AppIcon/AppInitial";
 import type { SelectedApp } from "src/domain/guardedAppDrafts";
 import { useServices } from "src/hooks/useServices";
-import { appTileColors } from "src/style/colors";
-import { sceneTheme, useAppTheme } from "src/style/themes";
+import { useAppTheme } from "src/style/themes";
 
 interface Props {
   app: SelectedApp;
-  iconUri?: string | null;
+  iconUri: string | null | undefined;
 }
 
-export function AppIcon({ app: { label, platformToken }, iconUri }: Props): ReactElement {
+export function AppIcon({ app, iconUri }: Props): ReactElement {
   const { AppTokenLabel } = useServices().components;
   const { colors } = useAppTheme();
 
-  if (label === "") {
+  if (app.label === "") {
     return (
       <AppTokenLabel
         variant="icon"
-        platformToken={platformToken}
+        platformToken={app.platformToken}
         color={colors.text}
         style={styles.icon}
       />
     );
   }
-  if (iconUri) {
-    return (
-      <Image
-        aria-hidden
-        accessibilityIgnoresInvertColors
-        source={{ uri: iconUri }}
-        style={styles.icon}
-      />
-    );
-  }
-  const backgroundColor = selectItem(appTileColors, hashSeed(platformToken));
-  return (
-    <View aria-hidden style={[styles.icon, styles.tile, { backgroundColor }]}>
-      <ThemeProvider value={sceneTheme}>
-        <AppText variant="bodyStrong" allowFontScaling={false}>
-          {String.fromCodePoint(label.codePointAt(0) ?? 0)}
-        </AppText>
-      </ThemeProvider>
-    </View>
+  return iconUri ? (
+    <Image accessible={false} source={{ uri: iconUri }} style={styles.icon} />
+  ) : (
+    <AppInitial app={app} style={styles.icon} />
   );
 }

@@ -11,7 +11,7 @@ import { sceneTheme } from "src/style/themes";
 import { ThemeProvider } from "@react-navigation/native";
 
 /** A day whose sun is near the center, where the narrow arch shows it. */
-const DAY_INDEX = 15;
+const DAY_INDEX = 7;
 
 interface Props {
   timeOfDay: TimeOfDay;

@@ -52,6 +52,7 @@ export function Button({
 
   return (
     <Touchable
+      accessibilityRole="button"
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}

@@ -1,18 +1,11 @@
 import { memo, type ReactElement, useId } from "react";
 import { View } from "react-native";
-import Svg, {
-  Circle,
-  Defs,
-  LinearGradient,
-  Path,
-  RadialGradient,
-  Rect,
-  Stop,
-} from "react-native-svg";
+import Svg, { Circle, Defs, LinearGradient, Path, RadialGradient, Stop } from "react-native-svg";
 
 import {
   getHillPath,
   getSunX,
+  HORIZON_Y,
   SCENE_HEIGHT,
   SCENE_WIDTH,
   STARS,
@@ -62,7 +55,7 @@ export const Landscape = memo(function Landscape(props: Props): ReactElement {
             <Stop offset="1" stopColor={palette.sun} stopOpacity={0} />
           </RadialGradient>
         </Defs>
-        <Rect y={viewTop} width={SCENE_WIDTH} height={viewHeight - 40} fill={`url(#${skyId})`} />
+        <Path d={`M0 ${viewTop} H${SCENE_WIDTH} V${HORIZON_Y} H0 Z`} fill={`url(#${skyId})`} />
         {timeOfDay === "night" &&
           STARS.map(({ x, y, radius }) => (
             <Circle key={x} cx={x} cy={y} r={radius} fill={palette.sun} opacity={0.75} />

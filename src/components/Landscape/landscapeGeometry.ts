@@ -1,5 +1,7 @@
 export const SCENE_WIDTH = 350;
 export const SCENE_HEIGHT = 180;
+/** The sky ends here, below the lowest point of the farthest hill. */
+export const HORIZON_Y = 140;
 
 /** Returns a repeatable value from -1 to 1 for one feature of one day's scene. */
 function getVariation(dayIndex: number, featureIndex: number): number {

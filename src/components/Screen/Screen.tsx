@@ -1,4 +1,4 @@
-import { BottomTabBarHeightContext } from "@react-navigation/bottom-tabs";
+import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { type ReactElement, type ReactNode, use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -20,7 +20,7 @@ interface Props {
 export function Screen({ header, footer, layout = "scroll", children }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isAboveTabBar = use(BottomTabBarHeightContext) !== undefined;
+  const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
 
   return (
     <View

@@ -21,7 +21,7 @@ export function ScreenHeader({ title, onBack, actions }: Props): ReactElement {
   );
 
   return (
-    <View style={!onBack && styles.tabHeader}>
+    <View style={title !== undefined && !onBack && styles.tabHeader}>
       <View style={styles.row}>
         {onBack ? (
           <IconButton

@@ -40,7 +40,7 @@ export const { installationIdRead, invalidValueFound, launchFailed, launchSuccee
 /** Starts the work that Home and the Gate do not wait for. */
 export const firstFrameRendered = createAction("launch/firstFrameRendered");
 
-/** Resets every slice except `device`. Dispatch `launchApp` afterwards. */
+/** Resets every slice except `auth` and `device`. Dispatch `launchApp` afterwards. */
 export const localDataCleared = createAction("launch/localDataCleared");
 
 export const selectLaunchStatus = (state: RootState): LaunchStatus => state.launch.status;

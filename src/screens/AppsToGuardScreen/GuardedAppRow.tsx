@@ -43,6 +43,7 @@ export function GuardedAppRow(props: Props): ReactElement {
     <View>
       <View style={styles.row}>
         <Touchable
+          accessibilityRole="button"
           aria-expanded={isExpanded}
           onPress={() => setIsOpen(!isOpen)}
           style={styles.rowContent}

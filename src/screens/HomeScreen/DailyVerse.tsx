@@ -30,7 +30,12 @@ interface VerseActionProps {
 function VerseAction({ icon, title, onPress }: VerseActionProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Touchable aria-label={title} onPress={onPress} style={styles.verseAction}>
+    <Touchable
+      accessibilityRole="button"
+      aria-label={title}
+      onPress={onPress}
+      style={styles.verseAction}
+    >
       <Icon name={icon} />
       <AppText variant="label">{title}</AppText>
     </Touchable>
@@ -51,11 +56,7 @@ export function DailyVerse(): ReactElement {
   const sharedCardRef = useRef<View>(null);
 
   const save = useAsyncAction(() => dispatch(toggleSavedVerse(savedVerseId)));
-  const share = useAsyncAction(async () => {
-    if (sharedCardRef.current) {
-      await sharing.shareViewAsImage(sharedCardRef.current);
-    }
-  });
+  const share = useAsyncAction(() => sharing.shareViewAsImage(sharedCardRef));
 
   return (
     <>

@@ -34,6 +34,7 @@ export function HomeHeader(): ReactElement {
       </View>
       {isGuarding && (
         <Touchable
+          accessibilityRole="button"
           aria-label={`${appCount} guarded`}
           onPress={() => navigation.navigate("AppsToGuard")}
           style={styles.guardTarget}

@@ -6,7 +6,7 @@ import type { AppTheme } from "src/style/themes";
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     skip: { marginRight: -spacing.md },
-    page: { flexGrow: 1, justifyContent: "center", gap: spacing.md, paddingHorizontal: spacing.md },
+    page: { flexGrow: 1, justifyContent: "center", gap: spacing.md, paddingHorizontal: spacing.lg },
     title: { marginTop: spacing.lg },
     dots: {
       flexDirection: "row",

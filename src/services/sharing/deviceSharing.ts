@@ -8,8 +8,8 @@ export const deviceSharing: Sharing = {
   async shareText(text) {
     await Share.share({ message: text });
   },
-  async shareViewAsImage(view) {
-    const imagePath = await captureRef(view, { format: "png", result: "tmpfile" });
+  async shareViewAsImage(viewRef) {
+    const imagePath = await captureRef(viewRef, { format: "png", result: "tmpfile" });
     // captureRef returns a file URI on Android and a bare path on iOS.
     const imageUri = imagePath.startsWith("/") ? `file://${imagePath}` : imagePath;
     await shareAsync(imageUri, { mimeType: "image/png", UTI: "public.png" });

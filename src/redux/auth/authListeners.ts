@@ -1,0 +1,9 @@
+import { authUserChanged } from "src/redux/auth/authSlice";
+import type { AppThunk } from "src/redux/storeTypes";
+import type { Unsubscribe } from "src/services/Unsubscribe";
+
+export function startAuthListeners(): AppThunk<Unsubscribe[]> {
+  return (dispatch, _getState, { authClient }) => [
+    authClient.onUserChanged((user) => dispatch(authUserChanged(user))),
+  ];
+}
