@@ -1,0 +1,55 @@
+import { initializeApp } from "firebase/app";
+import { browserLocalPersistence, initializeAuth } from "firebase/auth";
+import { getFunctions } from "firebase/functions";
+
+import { createBrowserStorage } from "dev/browser/browserStorage";
+import { type BrowserSystemUi, createBrowserSystemUi } from "dev/browser/browserSystemUi";
+import { createPersistedStateFactory } from "dev/browser/persistedState";
+import { connectToEmulators, emulatorFirebaseOptions } from "dev/connectToEmulators";
+import { createFakePhone, type FakePhone } from "dev/fakes/createFakePhone";
+import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
+import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { consoleLogger } from "src/services/logger/consoleLogger";
+
+export interface BrowserPhone extends FakePhone {
+  /** Each phone id has its own storage, operating system state and sign-in. */
+  phoneId: string;
+  systemUi: BrowserSystemUi;
+  /** Erases this phone and reloads the page. */
+  resetPhone(): Promise<void>;
+}
+
+export function createBrowserPhone(phoneId: string): BrowserPhone {
+  const name = `doorpost-phone-${phoneId}`;
+  const systemUi = createBrowserSystemUi();
+  const storage = createBrowserStorage(name);
+  const firebaseApp = initializeApp(emulatorFirebaseOptions, name);
+  const auth = initializeAuth(firebaseApp, { persistence: browserLocalPersistence });
+  const functions = getFunctions(firebaseApp);
+  connectToEmulators(auth, functions);
+
+  const phone = createFakePhone({
+    authClient: createFirebaseAuthClient(auth, { url: location.origin }),
+    backendClient: createFirebaseBackendClient(functions),
+    createState: createPersistedStateFactory(name),
+    createUuid: () => crypto.randomUUID(),
+    logger: consoleLogger,
+    storage,
+    systemUi,
+    timeZone: new Intl.DateTimeFormat().resolvedOptions().timeZone,
+  });
+
+  return {
+    ...phone,
+    phoneId,
+    systemUi,
+    async resetPhone() {
+      await auth.signOut();
+      await storage.multiRemove([...(await storage.getAllKeys())]);
+      for (const key of Object.keys(localStorage).filter((item) => item.startsWith(`${name}:`))) {
+        localStorage.removeItem(key);
+      }
+      location.reload();
+    },
+  };
+}

@@ -1,0 +1,12 @@
+import { createObservableState, type CreateState } from "dev/fakes/observableState";
+
+/** The operating system's state outlives a reload, which is the app's cold start. */
+export function createPersistedStateFactory(keyPrefix: string): CreateState {
+  return (name, initialState) => {
+    const key = `${keyPrefix}:${name}`;
+    const storedState = JSON.parse(localStorage.getItem(key) ?? "{}") as object;
+    const state = createObservableState({ ...initialState, ...storedState });
+    state.subscribe(() => localStorage.setItem(key, JSON.stringify(state.get())));
+    return state;
+  };
+}

@@ -1,0 +1,65 @@
+import { applyAirplaneMode } from "dev/fakes/airplaneMode";
+import { createFakeAppLifecycle, type FakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
+import { FakeAppTokenLabel } from "dev/fakes/FakeAppTokenLabel";
+import { createFakeClock, type FakeClock } from "dev/fakes/fakeClock";
+import { FakeDateTimePicker } from "dev/fakes/FakeDateTimePicker";
+import { createFakeGateGuard, type FakeGateGuard } from "dev/fakes/fakeGateGuard";
+import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
+import { createFakeLinks, type FakeLinks } from "dev/fakes/fakeLinks";
+import { createFakeNetworkStatus, type FakeNetworkStatus } from "dev/fakes/fakeNetworkStatus";
+import {
+  createFakeNotificationPermission,
+  type FakeNotificationPermission,
+} from "dev/fakes/fakeNotificationPermission";
+import { createFakeSharing } from "dev/fakes/fakeSharing";
+import type { CreateState } from "dev/fakes/observableState";
+import type { SystemUi } from "dev/fakes/SystemUi";
+import type { Services } from "src/services/Services";
+
+/** What differs between the browser and a test. */
+export interface FakePhoneOptions extends Pick<
+  Services,
+  "authClient" | "backendClient" | "logger" | "storage"
+> {
+  createState: CreateState;
+  createUuid: () => string;
+  systemUi: SystemUi;
+  timeZone: string;
+}
+
+/** The app's services, with the controls through which the simulator and tests drive them. */
+export interface FakePhone extends Services {
+  appLifecycle: FakeAppLifecycle;
+  clock: FakeClock;
+  gateGuard: FakeGateGuard;
+  links: FakeLinks;
+  networkStatus: FakeNetworkStatus;
+  notificationPermission: FakeNotificationPermission;
+}
+
+export function createFakePhone(options: FakePhoneOptions): FakePhone {
+  const { createState, systemUi } = options;
+  const appLifecycle = createFakeAppLifecycle();
+  const clock = createFakeClock(createState, options.timeZone);
+  const identifiers = createFakeIdentifiers(createState, options.createUuid);
+  const networkStatus = createFakeNetworkStatus(createState);
+
+  return {
+    ...applyAirplaneMode(options, networkStatus),
+    appLifecycle,
+    clock,
+    components: {
+      AppTokenLabel: FakeAppTokenLabel,
+      DateTimePicker: FakeDateTimePicker,
+    },
+    gateGuard: createFakeGateGuard({ appLifecycle, clock, createState, identifiers }, systemUi),
+    haptics: { playSuccess: () => undefined, playTap: () => undefined },
+    identifiers,
+    links: createFakeLinks(systemUi),
+    logger: options.logger,
+    networkStatus,
+    notificationPermission: createFakeNotificationPermission(createState, systemUi),
+    sharing: createFakeSharing(systemUi),
+    storage: options.storage,
+  };
+}

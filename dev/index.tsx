@@ -1,0 +1,18 @@
+import { registerRootComponent } from "expo";
+
+import { createBrowserPhone } from "dev/browser/createBrowserPhone";
+import { loadSystemFont } from "dev/browser/loadSystemFont";
+import { Simulator } from "dev/simulator/Simulator";
+import { App } from "src/app/App";
+
+const phone = createBrowserPhone(new URLSearchParams(location.search).get("phone") ?? "1");
+loadSystemFont();
+
+// For the screenshot script and the browser's console.
+Object.assign(globalThis, { phone });
+
+registerRootComponent(() => (
+  <Simulator phone={phone}>
+    <App services={phone} />
+  </Simulator>
+));

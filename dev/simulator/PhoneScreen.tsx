@@ -1,0 +1,55 @@
+import { ThemeProvider } from "@react-navigation/native";
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import {
+  type Metrics,
+  SafeAreaFrameContext,
+  SafeAreaInsetsContext,
+} from "react-native-safe-area-context";
+
+import type { BrowserPhone } from "dev/browser/createBrowserPhone";
+import { APP_SWITCHER, DOORPOST } from "dev/fakes/fakeAppLifecycle";
+import { OtherApp } from "dev/simulator/OtherApp";
+import { createStyles } from "dev/simulator/Simulator.styles";
+import { SystemDialogs } from "dev/simulator/SystemDialogs";
+import { useObservableState } from "dev/simulator/useObservableState";
+import { useSimulatedTime } from "dev/simulator/useSimulatedTime";
+import { AppText } from "src/components/AppText/AppText";
+import { Icon } from "src/components/Icon/Icon";
+import { useStyles } from "src/hooks/useStyles";
+import { sceneTheme } from "src/style/themes";
+
+interface Props {
+  phone: BrowserPhone;
+  metrics: Metrics;
+  children: ReactNode;
+}
+
+export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Props): ReactElement {
+  const styles = useStyles(createStyles);
+  const { foregroundApp } = useObservableState(phone.appLifecycle.state);
+  const localTime = useSimulatedTime(phone.clock);
+  const isAppVisible = foregroundApp === DOORPOST || foregroundApp === APP_SWITCHER;
+
+  return (
+    <View style={[styles.screen, { width: frame.width, height: frame.height }]}>
+      <SafeAreaFrameContext value={frame}>
+        <SafeAreaInsetsContext value={insets}>
+          <View aria-hidden={!isAppVisible} style={StyleSheet.absoluteFill}>
+            {children}
+          </View>
+        </SafeAreaInsetsContext>
+      </SafeAreaFrameContext>
+      <ThemeProvider value={sceneTheme}>
+        {!isAppVisible && <OtherApp phone={phone} foregroundApp={foregroundApp} />}
+        {insets.top > 0 && (
+          <View aria-hidden style={[styles.statusBar, { height: insets.top }]}>
+            <AppText variant="label">{localTime.slice(11)}</AppText>
+            <Icon name="battery-full" />
+          </View>
+        )}
+      </ThemeProvider>
+      <SystemDialogs systemUi={phone.systemUi} />
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import { ThemeProvider } from "@react-navigation/native";
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useColorScheme, useWindowDimensions, View } from "react-native";
+
+import type { BrowserPhone } from "dev/browser/createBrowserPhone";
+import { SimulatorPanel } from "dev/simulator/panel/SimulatorPanel";
+import { getPhoneMetrics, isPhoneSizedWindow } from "dev/simulator/phoneMetrics";
+import { PhoneScreen } from "dev/simulator/PhoneScreen";
+import { createStyles } from "dev/simulator/Simulator.styles";
+import { Icon } from "src/components/Icon/Icon";
+import { Touchable } from "src/components/Touchable/Touchable";
+import { darkTheme, lightTheme } from "src/style/themes";
+
+interface Props {
+  phone: BrowserPhone;
+  /** The app. */
+  children: ReactNode;
+}
+
+/** Plays the phone around the app: its screen, its other apps and a panel of controls. */
+export function Simulator({ phone, children }: Props): ReactElement {
+  const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
+  const styles = createStyles(theme);
+  const windowSize = useWindowDimensions();
+  const fillsWindow = isPhoneSizedWindow(windowSize);
+  const [isPanelOpen, setIsPanelOpen] = useState(false);
+
+  return (
+    <ThemeProvider value={theme}>
+      <View style={styles.desk}>
+        <View testID="phone" style={!fillsWindow && styles.phoneBody}>
+          <PhoneScreen phone={phone} metrics={getPhoneMetrics(windowSize, location.search)}>
+            {children}
+          </PhoneScreen>
+        </View>
+        {(isPanelOpen || !fillsWindow) && (
+          <View testID="panel" style={fillsWindow ? styles.coveringPanel : styles.sidePanel}>
+            <SimulatorPanel phone={phone} />
+          </View>
+        )}
+        {fillsWindow && (
+          <Touchable
+            accessibilityRole="button"
+            aria-label={isPanelOpen ? "Close simulator panel" : "Open simulator panel"}
+            onPress={() => setIsPanelOpen(!isPanelOpen)}
+            style={styles.panelButton}
+          >
+            <Icon name={isPanelOpen ? "close" : "options"} color="onPrimary" size={14} />
+          </Touchable>
+        )}
+      </View>
+    </ThemeProvider>
+  );
+}

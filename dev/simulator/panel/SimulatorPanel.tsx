@@ -1,0 +1,24 @@
+import type { ReactElement } from "react";
+import { ScrollView } from "react-native";
+
+import { LauncherSection } from "dev/simulator/panel/LauncherSection";
+import type { SectionProps } from "dev/simulator/panel/PanelControls";
+import { PermissionsSection } from "dev/simulator/panel/PermissionsSection";
+import { PhoneSection } from "dev/simulator/panel/PhoneSection";
+import { createStyles } from "dev/simulator/panel/SimulatorPanel.styles";
+import { TimeSection } from "dev/simulator/panel/TimeSection";
+import { AppText } from "src/components/AppText/AppText";
+import { useStyles } from "src/hooks/useStyles";
+
+export function SimulatorPanel({ phone }: SectionProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
+      <AppText variant="sectionTitle">Simulated phone {phone.phoneId}</AppText>
+      <LauncherSection phone={phone} />
+      <TimeSection phone={phone} />
+      <PermissionsSection phone={phone} />
+      <PhoneSection phone={phone} />
+    </ScrollView>
+  );
+}

@@ -1,0 +1,7 @@
+import { useSyncExternalStore } from "react";
+
+import type { ObservableState } from "dev/fakes/observableState";
+
+export function useObservableState<State>(state: ObservableState<State>): State {
+  return useSyncExternalStore(state.subscribe, state.get);
+}
