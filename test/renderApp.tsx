@@ -1,0 +1,64 @@
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+
+import { getSampleApp } from "dev/fakes/sampleApps";
+import { App } from "src/app/App";
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
+
+const METRICS = {
+  frame: { x: 0, y: 0, width: 390, height: 844 },
+  insets: { top: 47, bottom: 34, left: 0, right: 0 },
+};
+
+/** Fires the timers of the next `durationMs` and settles the promises that they start. */
+export async function advanceTimeBy(durationMs: number) {
+  await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Runs `action`, such as an event from the operating system, and settles its effects. */
+export async function perform(action: () => unknown) {
+  await act(async () => void (await action()));
+  await advanceTimeBy(0);
+}
+
+/** Starts the whole app on `phone`: the real navigator, store and database. */
+export async function launchApp(phone: TestPhone) {
+  render(
+    <SafeAreaProvider initialMetrics={METRICS}>
+      <App services={phone} />
+    </SafeAreaProvider>,
+  );
+  await advanceTimeBy(0);
+  await advanceTimeBy(0);
+}
+
+export async function renderApp(options?: TestPhoneOptions) {
+  const phone = await createTestPhone(options);
+  await launchApp(phone);
+  return phone;
+}
+
+/** Kills the app and starts it again on the same phone. */
+export async function restartApp(phone: TestPhone) {
+  screen.unmount();
+  await launchApp(phone);
+}
+
+export async function press(name: string | RegExp, role = "button") {
+  await perform(() => fireEvent.press(screen.getByRole(role, { name })));
+}
+
+export async function typeText(label: string | RegExp, text: string) {
+  await perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
+}
+
+/** Sets the value of the DateTimeRow that has `label`. */
+export async function pickDateTime(label: string, value: string) {
+  await press(new RegExp(`^${label}`));
+  const picker = screen.getByLabelText(`${label} picker`);
+  await perform(() => picker.props.onChange({ target: { value } }));
+}
+
+export async function openSampleApp(phone: TestPhone, label = "Instagram") {
+  await perform(() => phone.appLifecycle.showApp(getSampleApp(label).platformToken));
+}
