@@ -1,5 +1,6 @@
 import { startAuthListeners } from "src/redux/auth/authListeners";
 import { startDeviceListeners } from "src/redux/device/deviceListeners";
+import { startEntitlementListeners } from "src/redux/entitlement/entitlementListeners";
 import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
@@ -11,6 +12,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
   const subscriptions = [
     ...dispatch(startAuthListeners()),
     ...dispatch(startDeviceListeners()),
+    ...dispatch(startEntitlementListeners()),
     ...dispatch(startGateListeners()),
     ...dispatch(startGuardListeners()),
     ...dispatch(startRowListeners()),

@@ -2,6 +2,7 @@ import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 
 import { authReducer } from "src/redux/auth/authSlice";
 import { deviceReducer } from "src/redux/device/deviceSlice";
+import { entitlementReducer } from "src/redux/entitlement/entitlementSlice";
 import { gateReducer } from "src/redux/gate/gateSlice";
 import { guardReducer } from "src/redux/guard/guardSlice";
 import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
@@ -11,6 +12,7 @@ import { settingsReducer } from "src/redux/settings/settingsSlice";
 const combinedReducer = combineReducers({
   auth: authReducer,
   device: deviceReducer,
+  entitlement: entitlementReducer,
   gate: gateReducer,
   guard: guardReducer,
   launch: launchReducer,
