@@ -11,6 +11,7 @@ import {
   createFakeNotificationPermission,
   type FakeNotificationPermission,
 } from "dev/fakes/fakeNotificationPermission";
+import { createFakeOwnerPrivacy, type FakeOwnerPrivacy } from "dev/fakes/fakeOwnerPrivacy";
 import { createFakeSharing } from "dev/fakes/fakeSharing";
 import type { CreateState } from "dev/fakes/observableState";
 import type { SystemUi } from "dev/fakes/SystemUi";
@@ -35,6 +36,7 @@ export interface FakePhone extends Services {
   links: FakeLinks;
   networkStatus: FakeNetworkStatus;
   notificationPermission: FakeNotificationPermission;
+  ownerPrivacy: FakeOwnerPrivacy;
 }
 
 export function createFakePhone(options: FakePhoneOptions): FakePhone {
@@ -59,6 +61,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     logger: options.logger,
     networkStatus,
     notificationPermission: createFakeNotificationPermission(createState, systemUi),
+    ownerPrivacy: createFakeOwnerPrivacy(createState, systemUi),
     sharing: createFakeSharing(systemUi),
     storage: options.storage,
   };

@@ -10,6 +10,7 @@ import { deviceLinks } from "src/services/links/deviceLinks";
 import { consoleLogger } from "src/services/logger/consoleLogger";
 import { createDeviceNetworkStatus } from "src/services/network/deviceNetworkStatus";
 import { deviceNotificationPermission } from "src/services/notificationPermission/deviceNotificationPermission";
+import { deviceOwnerPrivacy } from "src/services/ownerPrivacy/deviceOwnerPrivacy";
 import type { Services } from "src/services/Services";
 import { deviceSharing } from "src/services/sharing/deviceSharing";
 import { deviceStorage } from "src/services/storage/deviceStorage";
@@ -30,6 +31,7 @@ export function createDeviceServices(): Services {
     logger: consoleLogger,
     networkStatus: createDeviceNetworkStatus(),
     notificationPermission: deviceNotificationPermission,
+    ownerPrivacy: deviceOwnerPrivacy,
     sharing: deviceSharing,
     storage: deviceStorage,
   };

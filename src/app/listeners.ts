@@ -3,6 +3,7 @@ import { startDeviceListeners } from "src/redux/device/deviceListeners";
 import { startEntitlementListeners } from "src/redux/entitlement/entitlementListeners";
 import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
+import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
 import type { Unsubscribe } from "src/services/Unsubscribe";
@@ -15,6 +16,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startEntitlementListeners()),
     ...dispatch(startGateListeners()),
     ...dispatch(startGuardListeners()),
+    ...dispatch(startJournalLockListeners()),
     ...dispatch(startRowListeners()),
   ];
   return () => {

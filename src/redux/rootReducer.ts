@@ -5,6 +5,7 @@ import { deviceReducer } from "src/redux/device/deviceSlice";
 import { entitlementReducer } from "src/redux/entitlement/entitlementSlice";
 import { gateReducer } from "src/redux/gate/gateSlice";
 import { guardReducer } from "src/redux/guard/guardSlice";
+import { journalLockReducer } from "src/redux/journalLock/journalLockSlice";
 import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
 import { rowsReducer } from "src/redux/rows/rowSlices";
 import { settingsReducer } from "src/redux/settings/settingsSlice";
@@ -15,6 +16,7 @@ const combinedReducer = combineReducers({
   entitlement: entitlementReducer,
   gate: gateReducer,
   guard: guardReducer,
+  journalLock: journalLockReducer,
   launch: launchReducer,
   rows: rowsReducer,
   settings: settingsReducer,

@@ -13,6 +13,7 @@ import type { Links } from "src/services/links/Links";
 import type { Logger } from "src/services/logger/Logger";
 import type { NetworkStatus } from "src/services/network/NetworkStatus";
 import type { NotificationPermission } from "src/services/notificationPermission/NotificationPermission";
+import type { OwnerPrivacy } from "src/services/ownerPrivacy/OwnerPrivacy";
 import type { Sharing } from "src/services/sharing/Sharing";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
@@ -36,6 +37,7 @@ export interface Services {
   logger: Logger;
   networkStatus: NetworkStatus;
   notificationPermission: NotificationPermission;
+  ownerPrivacy: OwnerPrivacy;
   sharing: Sharing;
   storage: KeyValueStorage;
 }

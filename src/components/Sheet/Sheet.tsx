@@ -1,5 +1,5 @@
 import { Portal } from "@gorhom/portal";
-import { type ReactElement, type ReactNode, useEffect } from "react";
+import { createContext, type ReactElement, type ReactNode, use, useEffect } from "react";
 import { Keyboard } from "react-native";
 
 import { SheetPanel } from "src/components/Sheet/SheetPanel";
@@ -12,11 +12,18 @@ export interface SheetProps {
   children: ReactNode;
 }
 
+/** True below a cover, such as the journal lock, which a sheet would otherwise appear above. */
+export const AreSheetsHiddenContext = createContext(false);
+
 /**
  * A bottom sheet that is open while it is mounted. It is not a Modal, because a Modal has its own
  * window and would cover the Gate.
  */
-export function Sheet(props: SheetProps): ReactElement {
+export function Sheet(props: SheetProps): ReactElement | null {
+  return use(AreSheetsHiddenContext) ? null : <VisibleSheet {...props} />;
+}
+
+function VisibleSheet(props: SheetProps): ReactElement {
   useBackHandler(props.onDismiss);
   useEffect(() => Keyboard.dismiss(), []);
 

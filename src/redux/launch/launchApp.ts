@@ -1,5 +1,6 @@
 import { readClock } from "src/redux/device/deviceListeners";
 import { refreshPendingRequest } from "src/redux/gate/gateThunks";
+import { loadJournalLock } from "src/redux/journalLock/journalLockThunks";
 import { installationIdRead, launchFailed, launchSucceeded } from "src/redux/launch/launchSlice";
 import { loadRecentGateEvents, loadTable } from "src/redux/rows/loadRows";
 import { loadSettings } from "src/redux/settings/settingsSlice";
@@ -16,6 +17,7 @@ export function launchApp(): AppThunk {
       const [installationId] = await Promise.all([
         identifiers.getInstallationId(),
         dispatch(loadSettings()),
+        dispatch(loadJournalLock()),
         dispatch(loadRecentGateEvents()),
         ...LAUNCH_TABLES.map((table) => dispatch(loadTable(table))),
       ]);
