@@ -7,6 +7,7 @@ import { TabNavigator } from "src/navigation/TabNavigator";
 import { selectSettings } from "src/redux/settings/settingsSlice";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
+import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -24,6 +25,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="AppsToGuard" component={AppsToGuardScreen} />
+      <Stack.Screen name="Translation" component={TranslationScreen} />
     </Stack.Navigator>
   );
 }

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import type { TabParamList } from "src/navigation/routes";
 import { HomeScreen } from "src/screens/HomeScreen/HomeScreen";
+import { SettingsScreen } from "src/screens/SettingsScreen/SettingsScreen";
 import { size } from "src/style/layout";
 import { useAppTheme } from "src/style/themes";
 import { typography } from "src/style/typography";
@@ -43,6 +44,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

@@ -38,6 +38,7 @@ export type RootStackParamList = {
   Subscription: undefined;
   Terms: undefined;
   ThoughtDetail: { thoughtId: string };
+  Translation: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 
