@@ -9,6 +9,7 @@ import { journalLockReducer } from "src/redux/journalLock/journalLockSlice";
 import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
 import { rowsReducer } from "src/redux/rows/rowSlices";
 import { settingsReducer } from "src/redux/settings/settingsSlice";
+import { syncReducer } from "src/redux/sync/syncSlice";
 
 const combinedReducer = combineReducers({
   auth: authReducer,
@@ -20,6 +21,7 @@ const combinedReducer = combineReducers({
   launch: launchReducer,
   rows: rowsReducer,
   settings: settingsReducer,
+  sync: syncReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;
