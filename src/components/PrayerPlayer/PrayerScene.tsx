@@ -1,0 +1,66 @@
+import { ThemeProvider } from "@react-navigation/native";
+import { StatusBar } from "expo-status-bar";
+import { type ReactElement, type ReactNode, useId } from "react";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
+import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+
+import type { PrayerFocus } from "contracts/content";
+import { Landscape } from "src/components/Landscape/Landscape";
+import { sceneStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
+import { PRAYER_FOCUS_SCENES } from "src/domain/prayerSessions";
+import { useAppSelector } from "src/hooks/store";
+import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
+import { selectDayIndex } from "src/redux/device/deviceSlice";
+import { landscapePalettes } from "src/style/colors";
+import { sceneTheme } from "src/style/themes";
+
+/** The landscape's share of the window height. */
+const LANDSCAPE_FRACTION = { compact: 0.29, regular: 0.35 };
+
+interface Props {
+  focus: PrayerFocus;
+  /** Drawn on the sky. */
+  header?: ReactNode;
+  /** Drawn on the nearest hill. */
+  children: ReactNode;
+}
+
+/** The full-screen landscape of a prayer session, dark in both themes. */
+export function PrayerScene({ focus, header, children }: Props): ReactElement {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const dayIndex = useAppSelector(selectDayIndex);
+  const shadeId = useId();
+  const timeOfDay = PRAYER_FOCUS_SCENES[focus];
+  const { nearHill } = landscapePalettes[timeOfDay];
+  const height = Math.round(
+    frame.height * LANDSCAPE_FRACTION[useIsCompactHeight() ? "compact" : "regular"],
+  );
+
+  return (
+    <ThemeProvider value={sceneTheme}>
+      <StatusBar style="light" />
+      <View style={[sceneStyles.scene, { backgroundColor: nearHill, paddingBottom: insets.bottom }]}>
+        <View style={{ minHeight: height, paddingTop: insets.top }}>
+          <View aria-hidden style={StyleSheet.absoluteFill}>
+            <Landscape timeOfDay={timeOfDay} dayIndex={dayIndex} width={frame.width} height={height} />
+            {/* Darkens the top of the sky, so that the header keeps its contrast. */}
+            <Svg width={frame.width} height={height} style={StyleSheet.absoluteFill}>
+              <Defs>
+                <LinearGradient id={shadeId} x1="0" y1="0" x2="0" y2="1">
+                  <Stop offset="0" stopColor={nearHill} stopOpacity={0.85} />
+                  <Stop offset="0.3" stopColor={nearHill} stopOpacity={0.6} />
+                  <Stop offset="0.65" stopColor={nearHill} stopOpacity={0} />
+                </LinearGradient>
+              </Defs>
+              <Rect width={frame.width} height={height} fill={`url(#${shadeId})`} />
+            </Svg>
+          </View>
+          {header}
+        </View>
+        {children}
+      </View>
+    </ThemeProvider>
+  );
+}
