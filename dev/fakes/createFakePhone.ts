@@ -5,6 +5,7 @@ import { createFakeClock, type FakeClock } from "dev/fakes/fakeClock";
 import { FakeDateTimePicker } from "dev/fakes/FakeDateTimePicker";
 import { createFakeGateGuard, type FakeGateGuard } from "dev/fakes/fakeGateGuard";
 import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
+import { createFakeKeepAwake, type FakeKeepAwake } from "dev/fakes/fakeKeepAwake";
 import { createFakeLinks, type FakeLinks } from "dev/fakes/fakeLinks";
 import { createFakeNetworkStatus, type FakeNetworkStatus } from "dev/fakes/fakeNetworkStatus";
 import {
@@ -13,6 +14,7 @@ import {
 } from "dev/fakes/fakeNotificationPermission";
 import { createFakeOwnerPrivacy, type FakeOwnerPrivacy } from "dev/fakes/fakeOwnerPrivacy";
 import { createFakeSharing } from "dev/fakes/fakeSharing";
+import { createFakeSpeech, type FakeSpeech } from "dev/fakes/fakeSpeech";
 import type { CreateState } from "dev/fakes/observableState";
 import type { SystemUi } from "dev/fakes/SystemUi";
 import type { Services } from "src/services/Services";
@@ -33,10 +35,12 @@ export interface FakePhone extends Services {
   appLifecycle: FakeAppLifecycle;
   clock: FakeClock;
   gateGuard: FakeGateGuard;
+  keepAwake: FakeKeepAwake;
   links: FakeLinks;
   networkStatus: FakeNetworkStatus;
   notificationPermission: FakeNotificationPermission;
   ownerPrivacy: FakeOwnerPrivacy;
+  speech: FakeSpeech;
 }
 
 export function createFakePhone(options: FakePhoneOptions): FakePhone {
@@ -57,12 +61,14 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     gateGuard: createFakeGateGuard({ appLifecycle, clock, createState, identifiers }, systemUi),
     haptics: { playSuccess: () => undefined, playTap: () => undefined },
     identifiers,
+    keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(systemUi),
     logger: options.logger,
     networkStatus,
     notificationPermission: createFakeNotificationPermission(createState, systemUi),
     ownerPrivacy: createFakeOwnerPrivacy(createState, systemUi),
     sharing: createFakeSharing(systemUi),
+    speech: createFakeSpeech(),
     storage: options.storage,
   };
 }

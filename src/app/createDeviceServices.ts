@@ -6,6 +6,7 @@ import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel"
 import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
 import { deviceHaptics } from "src/services/haptics/deviceHaptics";
 import { deviceIdentifiers } from "src/services/identifiers/deviceIdentifiers";
+import { deviceKeepAwake } from "src/services/keepAwake/deviceKeepAwake";
 import { deviceLinks } from "src/services/links/deviceLinks";
 import { consoleLogger } from "src/services/logger/consoleLogger";
 import { createDeviceNetworkStatus } from "src/services/network/deviceNetworkStatus";
@@ -13,6 +14,7 @@ import { deviceNotificationPermission } from "src/services/notificationPermissio
 import { deviceOwnerPrivacy } from "src/services/ownerPrivacy/deviceOwnerPrivacy";
 import type { Services } from "src/services/Services";
 import { deviceSharing } from "src/services/sharing/deviceSharing";
+import { deviceSpeech } from "src/services/speech/deviceSpeech";
 import { deviceStorage } from "src/services/storage/deviceStorage";
 
 export function createDeviceServices(): Services {
@@ -27,12 +29,14 @@ export function createDeviceServices(): Services {
     gateGuard: createDeviceGateGuard(),
     haptics: deviceHaptics,
     identifiers: deviceIdentifiers,
+    keepAwake: deviceKeepAwake,
     links: deviceLinks,
     logger: consoleLogger,
     networkStatus: createDeviceNetworkStatus(),
     notificationPermission: deviceNotificationPermission,
     ownerPrivacy: deviceOwnerPrivacy,
     sharing: deviceSharing,
+    speech: deviceSpeech,
     storage: deviceStorage,
   };
 }

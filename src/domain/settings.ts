@@ -12,6 +12,7 @@ export const settingsSchema = v.object({
   acknowledgedInvalidKeys: v.optional(v.array(v.string()), []),
   translation: v.optional(v.picklist(TRANSLATIONS), "WEB"),
   theme: v.optional(v.picklist(THEME_PREFERENCES), "system"),
+  isReadAloudEnabled: v.optional(v.boolean(), false),
   defaultGateTiming: v.optional(
     v.object({ waitSeconds: waitSecondsSchema, unlockWindowMin: unlockWindowMinSchema }),
     DEFAULT_GATE_TIMING,

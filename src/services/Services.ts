@@ -9,12 +9,14 @@ import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
 import type { GateGuard } from "src/services/gateGuard/GateGuard";
 import type { Haptics } from "src/services/haptics/Haptics";
 import type { Identifiers } from "src/services/identifiers/Identifiers";
+import type { KeepAwake } from "src/services/keepAwake/KeepAwake";
 import type { Links } from "src/services/links/Links";
 import type { Logger } from "src/services/logger/Logger";
 import type { NetworkStatus } from "src/services/network/NetworkStatus";
 import type { NotificationPermission } from "src/services/notificationPermission/NotificationPermission";
 import type { OwnerPrivacy } from "src/services/ownerPrivacy/OwnerPrivacy";
 import type { Sharing } from "src/services/sharing/Sharing";
+import type { Speech } from "src/services/speech/Speech";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
 /** Components that only a phone can draw. */
@@ -33,11 +35,13 @@ export interface Services {
   gateGuard: GateGuard;
   haptics: Haptics;
   identifiers: Identifiers;
+  keepAwake: KeepAwake;
   links: Links;
   logger: Logger;
   networkStatus: NetworkStatus;
   notificationPermission: NotificationPermission;
   ownerPrivacy: OwnerPrivacy;
   sharing: Sharing;
+  speech: Speech;
   storage: KeyValueStorage;
 }

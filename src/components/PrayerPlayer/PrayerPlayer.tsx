@@ -80,7 +80,10 @@ export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): 
   const position = `Step ${stepIndex + 1} of ${session.steps.length}`;
 
   return (
-    <PrayerScene focus={session.focus} header={<PlayerHeader session={session} onEnd={endSession} />}>
+    <PrayerScene
+      focus={session.focus}
+      header={<PlayerHeader session={session} onEnd={endSession} />}
+    >
       {!isCovered && <BackHandler onBack={endSession} />}
       <PlayerStep
         key={stepIndex}

@@ -41,10 +41,17 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
   return (
     <ThemeProvider value={sceneTheme}>
       <StatusBar style="light" />
-      <View style={[sceneStyles.scene, { backgroundColor: nearHill, paddingBottom: insets.bottom }]}>
+      <View
+        style={[sceneStyles.scene, { backgroundColor: nearHill, paddingBottom: insets.bottom }]}
+      >
         <View style={{ minHeight: height, paddingTop: insets.top }}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
-            <Landscape timeOfDay={timeOfDay} dayIndex={dayIndex} width={frame.width} height={height} />
+            <Landscape
+              timeOfDay={timeOfDay}
+              dayIndex={dayIndex}
+              width={frame.width}
+              height={height}
+            />
             {/* Darkens the top of the sky, so that the header keeps its contrast. */}
             <Svg width={frame.width} height={height} style={StyleSheet.absoluteFill}>
               <Defs>

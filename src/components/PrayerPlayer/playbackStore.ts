@@ -13,9 +13,8 @@ export type PlaybackStore = Store<Playback, PlaybackAction>;
 
 /** Each player has its own store, so that a tick re-renders only the components that select it. */
 export function createPlaybackStore(steps: PrayerStep[]): PlaybackStore {
-  return createStore(
-    (playback: Playback | undefined, action: PlaybackAction) =>
-      playback ? reducePlayback(steps, playback, action) : INITIAL_PLAYBACK,
+  return createStore((playback: Playback | undefined, action: PlaybackAction) =>
+    playback ? reducePlayback(steps, playback, action) : INITIAL_PLAYBACK,
   );
 }
 
