@@ -5,6 +5,7 @@ import { LauncherSection } from "dev/simulator/panel/LauncherSection";
 import type { SectionProps } from "dev/simulator/panel/PanelControls";
 import { PermissionsSection } from "dev/simulator/panel/PermissionsSection";
 import { PhoneSection } from "dev/simulator/panel/PhoneSection";
+import { SampleDataSection } from "dev/simulator/panel/SampleDataSection";
 import { createStyles } from "dev/simulator/panel/SimulatorPanel.styles";
 import { TimeSection } from "dev/simulator/panel/TimeSection";
 import { AppText } from "src/components/AppText/AppText";
@@ -18,6 +19,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactElement {
       <LauncherSection phone={phone} />
       <TimeSection phone={phone} />
       <PermissionsSection phone={phone} />
+      <SampleDataSection phone={phone} />
       <PhoneSection phone={phone} />
     </ScrollView>
   );
