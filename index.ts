@@ -4,13 +4,14 @@ import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-c
 
 import { App } from "src/app/App";
 import { createDeviceServices } from "src/app/createDeviceServices";
+import { startApp } from "src/app/startApp";
 
-const services = createDeviceServices();
+const runtime = startApp(createDeviceServices());
 
 registerRootComponent(() =>
   createElement(
     SafeAreaProvider,
     { initialMetrics: initialWindowMetrics },
-    createElement(App, { services }),
+    createElement(App, { runtime }),
   ),
 );

@@ -4,8 +4,10 @@ import { createBrowserPhone } from "dev/browser/createBrowserPhone";
 import { loadSystemFont } from "dev/browser/loadSystemFont";
 import { Simulator } from "dev/simulator/Simulator";
 import { App } from "src/app/App";
+import { startApp } from "src/app/startApp";
 
 const phone = createBrowserPhone(new URLSearchParams(location.search).get("phone") ?? "1");
+const runtime = startApp(phone);
 loadSystemFont();
 
 // For the screenshot script and the browser's console.
@@ -13,6 +15,6 @@ Object.assign(globalThis, { phone });
 
 registerRootComponent(() => (
   <Simulator phone={phone}>
-    <App services={phone} />
+    <App runtime={runtime} />
   </Simulator>
 ));

@@ -1,8 +1,10 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { useEffect } from "react";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 
 import { getSampleApp } from "dev/fakes/sampleApps";
 import { App } from "src/app/App";
+import { startApp } from "src/app/startApp";
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
 
 const METRICS = {
@@ -21,11 +23,17 @@ export async function perform(action: () => unknown) {
   await advanceTimeBy(0);
 }
 
+/** Unmounting it stops the listeners, as the end of the process would. */
+function AppProcess({ runtime }) {
+  useEffect(() => runtime.stopListeners, [runtime]);
+  return <App runtime={runtime} />;
+}
+
 /** Starts the whole app on `phone`: the real navigator, store and database. */
 export async function launchApp(phone: TestPhone) {
   render(
     <SafeAreaProvider initialMetrics={METRICS}>
-      <App services={phone} />
+      <AppProcess runtime={startApp(phone)} />
     </SafeAreaProvider>,
   );
   await advanceTimeBy(0);
