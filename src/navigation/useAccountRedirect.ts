@@ -12,7 +12,8 @@ export function useAccountRedirect(): void {
 
   useEffect(() => {
     if (link) {
-      navigation.navigate("Account", undefined, { pop: true });
+      const route = link.purpose === "signIn" ? "Account" : "DeleteAccount";
+      navigation.navigate(route, undefined, { pop: true });
     }
   }, [link, navigation]);
 
