@@ -45,6 +45,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}) {
     ...testServices,
     authClient: auth,
     backendClient: backend,
+    createIdToken: (email) => email,
     createState: (_name, initialState) => createObservableState(initialState),
     createUuid,
     timeZone: "America/New_York",

@@ -2,6 +2,7 @@ import { initializeApp } from "firebase/app";
 import { browserLocalPersistence, initializeAuth } from "firebase/auth";
 import { getFunctions } from "firebase/functions";
 
+import { createEmulatorIdToken } from "dev/authEmulator";
 import { createBrowserStorage } from "dev/browser/browserStorage";
 import { type BrowserSystemUi, createBrowserSystemUi } from "dev/browser/browserSystemUi";
 import { createPersistedStateFactory } from "dev/browser/persistedState";
@@ -31,6 +32,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
   const phone = createFakePhone({
     authClient: createFirebaseAuthClient(auth, { url: location.origin }),
     backendClient: createFirebaseBackendClient(functions),
+    createIdToken: createEmulatorIdToken,
     createState: createPersistedStateFactory(name),
     createUuid: () => crypto.randomUUID(),
     logger: consoleLogger,

@@ -1,10 +1,15 @@
 import { applyAirplaneMode } from "dev/fakes/airplaneMode";
+import { FakeAppleSignInButton } from "dev/fakes/FakeAppleSignInButton";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
 import { FakeAppTokenLabel } from "dev/fakes/FakeAppTokenLabel";
 import { createFakeClock, type FakeClock } from "dev/fakes/fakeClock";
 import { FakeDateTimePicker } from "dev/fakes/FakeDateTimePicker";
 import { createFakeGateGuard, type FakeGateGuard } from "dev/fakes/fakeGateGuard";
 import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
+import {
+  createFakeIdentityProviders,
+  type FakeIdentityProviders,
+} from "dev/fakes/fakeIdentityProviders";
 import { createFakeKeepAwake, type FakeKeepAwake } from "dev/fakes/fakeKeepAwake";
 import { createFakeLinks, type FakeLinks } from "dev/fakes/fakeLinks";
 import { createFakeNetworkStatus, type FakeNetworkStatus } from "dev/fakes/fakeNetworkStatus";
@@ -24,6 +29,8 @@ export interface FakePhoneOptions extends Pick<
   Services,
   "authClient" | "backendClient" | "logger" | "storage"
 > {
+  /** Returns an Apple or Google ID token that `authClient` accepts. */
+  createIdToken: (email: string) => string;
   createState: CreateState;
   createUuid: () => string;
   systemUi: SystemUi;
@@ -35,6 +42,7 @@ export interface FakePhone extends Services {
   appLifecycle: FakeAppLifecycle;
   clock: FakeClock;
   gateGuard: FakeGateGuard;
+  identityProviders: FakeIdentityProviders;
   keepAwake: FakeKeepAwake;
   links: FakeLinks;
   networkStatus: FakeNetworkStatus;
@@ -49,18 +57,24 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
   const clock = createFakeClock(createState, options.timeZone);
   const identifiers = createFakeIdentifiers(createState, options.createUuid);
   const networkStatus = createFakeNetworkStatus(createState);
+  const gateGuard = createFakeGateGuard(
+    { appLifecycle, clock, createState, identifiers },
+    systemUi,
+  );
 
   return {
     ...applyAirplaneMode(options, networkStatus),
     appLifecycle,
     clock,
     components: {
+      AppleSignInButton: FakeAppleSignInButton,
       AppTokenLabel: FakeAppTokenLabel,
       DateTimePicker: FakeDateTimePicker,
     },
-    gateGuard: createFakeGateGuard({ appLifecycle, clock, createState, identifiers }, systemUi),
+    gateGuard,
     haptics: { playSuccess: () => undefined, playTap: () => undefined },
     identifiers,
+    identityProviders: createFakeIdentityProviders(options, gateGuard),
     keepAwake: createFakeKeepAwake(),
     links: createFakeLinks(systemUi),
     logger: options.logger,

@@ -8,6 +8,7 @@ import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { RootNavigator } from "src/navigation/RootNavigator";
 import { selectOpenGate } from "src/redux/gate/gateSlice";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import { AccountChoiceBoundary } from "src/screens/AccountChoiceScreen/AccountChoiceBoundary";
 import { GateScreen } from "src/screens/GateScreen/GateScreen";
 import { useAppTheme } from "src/style/themes";
 
@@ -27,7 +28,9 @@ export function AppContent(): ReactElement {
         {/* A second boundary keeps the Gate working if a screen throws. */}
         <ErrorBoundary>
           <PortalProvider>
-            <RootNavigator />
+            <AccountChoiceBoundary>
+              <RootNavigator />
+            </AccountChoiceBoundary>
           </PortalProvider>
         </ErrorBoundary>
       </View>

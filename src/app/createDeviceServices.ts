@@ -6,6 +6,8 @@ import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel"
 import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
 import { deviceHaptics } from "src/services/haptics/deviceHaptics";
 import { deviceIdentifiers } from "src/services/identifiers/deviceIdentifiers";
+import { DeviceAppleSignInButton } from "src/services/identityProviders/DeviceAppleSignInButton";
+import { deviceIdentityProviders } from "src/services/identityProviders/deviceIdentityProviders";
 import { deviceKeepAwake } from "src/services/keepAwake/deviceKeepAwake";
 import { deviceLinks } from "src/services/links/deviceLinks";
 import { consoleLogger } from "src/services/logger/consoleLogger";
@@ -23,12 +25,14 @@ export function createDeviceServices(): Services {
     appLifecycle: createDeviceAppLifecycle(),
     clock: deviceClock,
     components: {
+      AppleSignInButton: DeviceAppleSignInButton,
       AppTokenLabel: DeviceAppTokenLabel,
       DateTimePicker: DeviceDateTimePicker,
     },
     gateGuard: createDeviceGateGuard(),
     haptics: deviceHaptics,
     identifiers: deviceIdentifiers,
+    identityProviders: deviceIdentityProviders,
     keepAwake: deviceKeepAwake,
     links: deviceLinks,
     logger: consoleLogger,

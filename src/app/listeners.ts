@@ -1,3 +1,4 @@
+import { startAccountListeners } from "src/redux/account/accountListeners";
 import { startAuthListeners } from "src/redux/auth/authListeners";
 import { startDeviceListeners } from "src/redux/device/deviceListeners";
 import { startEntitlementListeners } from "src/redux/entitlement/entitlementListeners";
@@ -11,6 +12,7 @@ import type { Unsubscribe } from "src/services/Unsubscribe";
 /** Starts all work that follows an event rather than a tap. */
 export function startListeners(dispatch: AppDispatch): Unsubscribe {
   const subscriptions = [
+    ...dispatch(startAccountListeners()),
     ...dispatch(startAuthListeners()),
     ...dispatch(startDeviceListeners()),
     ...dispatch(startEntitlementListeners()),

@@ -11,6 +11,11 @@ export function getLocalHour(instant: number, timeZone: string): number {
   return new Date(instant + getUtcOffsetMs(instant, timeZone)).getUTCHours();
 }
 
+/** Returns `HH:mm`. */
+export function getLocalTime(instant: number, timeZone: string): string {
+  return new Date(instant + getUtcOffsetMs(instant, timeZone)).toISOString().slice(11, 16);
+}
+
 export function getTimeOfDay(hour: number): TimeOfDay {
   if (hour < 5 || hour >= 21) {
     return "night";

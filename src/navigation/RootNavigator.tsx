@@ -4,8 +4,11 @@ import type { ReactElement } from "react";
 import { useAppSelector } from "src/hooks/store";
 import type { RootStackParamList } from "src/navigation/routes";
 import { TabNavigator } from "src/navigation/TabNavigator";
+import { useAccountRedirect } from "src/navigation/useAccountRedirect";
 import { selectSettings } from "src/redux/settings/settingsSlice";
+import { AccountScreen } from "src/screens/AccountScreen/AccountScreen";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
+import { DeleteAccountScreen } from "src/screens/DeleteAccountScreen/DeleteAccountScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
 import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
 
@@ -16,6 +19,7 @@ export function RootNavigator(): ReactElement {
   const hasCompletedOnboarding = useAppSelector(
     (state) => selectSettings(state).hasCompletedOnboarding,
   );
+  useAccountRedirect();
 
   return (
     <Stack.Navigator
@@ -24,6 +28,8 @@ export function RootNavigator(): ReactElement {
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="AppsToGuard" component={AppsToGuardScreen} />
       <Stack.Screen name="Translation" component={TranslationScreen} />
     </Stack.Navigator>

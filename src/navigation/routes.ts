@@ -27,6 +27,7 @@ export type TabParamList = {
 export type RootStackParamList = {
   Account: undefined;
   AppsToGuard: undefined;
+  DeleteAccount: undefined;
   GateOptions: undefined;
   /** Saving a new entry marks the prayer request `answeredRequestId` as answered. */
   JournalEditor: { entryId: string } | { prefill: JournalPrefill; answeredRequestId?: string };

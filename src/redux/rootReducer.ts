@@ -1,5 +1,6 @@
 import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 
+import { accountReducer } from "src/redux/account/accountSlice";
 import { authReducer } from "src/redux/auth/authSlice";
 import { deviceReducer } from "src/redux/device/deviceSlice";
 import { entitlementReducer } from "src/redux/entitlement/entitlementSlice";
@@ -12,6 +13,7 @@ import { settingsReducer } from "src/redux/settings/settingsSlice";
 import { syncReducer } from "src/redux/sync/syncSlice";
 
 const combinedReducer = combineReducers({
+  account: accountReducer,
   auth: authReducer,
   device: deviceReducer,
   entitlement: entitlementReducer,

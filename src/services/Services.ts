@@ -9,6 +9,10 @@ import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
 import type { GateGuard } from "src/services/gateGuard/GateGuard";
 import type { Haptics } from "src/services/haptics/Haptics";
 import type { Identifiers } from "src/services/identifiers/Identifiers";
+import type {
+  AppleSignInButtonProps,
+  IdentityProviders,
+} from "src/services/identityProviders/IdentityProviders";
 import type { KeepAwake } from "src/services/keepAwake/KeepAwake";
 import type { Links } from "src/services/links/Links";
 import type { Logger } from "src/services/logger/Logger";
@@ -21,6 +25,7 @@ import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
 /** Components that only a phone can draw. */
 export interface NativeComponents {
+  AppleSignInButton: ComponentType<AppleSignInButtonProps>;
   AppTokenLabel: ComponentType<AppTokenLabelProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }
@@ -35,6 +40,7 @@ export interface Services {
   gateGuard: GateGuard;
   haptics: Haptics;
   identifiers: Identifiers;
+  identityProviders: IdentityProviders;
   keepAwake: KeepAwake;
   links: Links;
   logger: Logger;

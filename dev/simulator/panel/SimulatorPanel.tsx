@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
+import { AccountSection } from "dev/simulator/panel/AccountSection";
 import { LauncherSection } from "dev/simulator/panel/LauncherSection";
 import type { SectionProps } from "dev/simulator/panel/PanelControls";
 import { PermissionsSection } from "dev/simulator/panel/PermissionsSection";
@@ -20,6 +21,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactElement {
       <TimeSection phone={phone} />
       <PermissionsSection phone={phone} />
       <SampleDataSection phone={phone} />
+      <AccountSection phone={phone} />
       <PhoneSection phone={phone} />
     </ScrollView>
   );

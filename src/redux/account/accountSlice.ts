@@ -16,7 +16,8 @@ export interface ReceivedLink {
   purpose: LinkPurpose;
 }
 
-export type AccountNotice = "alreadySignedIn" | "accountDeleted" | "accountDeletedAndErased" | "eraseFailed";
+export type AccountNotice =
+  "alreadySignedIn" | "accountDeleted" | "accountDeletedAndErased" | "eraseFailed";
 
 interface AccountState {
   /** The email link that this device requested and has not used. */

@@ -19,7 +19,9 @@ export function reauthenticate(credential: SignInCredential): AppThunk {
 }
 
 /** Resolves with null if the user cancels Apple's sheet. */
-function buildDeletionRequest(): AppThunk<Promise<{ appleAuthorizationCode: string | null } | null>> {
+function buildDeletionRequest(): AppThunk<
+  Promise<{ appleAuthorizationCode: string | null } | null>
+> {
   return async (dispatch, getState, { identityProviders }) => {
     const usesApple = selectSignedInUser(getState())?.providers.includes("apple");
     if (!usesApple || !identityProviders.isAppleAvailable()) {

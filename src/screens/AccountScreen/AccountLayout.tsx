@@ -18,7 +18,8 @@ const NOTICE_MESSAGES: Record<AccountNotice, string> = {
     "You’re already signed in, so the link wasn’t used. To change accounts, sign out and open it again.",
   accountDeleted: "Your account has been deleted. What you wrote is still on this phone.",
   accountDeletedAndErased: "Your account has been deleted, and this phone’s data erased.",
-  eraseFailed: "Your account has been deleted, but this phone’s data couldn’t be erased. You can erase it in Settings.",
+  eraseFailed:
+    "Your account has been deleted, but this phone’s data couldn’t be erased. You can erase it in Settings.",
 };
 
 interface Props {

@@ -89,8 +89,16 @@ export function DeleteAccountScreen({
           title="Keep your data on this phone?"
           message="Your account is deleted either way. Erasing also removes your journal, prayers, guarded apps and settings from this phone, for good."
           choices={[
-            { title: "Delete account, keep data", variant: "soft", onPress: () => startDeletion("keep") },
-            { title: "Delete account, erase data", variant: "danger", onPress: () => startDeletion("erase") },
+            {
+              title: "Delete account, keep data",
+              variant: "soft",
+              onPress: () => startDeletion("keep"),
+            },
+            {
+              title: "Delete account, erase data",
+              variant: "danger",
+              onPress: () => startDeletion("erase"),
+            },
           ]}
           onCancel={() => setStep("overview")}
         />

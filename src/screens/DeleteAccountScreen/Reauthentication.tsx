@@ -22,7 +22,11 @@ interface Props {
 }
 
 /** Has no Apple button, because `deleteAccount` itself shows Apple's sheet. */
-export function Reauthentication({ user: { email, providers }, link, onSuccess }: Props): ReactElement {
+export function Reauthentication({
+  user: { email, providers },
+  link,
+  onSuccess,
+}: Props): ReactElement {
   const action = useAccountAction<"sendLink" | "verify">();
   const [hasSentLink, setHasSentLink] = useState(false);
 
@@ -67,7 +71,9 @@ export function Reauthentication({ user: { email, providers }, link, onSuccess }
           {errorCode && <AccountFailureBanner errorCode={errorCode} onRetry={action.retry} />}
           {providers.includes("google") && (
             <GoogleSignInButton
-              onPress={() => verifyCredential((identityProviders) => identityProviders.requestGoogleCredential())}
+              onPress={() =>
+                verifyCredential((identityProviders) => identityProviders.requestGoogleCredential())
+              }
             />
           )}
           {email !== null && (
