@@ -1,0 +1,78 @@
+import { isAnyOf } from "@reduxjs/toolkit";
+
+import { selectIsOnline } from "src/redux/device/deviceSlice";
+import {
+  selectHasPremium,
+  selectIsEntitlementLoaded,
+} from "src/redux/entitlement/entitlementSlice";
+import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import { rowSlices } from "src/redux/rows/rowSlices";
+import { addAppListener, type AppThunk } from "src/redux/storeTypes";
+import {
+  selectAccessKey,
+  selectAvailability,
+  selectHasPremiumBodies,
+  selectIsLibraryLoaded,
+} from "src/redux/thoughts/thoughtSelectors";
+import {
+  premiumBodiesRemoved,
+  rangeReceived,
+  thoughtNotFound,
+  thoughtReceived,
+} from "src/redux/thoughts/thoughtsSlice";
+import {
+  fetchThought,
+  loadThoughtCache,
+  writeThoughtCache,
+} from "src/redux/thoughts/thoughtThunks";
+import type { Unsubscribe } from "src/services/Unsubscribe";
+
+const loadCacheAfterFirstFrame = addAppListener({
+  actionCreator: firstFrameRendered,
+  effect: (_action, { dispatch }) => dispatch(loadThoughtCache()),
+});
+
+const writeCacheOnChange = addAppListener({
+  matcher: isAnyOf(
+    rangeReceived,
+    thoughtReceived,
+    thoughtNotFound,
+    premiumBodiesRemoved,
+    rowSlices.savedThoughts.rowsChanged,
+  ),
+  effect: (_action, { dispatch }) => dispatch(writeThoughtCache()),
+});
+
+const removePremiumBodiesOnLapse = addAppListener({
+  predicate: (_action, state) =>
+    selectIsEntitlementLoaded(state) && !selectHasPremium(state) && selectHasPremiumBodies(state),
+  effect: (_action, { dispatch }) => void dispatch(premiumBodiesRemoved()),
+});
+
+/** Fetches thoughts that were saved on another device, or whose body a lapse removed. */
+const fetchSavedThoughtsOnChange = addAppListener({
+  predicate: (action, state, previousState) =>
+    selectIsLibraryLoaded(state) &&
+    selectIsOnline(state) &&
+    (rangeReceived.match(action) ||
+      !selectIsOnline(previousState) ||
+      state.rows.savedThoughts !== previousState.rows.savedThoughts ||
+      selectAccessKey(state) !== selectAccessKey(previousState)),
+  async effect(_action, listenerApi) {
+    listenerApi.cancelActiveListeners();
+    for (const { id } of rowSlices.savedThoughts.selectAll(listenerApi.getState())) {
+      if (selectAvailability(listenerApi.getState(), id) === "remote") {
+        await listenerApi.pause(listenerApi.dispatch(fetchThought(id)));
+      }
+    }
+  },
+});
+
+export function startThoughtListeners(): AppThunk<Unsubscribe[]> {
+  return (dispatch) => [
+    dispatch(loadCacheAfterFirstFrame),
+    dispatch(removePremiumBodiesOnLapse),
+    dispatch(writeCacheOnChange),
+    dispatch(fetchSavedThoughtsOnChange),
+  ];
+}

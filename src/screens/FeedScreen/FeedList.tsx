@@ -1,0 +1,78 @@
+import { type ReactElement, useCallback, useEffect, useRef } from "react";
+import { FlatList, RefreshControl, type ViewToken } from "react-native";
+
+import { Banner } from "src/components/Banner/Banner";
+import { screenContentStyle } from "src/components/Screen/Screen.styles";
+import type { ListedThought } from "src/domain/thoughts";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { useOpenThought } from "src/hooks/useOpenThought";
+import { selectIsOnline, selectToday } from "src/redux/device/deviceSlice";
+import { loadNextPage, refreshFeed } from "src/redux/thoughts/feedThunks";
+import {
+  selectAccessKey,
+  selectFeedStatus,
+  selectFeedThoughts,
+} from "src/redux/thoughts/thoughtSelectors";
+import { EmptyFeed } from "src/screens/FeedScreen/EmptyFeed";
+import { FeedFooter } from "src/screens/FeedScreen/FeedFooter";
+import { ThoughtCard } from "src/screens/FeedScreen/ThoughtCard";
+import { useAppTheme } from "src/style/themes";
+
+export function FeedList(): ReactElement {
+  const { colors } = useAppTheme();
+  const dispatch = useAppDispatch();
+  const openThought = useOpenThought();
+  const thoughts = useAppSelector(selectFeedThoughts);
+  const status = useAppSelector(selectFeedStatus);
+  const isOnline = useAppSelector(selectIsOnline);
+  const accessKey = useAppSelector(selectAccessKey);
+  const today = useAppSelector(selectToday);
+  const lastVisibleThoughtRef = useRef<ListedThought>(undefined);
+
+  const refresh = useCallback(
+    () => dispatch(refreshFeed(() => lastVisibleThoughtRef.current)),
+    [dispatch],
+  );
+  const manualRefresh = useAsyncAction(refresh);
+  useEffect(() => void refresh(), [refresh, accessKey, isOnline, today]);
+
+  const trackVisibleThoughts = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<ListedThought>[] }) => {
+      lastVisibleThoughtRef.current = viewableItems.at(-1)?.item;
+    },
+    [],
+  );
+
+  const showsRefreshError = isOnline && status === "refreshFailed" && thoughts.length > 0;
+  return (
+    <FlatList
+      aria-label="Latest thoughts"
+      data={thoughts}
+      renderItem={({ item }) => <ThoughtCard summary={item} onOpen={openThought} />}
+      contentContainerStyle={screenContentStyle}
+      windowSize={7}
+      onViewableItemsChanged={trackVisibleThoughts}
+      onEndReached={() => void dispatch(loadNextPage())}
+      refreshControl={
+        <RefreshControl
+          refreshing={manualRefresh.isRunning}
+          onRefresh={manualRefresh.run}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.card}
+        />
+      }
+      ListHeaderComponent={
+        showsRefreshError ? (
+          <Banner
+            message="The library can’t be reached, so these are the thoughts on your phone."
+            action={{ title: "Retry", onPress: manualRefresh.run }}
+          />
+        ) : null
+      }
+      ListEmptyComponent={<EmptyFeed onRetry={manualRefresh.run} />}
+      ListFooterComponent={thoughts.length > 0 ? <FeedFooter /> : null}
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useEffect, useReducer, useState } from "react";
+
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useServices } from "src/hooks/useServices";
+import { selectIsOnline } from "src/redux/device/deviceSlice";
+import { selectAccessKey } from "src/redux/thoughts/thoughtSelectors";
+import { fetchThought } from "src/redux/thoughts/thoughtThunks";
+
+interface ThoughtRequest {
+  /** Whether the latest request has settled. A success unmounts the caller. */
+  hasFailed: boolean;
+  retry: () => void;
+}
+
+/** Fetches the thought, and again after the connection, uid or entitlement changes. */
+export function useThoughtRequest(thoughtId: string): ThoughtRequest {
+  const dispatch = useAppDispatch();
+  const { logger } = useServices();
+  const accessKey = useAppSelector(selectAccessKey);
+  const isOnline = useAppSelector(selectIsOnline);
+  const [retryCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [settledRequestKey, setSettledRequestKey] = useState<string>();
+  const requestKey = JSON.stringify([accessKey, isOnline, retryCount]);
+
+  useEffect(() => {
+    let isCurrent = true;
+    if (accessKey !== null) {
+      void dispatch(fetchThought(thoughtId))
+        .catch((error: unknown) => logger.logError(error))
+        .then(() => {
+          if (isCurrent) {
+            setSettledRequestKey(requestKey);
+          }
+        });
+    }
+    return () => {
+      isCurrent = false;
+    };
+  }, [accessKey, dispatch, logger, requestKey, thoughtId]);
+
+  return { hasFailed: settledRequestKey === requestKey, retry };
+}
