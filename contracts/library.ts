@@ -1,8 +1,10 @@
 import * as v from "valibot";
 
 import {
+  type LockedThought,
   lockedThoughtSchema,
   prayerSessionSchema,
+  type Thought,
   THOUGHT_TYPES,
   thoughtSchema,
 } from "contracts/content";
@@ -22,6 +24,10 @@ export function compareThoughts(first: ThoughtCursor, second: ThoughtCursor): nu
     return second.publishedAt - first.publishedAt;
   }
   return Number(first.id < second.id) - Number(first.id > second.id);
+}
+
+export function lockThought({ id, type, title, publishedAt }: Thought): LockedThought {
+  return { id, type, title, publishedAt };
 }
 
 export const listThoughtsRequestSchema = v.strictObject({

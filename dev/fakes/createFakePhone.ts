@@ -5,6 +5,7 @@ import { FakeAppTokenLabel } from "dev/fakes/FakeAppTokenLabel";
 import { createFakeClock, type FakeClock } from "dev/fakes/fakeClock";
 import { FakeDateTimePicker } from "dev/fakes/FakeDateTimePicker";
 import { createFakeGateGuard, type FakeGateGuard } from "dev/fakes/fakeGateGuard";
+import { FakeHtmlView } from "dev/fakes/FakeHtmlView";
 import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
 import {
   createFakeIdentityProviders,
@@ -70,6 +71,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
       AppleSignInButton: FakeAppleSignInButton,
       AppTokenLabel: FakeAppTokenLabel,
       DateTimePicker: FakeDateTimePicker,
+      HtmlView: FakeHtmlView,
     },
     gateGuard,
     haptics: { playSuccess: () => undefined, playTap: () => undefined },

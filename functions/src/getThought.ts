@@ -3,9 +3,10 @@ import * as v from "valibot";
 
 import type { CallableResponse } from "contracts/callables";
 import { thoughtSchema } from "contracts/content";
+import { lockThought } from "contracts/library";
 import { getOptionalUser } from "functions/src/authentication";
 import { type Callable, defineCallable } from "functions/src/defineCallable";
-import { getThoughtCollection, lockThought } from "functions/src/library/thoughts";
+import { getThoughtCollection } from "functions/src/library/thoughts";
 import { isPremiumUser } from "functions/src/purchases/loadEntitlement";
 import type { GetPurchaseVerifier } from "functions/src/purchases/PurchaseVerifier";
 

@@ -2,10 +2,10 @@ import type { CallableOptions } from "firebase-functions/https";
 import * as v from "valibot";
 
 import { thoughtSchema } from "contracts/content";
-import { DEFAULT_THOUGHT_PAGE_SIZE } from "contracts/library";
+import { DEFAULT_THOUGHT_PAGE_SIZE, lockThought } from "contracts/library";
 import { getOptionalUser } from "functions/src/authentication";
 import { type Callable, defineCallable } from "functions/src/defineCallable";
-import { lockThought, queryPublishedThoughts } from "functions/src/library/thoughts";
+import { queryPublishedThoughts } from "functions/src/library/thoughts";
 import { isPremiumUser } from "functions/src/purchases/loadEntitlement";
 import type { GetPurchaseVerifier } from "functions/src/purchases/PurchaseVerifier";
 

@@ -1,6 +1,5 @@
 import type { LockedThought, Thought } from "contracts/content";
-import { compareThoughts } from "contracts/library";
-import { lockThought } from "functions/src/library/thoughts";
+import { compareThoughts, lockThought } from "contracts/library";
 import { type ContentEntry, getActiveItems } from "scripts/content/contentFiles";
 
 interface StarterThoughts {

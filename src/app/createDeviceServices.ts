@@ -5,6 +5,7 @@ import { createDeviceFirebaseClients } from "src/services/firebase/createDeviceF
 import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel";
 import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
 import { deviceHaptics } from "src/services/haptics/deviceHaptics";
+import { DeviceHtmlView } from "src/services/htmlView/DeviceHtmlView";
 import { deviceIdentifiers } from "src/services/identifiers/deviceIdentifiers";
 import { DeviceAppleSignInButton } from "src/services/identityProviders/DeviceAppleSignInButton";
 import { deviceIdentityProviders } from "src/services/identityProviders/deviceIdentityProviders";
@@ -28,6 +29,7 @@ export function createDeviceServices(): Services {
       AppleSignInButton: DeviceAppleSignInButton,
       AppTokenLabel: DeviceAppTokenLabel,
       DateTimePicker: DeviceDateTimePicker,
+      HtmlView: DeviceHtmlView,
     },
     gateGuard: createDeviceGateGuard(),
     haptics: deviceHaptics,

@@ -7,6 +7,7 @@ import { startGuardListeners } from "src/redux/guard/guardListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
+import { startThoughtListeners } from "src/redux/thoughts/thoughtListeners";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 /** Starts all work that follows an event rather than a tap. */
@@ -20,6 +21,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startGuardListeners()),
     ...dispatch(startJournalLockListeners()),
     ...dispatch(startRowListeners()),
+    ...dispatch(startThoughtListeners()),
   ];
   return () => {
     for (const unsubscribe of subscriptions) {

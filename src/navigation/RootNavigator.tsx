@@ -10,6 +10,7 @@ import { AccountScreen } from "src/screens/AccountScreen/AccountScreen";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
 import { DeleteAccountScreen } from "src/screens/DeleteAccountScreen/DeleteAccountScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
+import { ThoughtDetailScreen } from "src/screens/ThoughtDetailScreen/ThoughtDetailScreen";
 import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
@@ -32,6 +33,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="AppsToGuard" component={AppsToGuardScreen} />
       <Stack.Screen name="Translation" component={TranslationScreen} />
+      <Stack.Screen name="ThoughtDetail" component={ThoughtDetailScreen} />
     </Stack.Navigator>
   );
 }

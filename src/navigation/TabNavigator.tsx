@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import type { TabParamList } from "src/navigation/routes";
+import { FeedScreen } from "src/screens/FeedScreen/FeedScreen";
 import { HomeScreen } from "src/screens/HomeScreen/HomeScreen";
 import { SettingsScreen } from "src/screens/SettingsScreen/SettingsScreen";
 import { size } from "src/style/layout";
@@ -44,6 +45,7 @@ export function TabNavigator(): ReactElement {
       })}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Feed" component={FeedScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -11,6 +11,7 @@ import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
 import { rowsReducer } from "src/redux/rows/rowSlices";
 import { settingsReducer } from "src/redux/settings/settingsSlice";
 import { syncReducer } from "src/redux/sync/syncSlice";
+import { thoughtsReducer } from "src/redux/thoughts/thoughtsSlice";
 
 const combinedReducer = combineReducers({
   account: accountReducer,
@@ -24,6 +25,7 @@ const combinedReducer = combineReducers({
   rows: rowsReducer,
   settings: settingsReducer,
   sync: syncReducer,
+  thoughts: thoughtsReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

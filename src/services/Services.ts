@@ -8,6 +8,7 @@ import type { DateTimePickerProps } from "src/services/dateTimePicker/DateTimePi
 import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
 import type { GateGuard } from "src/services/gateGuard/GateGuard";
 import type { Haptics } from "src/services/haptics/Haptics";
+import type { HtmlViewProps } from "src/services/htmlView/HtmlView";
 import type { Identifiers } from "src/services/identifiers/Identifiers";
 import type {
   AppleSignInButtonProps,
@@ -28,6 +29,7 @@ export interface NativeComponents {
   AppleSignInButton: ComponentType<AppleSignInButtonProps>;
   AppTokenLabel: ComponentType<AppTokenLabelProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  HtmlView: ComponentType<HtmlViewProps>;
 }
 
 /** Everything outside JavaScript that the app uses. The entry point passes it to `App`. */

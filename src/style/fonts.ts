@@ -6,9 +6,10 @@ import type { FontSource } from "expo-font";
 
 import { fontFamily } from "src/style/typography";
 
-export const fontSources: Record<string, FontSource> = {
+export const serifFontModules = {
   [fontFamily.serif]: Newsreader_400Regular,
   [fontFamily.serifItalic]: Newsreader_400Regular_Italic,
   [fontFamily.serifMedium]: Newsreader_500Medium,
-  ...Ionicons.font,
 };
+
+export const fontSources: Record<string, FontSource> = { ...serifFontModules, ...Ionicons.font };

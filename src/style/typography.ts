@@ -13,6 +13,8 @@ export const typography = {
   verse: { fontFamily: fontFamily.serif, fontSize: 23, lineHeight: 30 },
   quote: { fontFamily: fontFamily.serifItalic, fontSize: 23, lineHeight: 30 },
   prayer: { fontFamily: fontFamily.serifItalic, fontSize: 19, lineHeight: 26 },
+  /** The body of a thought. */
+  article: { fontFamily: fontFamily.serif, fontSize: 19, lineHeight: 29 },
   sectionTitle: { fontFamily: fontFamily.serifMedium, fontSize: 20, lineHeight: 26 },
   button: { fontSize: 17, lineHeight: 22, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 23 },

@@ -5,8 +5,6 @@ import {
   type Query,
 } from "firebase-admin/firestore";
 
-import type { LockedThought, Thought } from "contracts/content";
-
 export function getThoughtCollection(): CollectionReference {
   return getFirestore().collection("thoughts");
 }
@@ -17,8 +15,4 @@ export function queryPublishedThoughts(now: number): Query {
     .where("publishedAt", "<=", now)
     .orderBy("publishedAt", "desc")
     .orderBy(FieldPath.documentId(), "desc");
-}
-
-export function lockThought({ id, type, title, publishedAt }: Thought): LockedThought {
-  return { id, type, title, publishedAt };
 }

@@ -5,6 +5,7 @@ import { DailyVerse } from "src/screens/HomeScreen/DailyVerse";
 import { GateStatsCard } from "src/screens/HomeScreen/GateStatsCard";
 import { GuardNotice } from "src/screens/HomeScreen/GuardNotice";
 import { HomeHeader } from "src/screens/HomeScreen/HomeHeader";
+import { LatestSavedThought } from "src/screens/HomeScreen/LatestSavedThought";
 import { StorageNotices } from "src/screens/HomeScreen/StorageNotices";
 
 export function HomeScreen(): ReactElement {
@@ -14,6 +15,7 @@ export function HomeScreen(): ReactElement {
       <GuardNotice />
       <DailyVerse />
       <GateStatsCard />
+      <LatestSavedThought />
       <StorageNotices />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { createRowStore } from "src/services/database/rowStore";
 import { FORMAT_VERSION_KEY, KEY_PREFIX } from "src/services/database/storageKeys";
 import type { DatabaseObserver, TableStore } from "src/services/database/TableStore";
 import { createTaskQueue } from "src/services/database/taskQueue";
+import { createThoughtCache, type ThoughtCache } from "src/services/database/thoughtCache";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
 /** Increase this, and migrate in `open`, when a stored value would no longer be valid. */
@@ -29,7 +30,8 @@ export interface Database {
   /** The same object as `tables.gateEvents`, with its additional queries. */
   gateEvents: GateEventStore;
   documents: DocumentStore;
-  /** Removes every row and document. The observer is not called. */
+  thoughtCache: ThoughtCache;
+  /** Removes every row, document and cached thought. The observer is not called. */
   clear(): Promise<void>;
 }
 
@@ -69,6 +71,7 @@ export function createDatabase(
     },
     gateEvents,
     documents: createDocumentStore(context),
+    thoughtCache: createThoughtCache(storage, enqueueTask),
     clear: () =>
       enqueueTask(async () => {
         const suffixes = await jsonStorage.listKeySuffixes(KEY_PREFIX);
