@@ -1,6 +1,6 @@
 import { initializeApp } from "firebase/app";
 import { browserLocalPersistence, initializeAuth } from "firebase/auth";
-import { getFunctions } from "firebase/functions";
+import { type Functions, getFunctions } from "firebase/functions";
 
 import { createEmulatorIdToken } from "dev/authEmulator";
 import { createBrowserStorage } from "dev/browser/browserStorage";
@@ -15,6 +15,8 @@ import { consoleLogger } from "src/services/logger/consoleLogger";
 export interface BrowserPhone extends FakePhone {
   /** Each phone id has its own storage, operating system state and sign-in. */
   phoneId: string;
+  /** For the panel's calls to the emulator's own callables. Airplane mode does not apply. */
+  functions: Functions;
   systemUi: BrowserSystemUi;
   /** Erases this phone and reloads the page. */
   resetPhone(): Promise<void>;
@@ -44,6 +46,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
   return {
     ...phone,
     phoneId,
+    functions,
     systemUi,
     async resetPhone() {
       await auth.signOut();

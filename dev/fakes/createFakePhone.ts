@@ -21,6 +21,7 @@ import {
 import { createFakeOwnerPrivacy, type FakeOwnerPrivacy } from "dev/fakes/fakeOwnerPrivacy";
 import { createFakeSharing } from "dev/fakes/fakeSharing";
 import { createFakeSpeech, type FakeSpeech } from "dev/fakes/fakeSpeech";
+import { createFakeStoreBilling, type FakeStoreBilling } from "dev/fakes/fakeStoreBilling";
 import type { CreateState } from "dev/fakes/observableState";
 import type { SystemUi } from "dev/fakes/SystemUi";
 import type { Services } from "src/services/Services";
@@ -50,6 +51,7 @@ export interface FakePhone extends Services {
   notificationPermission: FakeNotificationPermission;
   ownerPrivacy: FakeOwnerPrivacy;
   speech: FakeSpeech;
+  storeBilling: FakeStoreBilling;
 }
 
 export function createFakePhone(options: FakePhoneOptions): FakePhone {
@@ -86,5 +88,6 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     sharing: createFakeSharing(systemUi),
     speech: createFakeSpeech(),
     storage: options.storage,
+    storeBilling: createFakeStoreBilling({ ...options, gateGuard, networkStatus }, systemUi),
   };
 }

@@ -5,6 +5,7 @@ import { rootReducer, type RootState } from "src/redux/rootReducer";
 import { applyRowChanges } from "src/redux/rows/loadRows";
 import type { AppDispatch, Dependencies } from "src/redux/storeTypes";
 import { createDatabase } from "src/services/database/Database";
+import { createTaskQueue } from "src/services/database/taskQueue";
 import type { Services } from "src/services/Services";
 
 export type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };
@@ -14,7 +15,11 @@ export function createAppStore(services: Services): AppStore {
     onRowsChanged: (table, changes) => store.dispatch(applyRowChanges(table, changes)),
     onInvalidValue: (key) => store.dispatch(invalidValueFound(key)),
   });
-  const dependencies: Dependencies = { ...services, database };
+  const dependencies: Dependencies = {
+    ...services,
+    database,
+    enqueueEntitlementTask: createTaskQueue(),
+  };
   const listenerMiddleware = createListenerMiddleware({
     extra: dependencies,
     onError: (error) => services.logger.logError(error),

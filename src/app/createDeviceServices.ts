@@ -19,6 +19,7 @@ import type { Services } from "src/services/Services";
 import { deviceSharing } from "src/services/sharing/deviceSharing";
 import { deviceSpeech } from "src/services/speech/deviceSpeech";
 import { deviceStorage } from "src/services/storage/deviceStorage";
+import { createDeviceStoreBilling } from "src/services/storeBilling/createDeviceStoreBilling";
 
 export function createDeviceServices(): Services {
   return {
@@ -44,5 +45,6 @@ export function createDeviceServices(): Services {
     sharing: deviceSharing,
     speech: deviceSpeech,
     storage: deviceStorage,
+    storeBilling: createDeviceStoreBilling(),
   };
 }

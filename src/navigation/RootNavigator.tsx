@@ -10,6 +10,8 @@ import { AccountScreen } from "src/screens/AccountScreen/AccountScreen";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
 import { DeleteAccountScreen } from "src/screens/DeleteAccountScreen/DeleteAccountScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
+import { PaywallScreen } from "src/screens/PaywallScreen/PaywallScreen";
+import { SubscriptionScreen } from "src/screens/SubscriptionScreen/SubscriptionScreen";
 import { ThoughtDetailScreen } from "src/screens/ThoughtDetailScreen/ThoughtDetailScreen";
 import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
 
@@ -34,6 +36,12 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="AppsToGuard" component={AppsToGuardScreen} />
       <Stack.Screen name="Translation" component={TranslationScreen} />
       <Stack.Screen name="ThoughtDetail" component={ThoughtDetailScreen} />
+      <Stack.Screen
+        name="Paywall"
+        component={PaywallScreen}
+        options={{ animation: "slide_from_bottom" }}
+      />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
     </Stack.Navigator>
   );
 }

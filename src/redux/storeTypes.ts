@@ -2,12 +2,15 @@ import { addListener, type Action, type UnknownAction } from "@reduxjs/toolkit";
 
 import type { RootState } from "src/redux/rootReducer";
 import type { Database } from "src/services/database/Database";
+import type { EnqueueTask } from "src/services/database/taskQueue";
 import type { Services } from "src/services/Services";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 /** The extra argument of every thunk and listener. */
 export interface Dependencies extends Services {
   database: Database;
+  /** Runs entitlement requests one at a time. */
+  enqueueEntitlementTask: EnqueueTask;
 }
 
 export interface AppDispatch {

@@ -23,6 +23,7 @@ import type { OwnerPrivacy } from "src/services/ownerPrivacy/OwnerPrivacy";
 import type { Sharing } from "src/services/sharing/Sharing";
 import type { Speech } from "src/services/speech/Speech";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
+import type { StoreBilling } from "src/services/storeBilling/StoreBilling";
 
 /** Components that only a phone can draw. */
 export interface NativeComponents {
@@ -52,4 +53,5 @@ export interface Services {
   sharing: Sharing;
   speech: Speech;
   storage: KeyValueStorage;
+  storeBilling: StoreBilling;
 }

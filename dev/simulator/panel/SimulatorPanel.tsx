@@ -6,6 +6,7 @@ import { LauncherSection } from "dev/simulator/panel/LauncherSection";
 import type { SectionProps } from "dev/simulator/panel/PanelControls";
 import { PermissionsSection } from "dev/simulator/panel/PermissionsSection";
 import { PhoneSection } from "dev/simulator/panel/PhoneSection";
+import { PremiumSection } from "dev/simulator/panel/PremiumSection";
 import { SampleDataSection } from "dev/simulator/panel/SampleDataSection";
 import { createStyles } from "dev/simulator/panel/SimulatorPanel.styles";
 import { TimeSection } from "dev/simulator/panel/TimeSection";
@@ -22,6 +23,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactElement {
       <PermissionsSection phone={phone} />
       <SampleDataSection phone={phone} />
       <AccountSection phone={phone} />
+      <PremiumSection phone={phone} />
       <PhoneSection phone={phone} />
     </ScrollView>
   );

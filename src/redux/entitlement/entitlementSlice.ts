@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import * as v from "valibot";
 
 import {
@@ -7,8 +7,10 @@ import {
   hasPremium,
   NO_ENTITLEMENT,
 } from "contracts/entitlement";
+import type { CompletedRefresh, RefreshStatus } from "src/domain/entitlementRefresh";
+import { getSubscriptionSummary } from "src/domain/subscriptionTexts";
 import { selectAuthUser, selectIsAuthRestored } from "src/redux/auth/authSlice";
-import { selectNow } from "src/redux/device/deviceSlice";
+import { selectNow, selectTimeZone } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 import type { DocumentDefinition } from "src/services/database/documentStore";
 
@@ -24,9 +26,10 @@ export const ENTITLEMENT_DOCUMENT: DocumentDefinition<CachedEntitlement> = {
 interface EntitlementState {
   isCacheRead: boolean;
   cache: CachedEntitlement | null;
+  lastRefresh: CompletedRefresh | null;
 }
 
-const initialState: EntitlementState = { isCacheRead: false, cache: null };
+const initialState: EntitlementState = { isCacheRead: false, cache: null, lastRefresh: null };
 
 const entitlementSlice = createSlice({
   name: "entitlement",
@@ -39,21 +42,62 @@ const entitlementSlice = createSlice({
     entitlementReceived(state, action: PayloadAction<CachedEntitlement>) {
       state.cache = action.payload;
     },
+    entitlementRefreshCompleted(state, action: PayloadAction<CompletedRefresh>) {
+      state.lastRefresh = action.payload;
+    },
   },
 });
 
 export const entitlementReducer = entitlementSlice.reducer;
-export const { entitlementCacheRead, entitlementReceived } = entitlementSlice.actions;
+export const { entitlementCacheRead, entitlementReceived, entitlementRefreshCompleted } =
+  entitlementSlice.actions;
 
-/** While this is false, a false `selectHasPremium` means "unknown" and is not a lapse. */
-export const selectIsEntitlementLoaded = (state: RootState): boolean =>
-  state.entitlement.isCacheRead && selectIsAuthRestored(state);
+const selectUid = (state: RootState): string | null => selectAuthUser(state)?.uid ?? null;
+
+export const selectIsEntitlementCacheRead = (state: RootState): boolean =>
+  state.entitlement.isCacheRead;
+
+export const selectLastRefresh = (state: RootState): CompletedRefresh | null =>
+  state.entitlement.lastRefresh;
+
+/** Null until a refresh for the current uid has completed. */
+export function selectRefreshStatus(state: RootState): RefreshStatus | null {
+  const lastRefresh = selectLastRefresh(state);
+  return lastRefresh?.uid === selectUid(state) ? lastRefresh.status : null;
+}
+
+/**
+ * False during the launch, and while a purchase is resubmitted for a new uid. A false
+ * `selectHasPremium` then means "unknown" and is not a lapse.
+ */
+export function selectIsEntitlementLoaded(state: RootState): boolean {
+  const { isCacheRead, cache } = state.entitlement;
+  const isChangingUid =
+    cache !== null && cache.uid !== selectUid(state) && selectRefreshStatus(state) === null;
+  return isCacheRead && selectIsAuthRestored(state) && !isChangingUid;
+}
 
 /** A cache that belongs to another uid counts as no entitlement. */
 export function selectEntitlement(state: RootState): Entitlement {
   const { cache } = state.entitlement;
-  return cache && cache.uid === selectAuthUser(state)?.uid ? cache.entitlement : NO_ENTITLEMENT;
+  return cache?.uid === selectUid(state) ? cache.entitlement : NO_ENTITLEMENT;
 }
 
 export const selectHasPremium = (state: RootState): boolean =>
   hasPremium(selectEntitlement(state), selectNow(state));
+
+/** What the user must do to get premium. Only `subscribe` involves a new payment. */
+export function selectPurchaseStep(state: RootState): "none" | "resume" | "confirm" | "subscribe" {
+  if (selectHasPremium(state)) {
+    return "none";
+  }
+  if (selectEntitlement(state).lapseReason === "suspended") {
+    return "resume";
+  }
+  return selectRefreshStatus(state) === "unverified" ? "confirm" : "subscribe";
+}
+
+export const selectSubscriptionSummary = createSelector(
+  [selectEntitlement, selectNow, selectTimeZone],
+  getSubscriptionSummary,
+);

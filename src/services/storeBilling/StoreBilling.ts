@@ -1,5 +1,7 @@
 import type { ProductId, StorePurchase } from "contracts/storeProducts";
 
+export type Store = StorePurchase["store"];
+
 export interface StoreProduct {
   productId: ProductId;
   period: "month" | "year";
@@ -47,6 +49,7 @@ export class StoreBillingError extends Error {
 
 /** The App Store or Google Play. Every promise rejects only with a `StoreBillingError`. */
 export interface StoreBilling {
+  getStore(): Store;
   /** In the order of `PRODUCT_IDS`. Rejects with `productUnavailable` if the store sells none. */
   listProducts(): Promise<StoreProduct[]>;
   purchaseProduct(productId: ProductId): Promise<PurchaseResult>;

@@ -111,6 +111,7 @@ async function openSubscriptionManagement(): Promise<void> {
 
 export function createDeviceStoreBilling(): StoreBilling {
   return {
+    getStore: () => (Platform.OS === "ios" ? "apple" : "google"),
     listProducts,
     purchaseProduct,
     listTransactions,
