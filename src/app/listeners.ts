@@ -1,5 +1,6 @@
 import { startAccountListeners } from "src/redux/account/accountListeners";
 import { startAuthListeners } from "src/redux/auth/authListeners";
+import { startDailyPrayerListeners } from "src/redux/dailyPrayer/dailyPrayerListeners";
 import { startDeviceListeners } from "src/redux/device/deviceListeners";
 import { startEntitlementListeners } from "src/redux/entitlement/entitlementListeners";
 import { startGateListeners } from "src/redux/gate/gateListeners";
@@ -15,6 +16,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
   const subscriptions = [
     ...dispatch(startAccountListeners()),
     ...dispatch(startAuthListeners()),
+    ...dispatch(startDailyPrayerListeners()),
     ...dispatch(startDeviceListeners()),
     ...dispatch(startEntitlementListeners()),
     ...dispatch(startGateListeners()),

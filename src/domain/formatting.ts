@@ -33,6 +33,13 @@ export function formatTime(time: string, hourFormat: HourFormat): string {
   return hourFormat === "24-hour" ? time : dayjs.utc(`2000-01-01T${time}`).format("h:mm A");
 }
 
+export function formatTimeRange(
+  { startTime, endTime }: { startTime: string; endTime: string },
+  hourFormat: HourFormat,
+): string {
+  return `${formatTime(startTime, hourFormat)} – ${formatTime(endTime, hourFormat)}`;
+}
+
 export function formatWeekdays(weekdayMask: number): string {
   return (
     WEEKDAY_MASK_LABELS.get(weekdayMask) ??

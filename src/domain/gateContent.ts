@@ -1,10 +1,12 @@
 import gatePrayers from "content/gatePrayers.json";
 import type { Translation, Verse } from "contracts/content";
+import type { PrayerRequest } from "contracts/rows";
 import { getTimeOfDay } from "src/domain/localTime";
 import { listVerses } from "src/domain/verses";
 
 /** A longer verse does not fit above the Gate's buttons at its type size. */
 export const MAX_GATE_VERSE_LENGTH = 130;
+const GATES_PER_PRAYER_REQUEST = 3;
 
 /** Maps a string to a non-negative integer, so that a random id can serve as a random seed. */
 export function hashSeed(seed: string): number {
@@ -54,6 +56,18 @@ function listPrayersForHour(hour: number): string[] {
 export function chooseGatePrayer(seed: string, hour: number, previousPrayer?: string): string {
   const candidates = listPrayersForHour(hour).filter((prayer) => prayer !== previousPrayer);
   return selectItem(candidates, hashSeed(seed));
+}
+
+/** Chooses an active request for about one seed in three. */
+export function choosePrayerRequest(
+  seed: string,
+  requests: PrayerRequest[],
+): PrayerRequest | undefined {
+  const activeRequests = requests.filter(({ status }) => status === "active");
+  const hash = hashSeed(seed);
+  return activeRequests.length > 0 && hash % GATES_PER_PRAYER_REQUEST === 0
+    ? selectItem(activeRequests, hash / GATES_PER_PRAYER_REQUEST)
+    : undefined;
 }
 
 /** The native shield shows one prayer for a whole day, so it never names a time of day. */

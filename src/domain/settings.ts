@@ -17,6 +17,9 @@ export const settingsSchema = v.object({
     v.object({ waitSeconds: waitSecondsSchema, unlockWindowMin: unlockWindowMinSchema }),
     DEFAULT_GATE_TIMING,
   ),
+  isDailyPrayerRequired: v.optional(v.boolean(), false),
+  showsPrayerRequestsAtGate: v.optional(v.boolean(), false),
+  waitIncrementSeconds: v.optional(waitSecondsSchema, 0),
 });
 
 export type Settings = v.InferOutput<typeof settingsSchema>;

@@ -9,11 +9,14 @@ import { selectSettings } from "src/redux/settings/settingsSlice";
 import { AccountScreen } from "src/screens/AccountScreen/AccountScreen";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
 import { DeleteAccountScreen } from "src/screens/DeleteAccountScreen/DeleteAccountScreen";
+import { GateOptionsScreen } from "src/screens/GateOptionsScreen/GateOptionsScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
 import { PaywallScreen } from "src/screens/PaywallScreen/PaywallScreen";
+import { QuietHoursEditorScreen } from "src/screens/QuietHoursEditorScreen/QuietHoursEditorScreen";
 import { SubscriptionScreen } from "src/screens/SubscriptionScreen/SubscriptionScreen";
 import { ThoughtDetailScreen } from "src/screens/ThoughtDetailScreen/ThoughtDetailScreen";
 import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
+import { WeeklyReviewScreen } from "src/screens/WeeklyReviewScreen/WeeklyReviewScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -42,6 +45,9 @@ export function RootNavigator(): ReactElement {
         options={{ animation: "slide_from_bottom" }}
       />
       <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+      <Stack.Screen name="GateOptions" component={GateOptionsScreen} />
+      <Stack.Screen name="QuietHoursEditor" component={QuietHoursEditorScreen} />
+      <Stack.Screen name="WeeklyReview" component={WeeklyReviewScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { JournalEntry } from "contracts/rows";
+import type { GateSchedule, JournalEntry } from "contracts/rows";
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation reads the root param list from this global interface. */
 declare global {
@@ -35,10 +35,15 @@ export type RootStackParamList = {
   Paywall: undefined;
   PrayerSession: { sessionId: string };
   PrivacyPolicy: undefined;
+  QuietHoursEditor: {
+    schedule?: GateSchedule;
+    prefill?: Pick<GateSchedule, "startTime" | "endTime">;
+  };
   Reminders: undefined;
   Subscription: undefined;
   Terms: undefined;
   ThoughtDetail: { thoughtId: string };
+  WeeklyReview: undefined;
   Translation: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };

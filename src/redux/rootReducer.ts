@@ -2,6 +2,7 @@ import { combineReducers, type UnknownAction } from "@reduxjs/toolkit";
 
 import { accountReducer } from "src/redux/account/accountSlice";
 import { authReducer } from "src/redux/auth/authSlice";
+import { dailyPrayerReducer } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { deviceReducer } from "src/redux/device/deviceSlice";
 import { entitlementReducer } from "src/redux/entitlement/entitlementSlice";
 import { gateReducer } from "src/redux/gate/gateSlice";
@@ -16,6 +17,7 @@ import { thoughtsReducer } from "src/redux/thoughts/thoughtsSlice";
 const combinedReducer = combineReducers({
   account: accountReducer,
   auth: authReducer,
+  dailyPrayer: dailyPrayerReducer,
   device: deviceReducer,
   entitlement: entitlementReducer,
   gate: gateReducer,

@@ -15,6 +15,8 @@ export const lightColors = {
   success: "#3F6B4A",
   danger: "#A63A2E",
   scrim: "#26201A80",
+  chartPrimary: "#B5812F",
+  chartSecondary: "#26354A",
 };
 
 export type ThemeColors = typeof lightColors;
@@ -34,6 +36,8 @@ export const darkColors: ThemeColors = {
   success: "#8FC19C",
   danger: "#F09A8C",
   scrim: "#000000A6",
+  chartPrimary: "#E0B570",
+  chartSecondary: "#6F84A6",
 };
 
 /** For content on a landscape or on navy, in both themes. */

@@ -7,11 +7,12 @@ import { PanelSection, PanelSwitch, type SectionProps } from "dev/simulator/pane
 import { useObservableState } from "dev/simulator/useObservableState";
 
 export function PermissionsSection({ phone }: SectionProps): ReactElement {
-  const { appLifecycle, clock, gateGuard, notificationPermission } = phone;
+  const { appLifecycle, clock, gateGuard, notificationPermission, ownerPrivacy } = phone;
   const { platform, permissions, isStopped, lastInterruptedAt } = useObservableState(
     gateGuard.state,
   );
   const { permission: notificationState } = useObservableState(notificationPermission.state);
+  const { hasPasscode } = useObservableState(ownerPrivacy.state);
 
   /** On a phone these change while Doorpost is in the background, and it reads them on return. */
   function changeInBackground(change: () => void): void {
@@ -35,6 +36,11 @@ export function PermissionsSection({ phone }: SectionProps): ReactElement {
       isOn: notificationState === "granted",
       change: (isOn: boolean) =>
         notificationPermission.state.set({ permission: isOn ? "granted" : "denied" }),
+    },
+    {
+      label: "Passcode",
+      isOn: hasPasscode,
+      change: (isOn: boolean) => ownerPrivacy.state.set({ hasPasscode: isOn }),
     },
     {
       label: "The system blocks the gate",

@@ -1,8 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { Keyboard, View } from "react-native";
 
-import { styles } from "src/components/DateTimeRow/DateTimeRow.styles";
-import { FieldError } from "src/components/FieldError/FieldError";
 import { ListRow } from "src/components/ListRow/ListRow";
 import { formatDate, formatTime } from "src/domain/formatting";
 import { useAppSelector } from "src/hooks/store";
@@ -27,14 +25,14 @@ export function DateTimeRow({ error, ...pickerProps }: Props): ReactElement {
   }
 
   return (
-    <View style={error !== undefined && styles.rowWithError}>
+    <View>
       <ListRow
         title={label}
         value={mode === "date" ? formatDate(value, "MMM D, YYYY") : formatTime(value, hourFormat)}
+        error={error}
         onPress={togglePicker}
       />
       {isOpen && <DateTimePicker {...pickerProps} onClose={() => setIsOpen(false)} />}
-      <FieldError message={error} />
     </View>
   );
 }

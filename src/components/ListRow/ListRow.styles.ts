@@ -4,6 +4,7 @@ import { size, spacing } from "src/style/layout";
 
 export const styles = StyleSheet.create({
   row: { flexDirection: "row", alignItems: "center", gap: spacing.md },
+  rowWithError: { paddingBottom: spacing.md },
   content: {
     flex: 1,
     flexDirection: "row",

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
+import { FieldError } from "src/components/FieldError/FieldError";
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import { styles } from "src/components/ListRow/ListRow.styles";
 import { Touchable } from "src/components/Touchable/Touchable";
@@ -13,6 +14,8 @@ interface Props {
   subtitle?: string;
   /** The current value, shown at the end of the row. */
   value?: string;
+  /** Shown below the row. */
+  error?: string;
   icon?: IconName;
   /** `link` leads to another screen and has a chevron; `action` and `danger` act at once. */
   variant?: "link" | "action" | "danger";
@@ -31,6 +34,7 @@ export function ListRow({
   title,
   subtitle,
   value,
+  error,
   icon,
   variant = "link",
   onPress,
@@ -66,20 +70,23 @@ export function ListRow({
   );
 
   return (
-    <View style={styles.row}>
-      {onPress ? (
-        <Touchable
-          accessibilityRole="button"
-          aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
-          onPress={onPress}
-          style={styles.content}
-        >
-          {content}
-        </Touchable>
-      ) : (
-        <View style={styles.content}>{content}</View>
-      )}
-      {control}
+    <View style={error !== undefined && styles.rowWithError}>
+      <View style={styles.row}>
+        {onPress ? (
+          <Touchable
+            accessibilityRole="button"
+            aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
+            onPress={onPress}
+            style={styles.content}
+          >
+            {content}
+          </Touchable>
+        ) : (
+          <View style={styles.content}>{content}</View>
+        )}
+        {control}
+      </View>
+      <FieldError message={error} />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { isForegroundAction } from "src/redux/device/deviceSlice";
 import { gateClosed, gatePhaseChanged, nativeGateChanged } from "src/redux/gate/gateSlice";
-import { refreshPendingRequest } from "src/redux/gate/gateThunks";
+import { refreshPendingRequest } from "src/redux/gate/openGate";
 import { importGateEvents } from "src/redux/gate/importGateEvents";
 import { firstFrameRendered, selectIsLaunched } from "src/redux/launch/launchSlice";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";

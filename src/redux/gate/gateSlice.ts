@@ -1,10 +1,9 @@
 import { createAction, createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Verse } from "contracts/content";
-import type { GateOutcome } from "contracts/rows";
+import type { GuardedApp } from "contracts/rows";
 import { getGateStats } from "src/domain/gateStats";
 import type { GateTiming } from "src/domain/gateTiming";
-import type { SelectedApp } from "src/domain/guardedAppDrafts";
 import { lifecycleChanged, selectTimeZone, selectToday } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -12,6 +11,8 @@ import { rowSlices } from "src/redux/rows/rowSlices";
 export interface GateContent {
   verse: Verse;
   prayer: string;
+  /** A prayer request that replaces `prayer`. */
+  prayerRequestId: string | null;
 }
 
 export interface OpenGate extends GateContent {
@@ -19,7 +20,7 @@ export interface OpenGate extends GateContent {
   /** A practice gate has no native request, and records and unlocks nothing. */
   isPractice: boolean;
   /** Null for a practice gate, and if the request names an app that has no row. */
-  app: SelectedApp | null;
+  app: GuardedApp | null;
   timing: GateTiming;
 }
 
@@ -27,7 +28,7 @@ export type GatePhase =
   | { name: "choosing" }
   | { name: "resolving" }
   | { name: "failed" }
-  | { name: "closing"; outcome: GateOutcome };
+  | { name: "closing"; unlockSeconds: number };
 
 interface GateState {
   openGate: OpenGate | null;
@@ -51,7 +52,7 @@ const gateSlice = createSlice({
     gateOpened(state, { payload: gate }: PayloadAction<OpenGate>) {
       state.openGate = gate;
       state.phase = { name: "choosing" };
-      state.previousContent = { verse: gate.verse, prayer: gate.prayer };
+      state.previousContent = gate;
     },
     gatePhaseChanged(state, action: PayloadAction<GatePhase>) {
       state.phase = action.payload;

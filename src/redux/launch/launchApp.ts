@@ -1,5 +1,6 @@
+import { loadLastPrayedDate } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { readClock } from "src/redux/device/deviceListeners";
-import { refreshPendingRequest } from "src/redux/gate/gateThunks";
+import { refreshPendingRequest } from "src/redux/gate/openGate";
 import { loadJournalLock } from "src/redux/journalLock/journalLockThunks";
 import { installationIdRead, launchFailed, launchSucceeded } from "src/redux/launch/launchSlice";
 import { loadRecentGateEvents, loadTable } from "src/redux/rows/loadRows";
@@ -18,6 +19,7 @@ export function launchApp(): AppThunk {
         identifiers.getInstallationId(),
         dispatch(loadSettings()),
         dispatch(loadJournalLock()),
+        dispatch(loadLastPrayedDate()),
         dispatch(loadRecentGateEvents()),
         ...LAUNCH_TABLES.map((table) => dispatch(loadTable(table))),
       ]);

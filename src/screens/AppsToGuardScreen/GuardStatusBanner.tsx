@@ -5,7 +5,7 @@ import { GUARD_STATE_MESSAGES } from "src/domain/guardStateTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";
-import { openPracticeGate } from "src/redux/gate/gateThunks";
+import { openPracticeGate } from "src/redux/gate/openGate";
 import { selectGuardState } from "src/redux/guard/guardSlice";
 import { configureGuard } from "src/redux/guard/guardThunks";
 import type { GuardedAppsForm } from "src/screens/AppsToGuardScreen/useGuardedAppsForm";

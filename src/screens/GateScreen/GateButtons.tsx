@@ -1,22 +1,29 @@
+import { StackActions, useNavigation } from "@react-navigation/native";
 import { type ReactElement, useEffect, useState } from "react";
+import { View } from "react-native";
 
-import type { GateOutcome } from "contracts/rows";
 import { Button } from "src/components/Button/Button";
-import { useAppDispatch } from "src/hooks/store";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useBackHandler } from "src/hooks/useBackHandler";
-import { resolveGate } from "src/redux/gate/gateThunks";
+import type { OpenGate } from "src/redux/gate/gateSlice";
+import { type GateChoice, resolveGate } from "src/redux/gate/resolveGate";
+import { selectDailyShortSession } from "src/redux/prayer/prayerSelectors";
+import { styles } from "src/screens/GateScreen/GateScreen.styles";
 
 const SECOND_MS = 1000;
 const MAX_WAITED_SECONDS = 3600;
 
 interface Props {
+  gate: OpenGate;
   waitSeconds: number;
   isVisible: boolean;
 }
 
 /** Holds the countdown, so that a tick re-renders only the buttons. */
-export function GateButtons({ waitSeconds, isVisible }: Props): ReactElement {
+export function GateButtons({ gate, waitSeconds, isVisible }: Props): ReactElement {
   const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const shortSession = useAppSelector(selectDailyShortSession);
   const [waitedSeconds, setWaitedSeconds] = useState(0);
   const remainingSeconds = waitSeconds - waitedSeconds;
 
@@ -32,21 +39,36 @@ export function GateButtons({ waitSeconds, isVisible }: Props): ReactElement {
     return () => clearInterval(intervalId);
   }, [isVisible]);
 
-  function chooseOutcome(outcome: GateOutcome): void {
-    void dispatch(resolveGate(outcome, waitedSeconds));
+  function submitChoice(choice: GateChoice): void {
+    void dispatch(resolveGate(choice, waitedSeconds));
   }
 
-  useBackHandler(() => chooseOutcome("dismissed"));
+  async function startPrayer(): Promise<void> {
+    if (await dispatch(resolveGate("prayInstead", waitedSeconds))) {
+      // `navigate` would reuse a session that is already open below the Gate.
+      navigation.dispatch(StackActions.push("PrayerSession", { sessionId: shortSession.id }));
+    }
+  }
+
+  useBackHandler(() => submitChoice("dismiss"));
 
   return (
-    <>
-      <Button title="Put phone down" onPress={() => chooseOutcome("put_down")} />
+    <View style={styles.buttons}>
+      {!gate.isPractice && (
+        <Button
+          variant="text"
+          size="small"
+          title="Pray for 2 minutes instead"
+          onPress={() => void startPrayer()}
+        />
+      )}
+      <Button title="Put phone down" onPress={() => submitChoice("putDown")} />
       <Button
         variant={remainingSeconds > 0 ? "quiet" : "outlined"}
         title={remainingSeconds > 0 ? `Continue to app in ${remainingSeconds}` : "Continue to app"}
         disabled={remainingSeconds > 0}
-        onPress={() => chooseOutcome("continued")}
+        onPress={() => submitChoice("continue")}
       />
-    </>
+    </View>
   );
 }

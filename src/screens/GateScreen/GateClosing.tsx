@@ -1,7 +1,6 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import type { GateOutcome } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { DoorwayArches } from "src/components/DoorwayArches/DoorwayArches";
@@ -15,19 +14,24 @@ import { styles } from "src/screens/GateScreen/GateScreen.styles";
 
 interface Props {
   gate: OpenGate;
-  outcome: GateOutcome;
+  /** 0 if the user put the phone down. */
+  unlockSeconds: number;
 }
 
-function getClosingText({ gate, outcome }: Props): { title: string; message: string } {
+function getClosingText({ gate, unlockSeconds }: Props): { title: string; message: string } {
   if (gate.isPractice) {
     return {
       title: "That’s the gate",
       message: "It will meet you like this before each guarded app. This one wasn’t counted.",
     };
   }
-  if (outcome === "continued") {
+  if (unlockSeconds > 0) {
+    const duration =
+      unlockSeconds < 60
+        ? formatCount(unlockSeconds, "second")
+        : formatCount(Math.floor(unlockSeconds / 60), "minute");
     return {
-      title: `Open for ${formatCount(gate.timing.unlockWindowMin, "minute")}`,
+      title: `Open for ${duration}`,
       message: "Switch back to your app whenever you’re ready.",
     };
   }

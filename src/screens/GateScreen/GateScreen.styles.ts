@@ -17,7 +17,10 @@ export const styles = StyleSheet.create({
   arches: { flexGrow: 1 },
   animatedArches: { transformOrigin: "bottom" },
   texts: { flexGrow: 1, justifyContent: "center", gap: spacing.md },
+  buttons: { gap: spacing.sm, marginTop: -spacing.md },
   prayer: { marginTop: spacing.xs },
+  dailyVerse: { flexGrow: 1, justifyContent: "center" },
+  dailyVerseEnd: { height: spacing.sm },
   closing: {
     flexGrow: 1,
     justifyContent: "center",

@@ -1,28 +1,45 @@
 import { ThemeProvider } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useEffect, useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
 import { useAppSelector } from "src/hooks/store";
+import { selectIsDailyPrayerDue } from "src/redux/gate/gatePolicySelectors";
 import { type OpenGate, selectGatePhase } from "src/redux/gate/gateSlice";
-import { GateChoice } from "src/screens/GateScreen/GateChoice";
+import { DailyPrayerInvitation } from "src/screens/GateScreen/DailyPrayerInvitation";
+import { DailyPrayerPlayer } from "src/screens/GateScreen/DailyPrayerPlayer";
 import { GateClosing } from "src/screens/GateScreen/GateClosing";
+import { GatePause } from "src/screens/GateScreen/GatePause";
 import { sceneTheme } from "src/style/themes";
 
-export function GateScreen({ gate }: { gate: OpenGate }): ReactElement {
+function GateContent({ gate }: { gate: OpenGate }): ReactElement {
   const phase = useAppSelector(selectGatePhase);
+  const isDailyPrayerDue = useAppSelector(selectIsDailyPrayerDue) && !gate.isPractice;
+  const [prayerStatus, setPrayerStatus] = useState<"notStarted" | "playing" | "ended">(
+    "notStarted",
+  );
 
+  if (phase.name === "closing") {
+    return <GateClosing gate={gate} unlockSeconds={phase.unlockSeconds} />;
+  }
+  if (prayerStatus === "playing") {
+    return <DailyPrayerPlayer onEnd={() => setPrayerStatus("ended")} />;
+  }
+  return isDailyPrayerDue && prayerStatus === "notStarted" ? (
+    <DailyPrayerInvitation gate={gate} onBegin={() => setPrayerStatus("playing")} />
+  ) : (
+    <GatePause gate={gate} />
+  );
+}
+
+export function GateScreen({ gate }: { gate: OpenGate }): ReactElement {
   useEffect(() => Keyboard.dismiss(), []);
 
   return (
     <ThemeProvider value={sceneTheme}>
       <StatusBar style="light" />
       <View aria-modal style={StyleSheet.absoluteFill}>
-        {phase.name === "closing" ? (
-          <GateClosing gate={gate} outcome={phase.outcome} />
-        ) : (
-          <GateChoice gate={gate} hasFailed={phase.name === "failed"} />
-        )}
+        <GateContent gate={gate} />
       </View>
     </ThemeProvider>
   );

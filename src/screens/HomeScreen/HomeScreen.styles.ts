@@ -47,6 +47,7 @@ export const createStyles = ({ colors }: AppTheme) =>
     },
     wordmark: { marginVertical: spacing.sm },
     stats: { flexDirection: "row", gap: 0, paddingHorizontal: 0, paddingVertical: spacing.md },
+    statsChevron: { alignSelf: "center", marginLeft: -spacing.md, marginRight: spacing.sm },
     stat: { flex: 1 },
     dividedStat: { borderLeftWidth: size.border, borderLeftColor: colors.border },
   });

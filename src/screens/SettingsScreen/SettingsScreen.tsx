@@ -10,6 +10,7 @@ import { useAppSelector } from "src/hooks/store";
 import { selectSignedInUser } from "src/redux/auth/authSlice";
 import { selectEnabledApps } from "src/redux/guard/guardSlice";
 import { selectTranslation } from "src/redux/settings/settingsSlice";
+import { JournalLockRow } from "src/screens/SettingsScreen/JournalLockRow";
 import { ThemeRow } from "src/screens/SettingsScreen/ThemeRow";
 
 export function SettingsScreen(): ReactElement {
@@ -64,6 +65,7 @@ export function SettingsScreen(): ReactElement {
       </ListSection>
 
       <ListSection title="Privacy">
+        <JournalLockRow />
         <ListRow
           icon="shield-checkmark-outline"
           title="Privacy policy"

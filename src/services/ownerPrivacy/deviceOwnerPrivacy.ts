@@ -6,6 +6,12 @@ import type { OwnerPrivacy } from "src/services/ownerPrivacy/OwnerPrivacy";
 
 const MAX_BLUR_INTENSITY = 1;
 
+function showInAppSwitcher(): Promise<void> {
+  return Platform.OS === "ios"
+    ? ScreenCapture.disableAppSwitcherProtectionAsync()
+    : ScreenCapture.allowScreenCaptureAsync();
+}
+
 export const deviceOwnerPrivacy: OwnerPrivacy = {
   async authenticateOwner(reason) {
     if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) {
@@ -14,13 +20,14 @@ export const deviceOwnerPrivacy: OwnerPrivacy = {
     const { success } = await authenticateAsync({ promptMessage: reason });
     return success ? "succeeded" : "failed";
   },
-  // Android hides the preview in Recents through FLAG_SECURE, which also blocks screenshots.
-  hideInAppSwitcher: () =>
-    Platform.OS === "ios"
+  async hideInAppSwitcher() {
+    // Without the reset, a repeated call adds a second observer on iOS and is ignored on Android,
+    // where a recreated activity has lost the flag.
+    await showInAppSwitcher();
+    // Android hides the preview in Recents through FLAG_SECURE, which also blocks screenshots.
+    await (Platform.OS === "ios"
       ? ScreenCapture.enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
-      : ScreenCapture.preventScreenCaptureAsync(),
-  showInAppSwitcher: () =>
-    Platform.OS === "ios"
-      ? ScreenCapture.disableAppSwitcherProtectionAsync()
-      : ScreenCapture.allowScreenCaptureAsync(),
+      : ScreenCapture.preventScreenCaptureAsync());
+  },
+  showInAppSwitcher,
 };

@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from "react";
+
+import { Banner } from "src/components/Banner/Banner";
+import { GateTimingFields } from "src/components/GateTimingFields/GateTimingFields";
+import { ListRow } from "src/components/ListRow/ListRow";
+import { ListSection } from "src/components/ListSection/ListSection";
+import { Screen } from "src/components/Screen/Screen";
+import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import { Toggle } from "src/components/Toggle/Toggle";
+import { MAX_WAIT_SECONDS, WAIT_INCREMENT_SECONDS } from "src/domain/gatePolicy";
+import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
+import type { Settings } from "src/domain/settings";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useServices } from "src/hooks/useServices";
+import type { RootScreenProps } from "src/navigation/routes";
+import { selectIsJournalLockEnabled } from "src/redux/journalLock/journalLockSlice";
+import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
+import { QuietHoursSection } from "src/screens/GateOptionsScreen/QuietHoursSection";
+
+export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">): ReactElement {
+  const dispatch = useAppDispatch();
+  const { logger } = useServices();
+  const settings = useAppSelector(selectSettings);
+  const isJournalLockEnabled = useAppSelector(selectIsJournalLockEnabled);
+  const [defaultTiming, setDefaultTiming] = useState(settings.defaultGateTiming);
+  const [unsavedChanges, setUnsavedChanges] = useState<Partial<Settings> | null>(null);
+
+  // useAsyncAction would drop the second of two quick taps on a stepper.
+  function saveChanges(changes: Partial<Settings>): void {
+    const allChanges = { ...unsavedChanges, ...changes };
+    dispatch(updateSettings(allChanges)).then(
+      () => setUnsavedChanges(null),
+      (error: unknown) => {
+        logger.logError(error);
+        setUnsavedChanges(allChanges);
+      },
+    );
+  }
+
+  function changeDefaultTiming(timing: GateTiming): void {
+    setDefaultTiming(timing);
+    if (isValidGateTiming(timing)) {
+      saveChanges({ defaultGateTiming: timing });
+    }
+  }
+
+  const options = [
+    {
+      title: "Prayer first",
+      subtitle: "The day’s first gate begins with today’s verse and a 2-minute prayer.",
+      isOn: settings.isDailyPrayerRequired,
+      onChange: (isOn: boolean) => saveChanges({ isDailyPrayerRequired: isOn }),
+    },
+    {
+      title: "Pray for someone",
+      subtitle: isJournalLockEnabled
+        ? "Your prayer list stays hidden at the gate while your journal is locked."
+        : "Now and then, the gate brings a name from your prayer list.",
+      isOn: settings.showsPrayerRequestsAtGate,
+      onChange: (isOn: boolean) => saveChanges({ showsPrayerRequestsAtGate: isOn }),
+    },
+    {
+      title: "Increasing wait",
+      subtitle: `Adds ${WAIT_INCREMENT_SECONDS} s for each time you continued to that app in the past hour, up to ${MAX_WAIT_SECONDS} s.`,
+      isOn: settings.waitIncrementSeconds > 0,
+      onChange: (isOn: boolean) =>
+        saveChanges({ waitIncrementSeconds: isOn ? WAIT_INCREMENT_SECONDS : 0 }),
+    },
+  ];
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Gate options" onBack={() => navigation.goBack()} />}
+      footer={
+        unsavedChanges && (
+          <Banner
+            tone="error"
+            message="That couldn’t be saved."
+            action={{ title: "Retry", onPress: () => saveChanges({}) }}
+          />
+        )
+      }
+    >
+      <ListSection>
+        {options.map(({ title, subtitle, isOn, onChange }) => (
+          <ListRow
+            key={title}
+            title={title}
+            subtitle={subtitle}
+            control={<Toggle label={title} isOn={isOn} onChange={onChange} />}
+          />
+        ))}
+      </ListSection>
+      <QuietHoursSection />
+      <ListSection title="For new apps">
+        <GateTimingFields timing={defaultTiming} onChange={changeDefaultTiming} />
+      </ListSection>
+    </Screen>
+  );
+}

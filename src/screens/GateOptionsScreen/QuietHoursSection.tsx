@@ -1,0 +1,60 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+
+import { Banner } from "src/components/Banner/Banner";
+import { ListRow } from "src/components/ListRow/ListRow";
+import { ListSection } from "src/components/ListSection/ListSection";
+import { Toggle } from "src/components/Toggle/Toggle";
+import { formatTimeRange, formatWeekdays } from "src/domain/formatting";
+import { QUIET_HOURS_DESCRIPTION } from "src/domain/gatePolicy";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { selectHourFormat } from "src/redux/device/deviceSlice";
+import { rowSlices } from "src/redux/rows/rowSlices";
+import { patchRows } from "src/redux/rows/writeRows";
+
+export function QuietHoursSection(): ReactElement {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const hourFormat = useAppSelector(selectHourFormat);
+  const schedules = [...useAppSelector(rowSlices.gateSchedules.selectAll)].sort(
+    (first, second) => first.createdAt - second.createdAt,
+  );
+  const setEnabled = useAsyncAction((id: string, changes: { enabled: boolean }) =>
+    dispatch(patchRows("gateSchedules", [id], changes)),
+  );
+
+  return (
+    <>
+      <ListSection title="Quiet hours" footnote={QUIET_HOURS_DESCRIPTION}>
+        {schedules.map((schedule) => {
+          const title = formatTimeRange(schedule, hourFormat);
+          return (
+            <ListRow
+              key={schedule.id}
+              title={title}
+              subtitle={formatWeekdays(schedule.days)}
+              onPress={() => navigation.navigate("QuietHoursEditor", { schedule })}
+              control={
+                <Toggle
+                  label={`Quiet hours ${title}`}
+                  isOn={schedule.enabled}
+                  onChange={(enabled) => setEnabled.run(schedule.id, { enabled })}
+                />
+              }
+            />
+          );
+        })}
+        <ListRow
+          variant="action"
+          icon="add"
+          title="Add quiet hours"
+          onPress={() => navigation.navigate("QuietHoursEditor", {})}
+        />
+      </ListSection>
+      {setEnabled.hasFailed && (
+        <Banner tone="error" message="That couldn’t be saved. Please try again." />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "src/components/AppText/AppText";
+import { Screen } from "src/components/Screen/Screen";
+import { formatCount } from "src/domain/formatting";
+import type { GateWait } from "src/domain/gatePolicy";
+import { formatCitation } from "src/domain/verses";
+import { useAppSelector } from "src/hooks/store";
+import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
+import { selectIsAppActive } from "src/redux/device/deviceSlice";
+import { selectGateRequestName, selectGateWait } from "src/redux/gate/gatePolicySelectors";
+import type { OpenGate } from "src/redux/gate/gateSlice";
+import { BreathingArches } from "src/screens/GateScreen/BreathingArches";
+import { GateButtons } from "src/screens/GateScreen/GateButtons";
+import { GateError } from "src/screens/GateScreen/GateError";
+import { GateHeading } from "src/screens/GateScreen/GateHeading";
+import { styles } from "src/screens/GateScreen/GateScreen.styles";
+
+/** A longer verse is set in smaller type, so that it fits above the buttons. */
+const MAX_DISPLAY_VERSE_LENGTH = 90;
+
+function getWaitExplanation(wait: GateWait): string | undefined {
+  if (wait.reason === "recentContinues") {
+    const times = wait.continueCount === 1 ? "once" : formatCount(wait.continueCount, "time");
+    return `A longer pause: you opened it ${times} in the past hour.`;
+  }
+  return wait.reason === "quietHours"
+    ? "These are your quiet hours, so the pause is longer."
+    : undefined;
+}
+
+export function GatePause({ gate }: { gate: OpenGate }): ReactElement {
+  const isCompact = useIsCompactHeight();
+  const isAppActive = useAppSelector(selectIsAppActive);
+  const wait = useAppSelector((state) => selectGateWait(state, gate));
+  const requestName = useAppSelector((state) => selectGateRequestName(state, gate));
+  const isVerseLarge = !isCompact && gate.verse.text.length <= MAX_DISPLAY_VERSE_LENGTH;
+
+  return (
+    <Screen
+      header={<GateHeading gate={gate} note={getWaitExplanation(wait)} />}
+      footer={
+        <>
+          <GateError />
+          {/* The key restarts the wait when the user leaves and returns. */}
+          <GateButtons
+            key={String(isAppActive)}
+            gate={gate}
+            waitSeconds={wait.waitSeconds}
+            isVisible={isAppActive}
+          />
+        </>
+      }
+    >
+      <BreathingArches />
+      <View style={styles.texts}>
+        <AppText
+          variant={isVerseLarge ? "display" : isCompact ? "sectionTitle" : "verse"}
+          align="center"
+        >
+          {gate.verse.text}
+        </AppText>
+        <AppText variant="caption" color="accent" align="center">
+          {formatCitation(gate.verse)}
+        </AppText>
+        <AppText variant="prayer" color="textSecondary" align="center" style={styles.prayer}>
+          {requestName === undefined
+            ? gate.prayer
+            : `Lord, I bring this to you now:\n${requestName}`}
+        </AppText>
+      </View>
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from "react";
+
+import { ListRow } from "src/components/ListRow/ListRow";
+import { Toggle } from "src/components/Toggle/Toggle";
+import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { selectIsJournalLockEnabled } from "src/redux/journalLock/journalLockSlice";
+import { disableJournalLock, enableJournalLock } from "src/redux/journalLock/journalLockThunks";
+
+export function JournalLockRow(): ReactElement {
+  const dispatch = useAppDispatch();
+  const isEnabled = useAppSelector(selectIsJournalLockEnabled);
+  const [lacksPasscode, setLacksPasscode] = useState(false);
+
+  const toggleLock = useAsyncAction(async () => {
+    if (isEnabled) {
+      await dispatch(disableJournalLock());
+    } else {
+      setLacksPasscode((await dispatch(enableJournalLock())) === "unavailable");
+    }
+  });
+  const passcodeError = lacksPasscode
+    ? "Set a passcode in your phone’s settings first."
+    : undefined;
+
+  return (
+    <ListRow
+      icon="lock-closed-outline"
+      title="Journal lock"
+      subtitle="Face ID, fingerprint or passcode"
+      error={toggleLock.hasFailed ? "That couldn’t be saved. Please try again." : passcodeError}
+      control={<Toggle label="Journal lock" isOn={isEnabled} onChange={() => toggleLock.run()} />}
+    />
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet } from "react-native";
+
+import { size, spacing } from "src/style/layout";
+import type { AppTheme } from "src/style/themes";
+
+export const createStyles = ({ colors }: AppTheme) =>
+  StyleSheet.create({
+    card: { gap: spacing.xs },
+    days: { flexDirection: "row", marginTop: spacing.md },
+    day: { flex: 1, alignItems: "center", gap: spacing.xxs },
+    bars: {
+      alignSelf: "stretch",
+      alignItems: "center",
+      marginBottom: spacing.xs,
+      borderBottomWidth: size.border,
+      borderBottomColor: colors.border,
+    },
+    legend: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      justifyContent: "center",
+      columnGap: spacing.xl,
+      marginTop: spacing.sm,
+    },
+    legendItem: { flexDirection: "row", alignItems: "center", gap: spacing.sm },
+    swatch: {
+      width: spacing.md,
+      height: spacing.md,
+      borderTopLeftRadius: spacing.sm,
+      borderTopRightRadius: spacing.sm,
+    },
+    tableRow: {
+      flexDirection: "row",
+      alignItems: "center",
+      gap: spacing.xs,
+      paddingVertical: spacing.sm + spacing.xxs,
+    },
+    measure: { flex: 2 },
+    figure: { flex: 1 },
+    link: { alignSelf: "flex-start", marginLeft: -spacing.md, marginBottom: -spacing.sm },
+  });
