@@ -1,0 +1,57 @@
+import type { PushPlatform, ThoughtPushData } from "contracts/push";
+import type { CreateState, ObservableState } from "dev/fakes/observableState";
+import { createBufferedEvent } from "src/services/bufferedEvent";
+import type { PushChannel } from "src/services/pushChannel/PushChannel";
+
+interface PushState {
+  token: string;
+  isRegistered: boolean;
+  /** While true, `register` and `unregister` reject. */
+  isFailing: boolean;
+}
+
+export interface FakePushChannel extends PushChannel {
+  /** Setting `token` notifies the token listeners. */
+  state: ObservableState<PushState>;
+  /** Plays a push that the user taps. */
+  emitMessage(data: ThoughtPushData): void;
+}
+
+export function createFakePushChannel(
+  createState: CreateState,
+  initialToken: string,
+  getPlatform: () => PushPlatform,
+): FakePushChannel {
+  const state = createState("push", { token: initialToken, isRegistered: false, isFailing: false });
+  const messageEvent = createBufferedEvent<ThoughtPushData>();
+
+  function simulateRequest(): Promise<void> {
+    return state.get().isFailing
+      ? Promise.reject(new Error("The fake push service is set to fail"))
+      : Promise.resolve();
+  }
+
+  return {
+    state,
+    emitMessage: messageEvent.emit,
+    async register() {
+      await simulateRequest();
+      state.set({ isRegistered: true });
+      return { platform: getPlatform(), token: state.get().token };
+    },
+    async unregister() {
+      await simulateRequest();
+      state.set({ isRegistered: false });
+    },
+    onToken(listener) {
+      let previousToken = state.get().token;
+      return state.subscribe(() => {
+        if (state.get().token !== previousToken) {
+          previousToken = state.get().token;
+          listener(previousToken);
+        }
+      });
+    },
+    onMessage: messageEvent.subscribe,
+  };
+}
