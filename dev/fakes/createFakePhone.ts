@@ -1,3 +1,4 @@
+import type { PushPlatform } from "contracts/push";
 import { applyAirplaneMode } from "dev/fakes/airplaneMode";
 import { FakeAppleSignInButton } from "dev/fakes/FakeAppleSignInButton";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
@@ -19,6 +20,11 @@ import {
   type FakeNotificationPermission,
 } from "dev/fakes/fakeNotificationPermission";
 import { createFakeOwnerPrivacy, type FakeOwnerPrivacy } from "dev/fakes/fakeOwnerPrivacy";
+import { createFakePushChannel, type FakePushChannel } from "dev/fakes/fakePushChannel";
+import {
+  createFakeReminderScheduler,
+  type FakeReminderScheduler,
+} from "dev/fakes/fakeReminderScheduler";
 import { createFakeSharing } from "dev/fakes/fakeSharing";
 import { createFakeSpeech, type FakeSpeech } from "dev/fakes/fakeSpeech";
 import { createFakeStoreBilling, type FakeStoreBilling } from "dev/fakes/fakeStoreBilling";
@@ -50,6 +56,8 @@ export interface FakePhone extends Services {
   networkStatus: FakeNetworkStatus;
   notificationPermission: FakeNotificationPermission;
   ownerPrivacy: FakeOwnerPrivacy;
+  pushChannel: FakePushChannel;
+  reminderScheduler: FakeReminderScheduler;
   speech: FakeSpeech;
   storeBilling: FakeStoreBilling;
 }
@@ -64,6 +72,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     { appLifecycle, clock, createState, identifiers },
     systemUi,
   );
+  const getPlatform = (): PushPlatform => gateGuard.state.get().platform;
 
   return {
     ...applyAirplaneMode(options, networkStatus),
@@ -85,6 +94,8 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     networkStatus,
     notificationPermission: createFakeNotificationPermission(createState, systemUi),
     ownerPrivacy: createFakeOwnerPrivacy(createState, systemUi),
+    pushChannel: createFakePushChannel(createState, options.createUuid(), getPlatform),
+    reminderScheduler: createFakeReminderScheduler(createState, clock, getPlatform),
     sharing: createFakeSharing(systemUi),
     speech: createFakeSpeech(),
     storage: options.storage,

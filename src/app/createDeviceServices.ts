@@ -15,6 +15,8 @@ import { consoleLogger } from "src/services/logger/consoleLogger";
 import { createDeviceNetworkStatus } from "src/services/network/deviceNetworkStatus";
 import { deviceNotificationPermission } from "src/services/notificationPermission/deviceNotificationPermission";
 import { deviceOwnerPrivacy } from "src/services/ownerPrivacy/deviceOwnerPrivacy";
+import { createDevicePushChannel } from "src/services/pushChannel/createDevicePushChannel";
+import { createNotifeeScheduler } from "src/services/reminderScheduler/createNotifeeScheduler";
 import type { Services } from "src/services/Services";
 import { deviceSharing } from "src/services/sharing/deviceSharing";
 import { deviceSpeech } from "src/services/speech/deviceSpeech";
@@ -42,6 +44,8 @@ export function createDeviceServices(): Services {
     networkStatus: createDeviceNetworkStatus(),
     notificationPermission: deviceNotificationPermission,
     ownerPrivacy: deviceOwnerPrivacy,
+    pushChannel: createDevicePushChannel(),
+    reminderScheduler: createNotifeeScheduler(deviceClock, consoleLogger),
     sharing: deviceSharing,
     speech: deviceSpeech,
     storage: deviceStorage,

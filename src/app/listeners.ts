@@ -6,6 +6,7 @@ import { startEntitlementListeners } from "src/redux/entitlement/entitlementList
 import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
+import { startReminderListeners } from "src/redux/reminders/reminderListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
 import { startThoughtListeners } from "src/redux/thoughts/thoughtListeners";
@@ -22,6 +23,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startGateListeners()),
     ...dispatch(startGuardListeners()),
     ...dispatch(startJournalLockListeners()),
+    ...dispatch(startReminderListeners()),
     ...dispatch(startRowListeners()),
     ...dispatch(startThoughtListeners()),
   ];

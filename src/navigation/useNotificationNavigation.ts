@@ -24,7 +24,8 @@ export function useNotificationNavigation(): void {
   );
 
   useEffect(
-    () => pushChannel.onMessage(({ thoughtId }) => navigation.navigate("ThoughtDetail", { thoughtId })),
+    () =>
+      pushChannel.onMessage(({ thoughtId }) => navigation.navigate("ThoughtDetail", { thoughtId })),
     [navigation, pushChannel],
   );
 }

@@ -9,6 +9,8 @@ import { gateReducer } from "src/redux/gate/gateSlice";
 import { guardReducer } from "src/redux/guard/guardSlice";
 import { journalLockReducer } from "src/redux/journalLock/journalLockSlice";
 import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
+import { pushReducer } from "src/redux/push/pushSlice";
+import { remindersReducer } from "src/redux/reminders/remindersSlice";
 import { rowsReducer } from "src/redux/rows/rowSlices";
 import { settingsReducer } from "src/redux/settings/settingsSlice";
 import { syncReducer } from "src/redux/sync/syncSlice";
@@ -24,6 +26,8 @@ const combinedReducer = combineReducers({
   guard: guardReducer,
   journalLock: journalLockReducer,
   launch: launchReducer,
+  push: pushReducer,
+  reminders: remindersReducer,
   rows: rowsReducer,
   settings: settingsReducer,
   sync: syncReducer,

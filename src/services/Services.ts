@@ -20,6 +20,8 @@ import type { Logger } from "src/services/logger/Logger";
 import type { NetworkStatus } from "src/services/network/NetworkStatus";
 import type { NotificationPermission } from "src/services/notificationPermission/NotificationPermission";
 import type { OwnerPrivacy } from "src/services/ownerPrivacy/OwnerPrivacy";
+import type { PushChannel } from "src/services/pushChannel/PushChannel";
+import type { ReminderScheduler } from "src/services/reminderScheduler/ReminderScheduler";
 import type { Sharing } from "src/services/sharing/Sharing";
 import type { Speech } from "src/services/speech/Speech";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
@@ -50,6 +52,8 @@ export interface Services {
   networkStatus: NetworkStatus;
   notificationPermission: NotificationPermission;
   ownerPrivacy: OwnerPrivacy;
+  pushChannel: PushChannel;
+  reminderScheduler: ReminderScheduler;
   sharing: Sharing;
   speech: Speech;
   storage: KeyValueStorage;

@@ -100,7 +100,12 @@ export function createNotifeeScheduler(clock: Clock, logger: Logger): ReminderSc
     createdIds = new Set(pendingIds.filter((id) => createdIds.has(id)));
     for (const type of new Set(notifications.map((notification) => notification.type))) {
       const importance = AndroidImportance.DEFAULT;
-      await notifee.createChannel({ id: type, name: CHANNEL_NAMES[type], importance, sound: "default" });
+      await notifee.createChannel({
+        id: type,
+        name: CHANNEL_NAMES[type],
+        importance,
+        sound: "default",
+      });
     }
     for (const notification of notifications) {
       if (!createdIds.has(notification.id) && notification.fireAt > clock.now()) {
