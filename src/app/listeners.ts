@@ -5,6 +5,7 @@ import { startDeviceListeners } from "src/redux/device/deviceListeners";
 import { startEntitlementListeners } from "src/redux/entitlement/entitlementListeners";
 import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
+import { startJournalListeners } from "src/redux/journal/journalListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
 import { startReminderListeners } from "src/redux/reminders/reminderListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
@@ -22,6 +23,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startEntitlementListeners()),
     ...dispatch(startGateListeners()),
     ...dispatch(startGuardListeners()),
+    ...dispatch(startJournalListeners()),
     ...dispatch(startJournalLockListeners()),
     ...dispatch(startReminderListeners()),
     ...dispatch(startRowListeners()),

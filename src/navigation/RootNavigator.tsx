@@ -10,6 +10,7 @@ import { AccountScreen } from "src/screens/AccountScreen/AccountScreen";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
 import { DeleteAccountScreen } from "src/screens/DeleteAccountScreen/DeleteAccountScreen";
 import { GateOptionsScreen } from "src/screens/GateOptionsScreen/GateOptionsScreen";
+import { JournalEditorScreen } from "src/screens/JournalEditorScreen/JournalEditorScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
 import { PaywallScreen } from "src/screens/PaywallScreen/PaywallScreen";
 import { QuietHoursEditorScreen } from "src/screens/QuietHoursEditorScreen/QuietHoursEditorScreen";
@@ -38,6 +39,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="AppsToGuard" component={AppsToGuardScreen} />
       <Stack.Screen name="Translation" component={TranslationScreen} />
+      <Stack.Screen name="JournalEditor" component={JournalEditorScreen} />
       <Stack.Screen name="ThoughtDetail" component={ThoughtDetailScreen} />
       <Stack.Screen
         name="Paywall"

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "src/components/Icon/Icon";
 import type { TabParamList } from "src/navigation/routes";
 import { FeedScreen } from "src/screens/FeedScreen/FeedScreen";
 import { HomeScreen } from "src/screens/HomeScreen/HomeScreen";
+import { JournalScreen } from "src/screens/JournalScreen/JournalScreen";
 import { SettingsScreen } from "src/screens/SettingsScreen/SettingsScreen";
 import { size } from "src/style/layout";
 import { useAppTheme } from "src/style/themes";
@@ -46,6 +47,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Feed" component={FeedScreen} />
+      <Tabs.Screen name="Journal" component={JournalScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,7 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
-import type { GateSchedule, JournalEntry } from "contracts/rows";
+import type { GateSchedule } from "contracts/rows";
+import type { JournalPrefill } from "src/domain/journalDrafts";
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation reads the root param list from this global interface. */
 declare global {
@@ -10,11 +11,6 @@ declare global {
   }
 }
 /* eslint-enable */
-
-/** The initial values of a new journal entry. */
-export type JournalPrefill = Partial<
-  Pick<JournalEntry, "kind" | "title" | "body" | "prayedSince" | "linkedThoughtId" | "linkedLogId">
->;
 
 export type TabParamList = {
   Home: undefined;

@@ -7,6 +7,7 @@ import { deviceReducer } from "src/redux/device/deviceSlice";
 import { entitlementReducer } from "src/redux/entitlement/entitlementSlice";
 import { gateReducer } from "src/redux/gate/gateSlice";
 import { guardReducer } from "src/redux/guard/guardSlice";
+import { journalDraftsReducer } from "src/redux/journal/journalDraftsSlice";
 import { journalLockReducer } from "src/redux/journalLock/journalLockSlice";
 import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
 import { pushReducer } from "src/redux/push/pushSlice";
@@ -24,6 +25,7 @@ const combinedReducer = combineReducers({
   entitlement: entitlementReducer,
   gate: gateReducer,
   guard: guardReducer,
+  journalDrafts: journalDraftsReducer,
   journalLock: journalLockReducer,
   launch: launchReducer,
   push: pushReducer,

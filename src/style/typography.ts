@@ -15,6 +15,7 @@ export const typography = {
   prayer: { fontFamily: fontFamily.serifItalic, fontSize: 19, lineHeight: 26 },
   /** The body of a thought. */
   article: { fontFamily: fontFamily.serif, fontSize: 19, lineHeight: 29 },
+  journal: { fontFamily: fontFamily.serif, fontSize: 19, lineHeight: 27 },
   sectionTitle: { fontFamily: fontFamily.serifMedium, fontSize: 20, lineHeight: 26 },
   button: { fontSize: 17, lineHeight: 22, fontWeight: "600" },
   body: { fontSize: 16, lineHeight: 23 },

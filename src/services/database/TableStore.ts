@@ -19,6 +19,7 @@ export interface TableStore<TableRow> {
   /**
    * Reads, transforms and writes the row of each input with no other storage task in between.
    * `getNextRow` returns the row to store, `storedRow` to keep it, or undefined for no row.
+   * An id may repeat; rows with a key of their own are written in the order of their last input.
    */
   update<Input extends RowLocator>(
     inputs: Input[],

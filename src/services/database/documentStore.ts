@@ -10,6 +10,8 @@ export interface DocumentDefinition<Value> {
 
 export interface DocumentStore {
   read<Value>(definition: DocumentDefinition<Value>): Promise<StoredValue<Value>>;
+  /** Resolves with every valid document whose name starts with `namePrefix`. It scans all keys. */
+  readAll<Value>(namePrefix: string, schema: Schema<Value>): Promise<Value[]>;
   write<Value>(definition: DocumentDefinition<Value>, value: Value): Promise<void>;
   /** Reads, transforms and writes with no other storage task in between. */
   update<Value>(
@@ -31,6 +33,14 @@ export function createDocumentStore({ jsonStorage, enqueueTask }: StoreContext):
   return {
     read: ({ name, schema }) =>
       enqueueTask(() => jsonStorage.readValue(DOCUMENT_PREFIX + name, schema)),
+    readAll: (namePrefix, schema) =>
+      enqueueTask(async () => {
+        const keyPrefix = DOCUMENT_PREFIX + namePrefix;
+        const suffixes = await jsonStorage.listKeySuffixes(keyPrefix);
+        const keys = suffixes.map((suffix) => keyPrefix + suffix);
+        const storedValues = await jsonStorage.readValues(keys, schema);
+        return storedValues.flatMap((stored) => (stored.status === "valid" ? [stored.value] : []));
+      }),
     write: (definition, value) => enqueueTask(() => writeDocument(definition, value)),
     update: (definition, getNextValue) =>
       enqueueTask(async () => {

@@ -1,0 +1,32 @@
+import { createSelector } from "@reduxjs/toolkit";
+
+import { groupTimeline } from "src/domain/timeline";
+import { selectTimeZone } from "src/redux/device/deviceSlice";
+import { selectDraftsLoadStatus } from "src/redux/journal/journalDraftsSlice";
+import type { RootState } from "src/redux/rootReducer";
+import { type LoadStatus, rowSlices } from "src/redux/rows/rowSlices";
+
+const { journalEntries, prayerLogs } = rowSlices;
+
+function combineLoadStatuses(statuses: LoadStatus[]): LoadStatus {
+  if (statuses.includes("failed")) {
+    return "failed";
+  }
+  return statuses.includes("loading") ? "loading" : "loaded";
+}
+
+export const selectEntriesLoadStatus = (state: RootState): LoadStatus =>
+  combineLoadStatuses([journalEntries.selectLoadStatus(state), selectDraftsLoadStatus(state)]);
+
+export const selectTimelineLoadStatus = (state: RootState): LoadStatus =>
+  combineLoadStatuses([journalEntries.selectLoadStatus(state), prayerLogs.selectLoadStatus(state)]);
+
+/** Newest first. */
+export const selectSortedEntries = createSelector([journalEntries.selectAll], (entries) =>
+  [...entries].sort((first, second) => second.createdAt - first.createdAt),
+);
+
+export const selectTimelineMonths = createSelector(
+  [selectSortedEntries, prayerLogs.selectAll, selectTimeZone],
+  groupTimeline,
+);

@@ -1,0 +1,58 @@
+import { type NavigationAction, useNavigation, usePreventRemove } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+
+import { Banner } from "src/components/Banner/Banner";
+import { ConfirmSheet } from "src/components/ConfirmSheet/ConfirmSheet";
+import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { useServices } from "src/hooks/useServices";
+
+interface Props {
+  onKeep: () => Promise<void>;
+  onDiscard: () => Promise<void>;
+}
+
+/** While it is mounted, leaving the editor asks whether to keep the text as a draft. */
+export function KeepDraftGuard({ onKeep, onDiscard }: Props): ReactElement | null {
+  const navigation = useNavigation();
+  const { logger } = useServices();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+
+  function leaveEditor(action: NavigationAction): void {
+    setBlockedAction(null);
+    navigation.dispatch(action);
+  }
+
+  const keep = useAsyncAction(async (action: NavigationAction) => {
+    await onKeep();
+    leaveEditor(action);
+  });
+  // Failing storage must not trap the user in the editor. A draft that remains is listed as usual.
+  const discard = useAsyncAction(async (action: NavigationAction) => {
+    await onDiscard().catch((error: unknown) => logger.logError(error));
+    leaveEditor(action);
+  });
+
+  return (
+    blockedAction && (
+      <ConfirmSheet
+        title="Finish this later?"
+        message="A draft waits at the top of your Journal, on this phone only."
+        choices={[
+          { title: "Keep draft", onPress: () => keep.run(blockedAction) },
+          {
+            title: "Discard changes",
+            variant: "danger",
+            onPress: () => discard.run(blockedAction),
+          },
+        ]}
+        cancelTitle="Keep writing"
+        onCancel={() => setBlockedAction(null)}
+      >
+        {keep.hasFailed && (
+          <Banner tone="error" message="The draft couldn’t be kept. Your words are still here." />
+        )}
+      </ConfirmSheet>
+    )
+  );
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from "react";
+
+import type { JournalEntry } from "contracts/rows";
+import { indexNextBatch } from "src/domain/journalSearch";
+
+/**
+ * Indexes `entries` for search ahead of the first keystroke, yielding the thread between batches.
+ * Returns the latest list that is completely indexed, or null until there is one.
+ */
+export function useIndexedEntries(entries: JournalEntry[]): JournalEntry[] | null {
+  const [indexedEntries, setIndexedEntries] = useState<JournalEntry[] | null>(null);
+
+  useEffect(() => {
+    let timer = setTimeout(function continueIndexing() {
+      if (indexNextBatch(entries)) {
+        timer = setTimeout(continueIndexing, 0);
+      } else {
+        setIndexedEntries(entries);
+      }
+    }, 0);
+    return () => clearTimeout(timer);
+  }, [entries]);
+
+  return indexedEntries;
+}
