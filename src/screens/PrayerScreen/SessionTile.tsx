@@ -1,0 +1,46 @@
+import { useNavigation } from "@react-navigation/native";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { AppText } from "src/components/AppText/AppText";
+import { Icon } from "src/components/Icon/Icon";
+import { Touchable } from "src/components/Touchable/Touchable";
+import { isLockedSession, type ListedSession } from "src/domain/publishedSessions";
+import { useAppSelector } from "src/hooks/store";
+import { useStyles } from "src/hooks/useStyles";
+import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
+import { createStyles } from "src/screens/PrayerScreen/PrayerScreen.styles";
+import { size } from "src/style/layout";
+
+export function SessionTile({ session }: { session: ListedSession }): ReactElement {
+  const styles = useStyles(createStyles);
+  const navigation = useNavigation();
+  const hasPremium = useAppSelector(selectHasPremium);
+  // A subscriber never sees the Paywall, even before the session's steps have been downloaded.
+  const needsPremium = isLockedSession(session) && !hasPremium;
+
+  function openSession(): void {
+    if (needsPremium) {
+      navigation.navigate("Paywall");
+    } else {
+      navigation.navigate("PrayerSession", { sessionId: session.id });
+    }
+  }
+
+  return (
+    <Touchable
+      accessibilityRole="button"
+      aria-label={`${session.title}, ${session.minutes} minutes${needsPremium ? ", Premium" : ""}`}
+      onPress={openSession}
+      style={styles.tile}
+    >
+      <View style={styles.tileHeader}>
+        <AppText variant="bodyStrong">{`${session.minutes} min`}</AppText>
+        <Icon name={needsPremium ? "lock-closed" : "play"} color="accent" size={size.iconSm} />
+      </View>
+      <AppText variant="secondary" color="textSecondary">
+        {session.title}
+      </AppText>
+    </Touchable>
+  );
+}
