@@ -7,6 +7,7 @@ import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
 import { startJournalListeners } from "src/redux/journal/journalListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
+import { startPrayerListeners } from "src/redux/prayer/prayerListeners";
 import { startReminderListeners } from "src/redux/reminders/reminderListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
@@ -26,6 +27,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startJournalListeners()),
     ...dispatch(startJournalLockListeners()),
     ...dispatch(startReminderListeners()),
+    ...dispatch(startPrayerListeners()),
     ...dispatch(startRowListeners()),
     ...dispatch(startThoughtListeners()),
   ];

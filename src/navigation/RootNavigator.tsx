@@ -13,6 +13,9 @@ import { GateOptionsScreen } from "src/screens/GateOptionsScreen/GateOptionsScre
 import { JournalEditorScreen } from "src/screens/JournalEditorScreen/JournalEditorScreen";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
 import { PaywallScreen } from "src/screens/PaywallScreen/PaywallScreen";
+import { PrayerListScreen } from "src/screens/PrayerListScreen/PrayerListScreen";
+import { PrayerRequestEditorScreen } from "src/screens/PrayerRequestEditorScreen/PrayerRequestEditorScreen";
+import { PrayerSessionScreen } from "src/screens/PrayerSessionScreen/PrayerSessionScreen";
 import { QuietHoursEditorScreen } from "src/screens/QuietHoursEditorScreen/QuietHoursEditorScreen";
 import { SubscriptionScreen } from "src/screens/SubscriptionScreen/SubscriptionScreen";
 import { ThoughtDetailScreen } from "src/screens/ThoughtDetailScreen/ThoughtDetailScreen";
@@ -50,6 +53,13 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="GateOptions" component={GateOptionsScreen} />
       <Stack.Screen name="QuietHoursEditor" component={QuietHoursEditorScreen} />
       <Stack.Screen name="WeeklyReview" component={WeeklyReviewScreen} />
+      <Stack.Screen name="PrayerList" component={PrayerListScreen} />
+      <Stack.Screen name="PrayerRequestEditor" component={PrayerRequestEditorScreen} />
+      <Stack.Screen
+        name="PrayerSession"
+        component={PrayerSessionScreen}
+        options={{ animation: "fade", gestureEnabled: false }}
+      />
     </Stack.Navigator>
   );
 }

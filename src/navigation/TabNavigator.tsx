@@ -7,6 +7,7 @@ import type { TabParamList } from "src/navigation/routes";
 import { FeedScreen } from "src/screens/FeedScreen/FeedScreen";
 import { HomeScreen } from "src/screens/HomeScreen/HomeScreen";
 import { JournalScreen } from "src/screens/JournalScreen/JournalScreen";
+import { PrayerScreen } from "src/screens/PrayerScreen/PrayerScreen";
 import { SettingsScreen } from "src/screens/SettingsScreen/SettingsScreen";
 import { size } from "src/style/layout";
 import { useAppTheme } from "src/style/themes";
@@ -47,6 +48,7 @@ export function TabNavigator(): ReactElement {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Feed" component={FeedScreen} />
+      <Tabs.Screen name="Prayer" component={PrayerScreen} />
       <Tabs.Screen name="Journal" component={JournalScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>

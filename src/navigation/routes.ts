@@ -29,6 +29,8 @@ export type RootStackParamList = {
   JournalEditor: { entryId: string } | { prefill: JournalPrefill; answeredRequestId?: string };
   Onboarding: undefined;
   Paywall: undefined;
+  PrayerList: undefined;
+  PrayerRequestEditor: { requestId?: string };
   PrayerSession: { sessionId: string };
   PrivacyPolicy: undefined;
   QuietHoursEditor: {

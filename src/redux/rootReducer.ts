@@ -10,6 +10,7 @@ import { guardReducer } from "src/redux/guard/guardSlice";
 import { journalDraftsReducer } from "src/redux/journal/journalDraftsSlice";
 import { journalLockReducer } from "src/redux/journalLock/journalLockSlice";
 import { launchReducer, localDataCleared } from "src/redux/launch/launchSlice";
+import { publishedSessionsReducer } from "src/redux/prayer/publishedSessionsSlice";
 import { pushReducer } from "src/redux/push/pushSlice";
 import { remindersReducer } from "src/redux/reminders/remindersSlice";
 import { rowsReducer } from "src/redux/rows/rowSlices";
@@ -30,6 +31,7 @@ const combinedReducer = combineReducers({
   launch: launchReducer,
   push: pushReducer,
   reminders: remindersReducer,
+  publishedSessions: publishedSessionsReducer,
   rows: rowsReducer,
   settings: settingsReducer,
   sync: syncReducer,

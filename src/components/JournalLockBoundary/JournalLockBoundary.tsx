@@ -5,10 +5,9 @@ import { styles } from "src/components/JournalLockBoundary/JournalLockBoundary.s
 import { LockedScreen } from "src/components/JournalLockBoundary/LockedScreen";
 import { AreSheetsHiddenContext } from "src/components/Sheet/Sheet";
 import { useAppSelector } from "src/hooks/store";
-import { selectIsAppActive } from "src/redux/device/deviceSlice";
 import {
+  selectIsJournalCovered,
   selectIsJournalLocked,
-  selectIsJournalLockEnabled,
 } from "src/redux/journalLock/journalLockSlice";
 
 interface Props {
@@ -20,9 +19,7 @@ interface Props {
 /** Covers a screen while the journal is locked. Once shown, it stays mounted and keeps typed text. */
 export function JournalLockBoundary({ onBack, children }: Props): ReactElement {
   const isLocked = useAppSelector(selectIsJournalLocked);
-  const isCovered = useAppSelector(
-    (state) => isLocked || (selectIsJournalLockEnabled(state) && !selectIsAppActive(state)),
-  );
+  const isCovered = useAppSelector(selectIsJournalCovered);
   const [wasUnlocked, setWasUnlocked] = useState(!isLocked);
   if (!isLocked && !wasUnlocked) {
     setWasUnlocked(true);

@@ -6,6 +6,7 @@ import { AppText } from "src/components/AppText/AppText";
 import { Banner } from "src/components/Banner/Banner";
 import { FadeIn } from "src/components/FadeIn/FadeIn";
 import { createStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
+import { StepRequests } from "src/components/PrayerPlayer/StepRequests";
 import { useStepRequests } from "src/components/PrayerPlayer/useStepRequests";
 import { useStepSpeech } from "src/components/PrayerPlayer/useStepSpeech";
 import { getSpokenText } from "src/domain/prayerPlayback";
@@ -31,8 +32,8 @@ export function PlayerStep({ step, caption, isRunning }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const { haptics } = useServices();
   const translation = useAppSelector(selectTranslation);
-  const requests = useStepRequests(step.requestCount ?? 0, isRunning);
-  const requestNames = requests.map(({ name }) => name);
+  const { requests, areHidden } = useStepRequests(step.requestCount ?? 0, isRunning);
+  const requestNames = areHidden ? [] : requests.map(({ name }) => name);
   const spokenText = getSpokenText(step, translation, requestNames);
   const { hasSpeechFailed } = useStepSpeech(spokenText, isRunning);
   const [shortVariant, longVariant]: [TextVariant, TextVariant] = useIsCompactHeight()
@@ -59,17 +60,7 @@ export function PlayerStep({ step, caption, isRunning }: Props): ReactElement {
         >
           {step.text}
         </AppText>
-        {requests.length > 0 && (
-          <View style={styles.requests}>
-            {requests.map(({ id, name }) => (
-              <View key={id} style={styles.request}>
-                <AppText variant="bodyStrong" color="accent" align="center">
-                  {name}
-                </AppText>
-              </View>
-            ))}
-          </View>
-        )}
+        {requests.length > 0 && <StepRequests requests={requests} areHidden={areHidden} />}
         {step.scripture && (
           <View style={styles.scripture}>
             <AppText variant="prayer" align="center">

@@ -15,7 +15,7 @@ import { useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useBackHandler } from "src/hooks/useBackHandler";
 import { useServices } from "src/hooks/useServices";
-import { selectIsAppActive } from "src/redux/device/deviceSlice";
+import { selectIsAppActive, selectIsAppInBackground } from "src/redux/device/deviceSlice";
 
 export interface PrayerResult {
   /** Null if the log could not be saved and the user chose to continue. */
@@ -46,8 +46,10 @@ export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): 
   const status = usePlaybackField(store, "status");
   const stepIndex = usePlaybackField(store, "stepIndex");
   const isAppActive = useAppSelector(selectIsAppActive);
-  const { isPaused, togglePause } = usePause(isCovered || !isAppActive);
-  const isRunning = status === "inProgress" && !isPaused;
+  const isAppInBackground = useAppSelector(selectIsAppInBackground);
+  const { isPaused, togglePause } = usePause(isCovered || isAppInBackground);
+  // A system prompt makes the app inactive, which stops the timer only until the prompt closes.
+  const isRunning = status === "inProgress" && !isPaused && isAppActive;
   const { logId, saveLog } = usePrayerLog(session, store, isRunning);
   usePlaybackTimer(store, isRunning);
 

@@ -2,20 +2,23 @@ import { useEffect, useState } from "react";
 
 import type { PrayerRequest } from "contracts/rows";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
-import { selectIsJournalLocked } from "src/redux/journalLock/journalLockSlice";
+import { selectIsJournalCovered } from "src/redux/journalLock/journalLockSlice";
 import { selectRequestQueue } from "src/redux/prayer/prayerSelectors";
 import { markRequestsPrayed } from "src/redux/prayer/prayerThunks";
 
 /** A name that is skipped sooner keeps its position in the queue. */
 const MIN_VISIBLE_MS = 3000;
 
-/** Returns the first `requestCount` requests of the queue as it was at mount; none while locked. */
-export function useStepRequests(requestCount: number, isRunning: boolean): PrayerRequest[] {
+/** Returns the first `requestCount` requests of the queue as it was at mount. */
+export function useStepRequests(
+  requestCount: number,
+  isRunning: boolean,
+): { requests: PrayerRequest[]; areHidden: boolean } {
   const dispatch = useAppDispatch();
   const requestQueue = useAppSelector(selectRequestQueue);
-  const isJournalLocked = useAppSelector(selectIsJournalLocked);
+  const areHidden = useAppSelector(selectIsJournalCovered);
   const [requests] = useState(() => requestQueue.slice(0, requestCount));
-  const areRequestsVisible = isRunning && !isJournalLocked && requests.length > 0;
+  const areRequestsVisible = isRunning && !areHidden && requests.length > 0;
 
   useEffect(() => {
     if (!areRequestsVisible) {
@@ -28,5 +31,5 @@ export function useStepRequests(requestCount: number, isRunning: boolean): Praye
     return () => clearTimeout(timeoutId);
   }, [areRequestsVisible, dispatch, requests]);
 
-  return isJournalLocked ? [] : requests;
+  return { requests, areHidden };
 }

@@ -54,6 +54,8 @@ export const selectHourFormat = (state: RootState): HourFormat => state.device.c
 export const selectIsOnline = (state: RootState): boolean => state.device.isOnline;
 export const selectIsAppActive = (state: RootState): boolean =>
   state.device.lifecycleState === "active";
+export const selectIsAppInBackground = (state: RootState): boolean =>
+  state.device.lifecycleState === "background";
 
 /** The local calendar date, `YYYY-MM-DD`. */
 export const selectToday = (state: RootState): string =>

@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { lifecycleChanged } from "src/redux/device/deviceSlice";
+import { lifecycleChanged, selectIsAppActive } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 
 interface JournalLockState {
@@ -41,3 +41,7 @@ export const selectIsJournalLockEnabled = (state: RootState): boolean =>
 
 export const selectIsJournalLocked = ({ journalLock }: RootState): boolean =>
   journalLock.isEnabled && !journalLock.isOwnerAuthenticated;
+
+/** Also true while the app switcher shows a journal that has a lock. */
+export const selectIsJournalCovered = (state: RootState): boolean =>
+  selectIsJournalLocked(state) || (selectIsJournalLockEnabled(state) && !selectIsAppActive(state));

@@ -1,5 +1,8 @@
 import { lockPremiumSessions } from "src/domain/publishedSessions";
-import { selectHasPremium, selectIsEntitlementLoaded } from "src/redux/entitlement/entitlementSlice";
+import {
+  selectHasPremium,
+  selectIsEntitlementLoaded,
+} from "src/redux/entitlement/entitlementSlice";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { selectCachedSessions } from "src/redux/prayer/publishedSessionsSlice";
 import { loadSessionCache, storePublishedSessions } from "src/redux/prayer/publishedSessionThunks";

@@ -6,6 +6,7 @@ import { GateStatsCard } from "src/screens/HomeScreen/GateStatsCard";
 import { GuardNotice } from "src/screens/HomeScreen/GuardNotice";
 import { HomeHeader } from "src/screens/HomeScreen/HomeHeader";
 import { LatestSavedThought } from "src/screens/HomeScreen/LatestSavedThought";
+import { PrayNow } from "src/screens/HomeScreen/PrayNow";
 import { StorageNotices } from "src/screens/HomeScreen/StorageNotices";
 
 export function HomeScreen(): ReactElement {
@@ -15,6 +16,7 @@ export function HomeScreen(): ReactElement {
       <GuardNotice />
       <DailyVerse />
       <GateStatsCard />
+      <PrayNow />
       <LatestSavedThought />
       <StorageNotices />
     </Screen>

@@ -45,7 +45,12 @@ export function PrayerRequestEditorScreen({
     <>
       <JournalLockBoundary onBack={() => navigation.goBack()}>
         <Screen
-          header={<ScreenHeader onBack={() => navigation.goBack()} title={isNew ? "New prayer" : "Edit prayer"} />}
+          header={
+            <ScreenHeader
+              onBack={() => navigation.goBack()}
+              title={isNew ? "New prayer" : "Edit prayer"}
+            />
+          }
           footer={
             <>
               {save.hasFailed && (

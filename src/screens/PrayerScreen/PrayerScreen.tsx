@@ -7,7 +7,10 @@ import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { selectIsAppActive, selectIsOnline } from "src/redux/device/deviceSlice";
-import { selectHasPremium, selectIsEntitlementLoaded } from "src/redux/entitlement/entitlementSlice";
+import {
+  selectHasPremium,
+  selectIsEntitlementLoaded,
+} from "src/redux/entitlement/entitlementSlice";
 import { selectLatestSessionRefresh } from "src/redux/prayer/publishedSessionsSlice";
 import {
   refreshPublishedSessions,
@@ -22,7 +25,8 @@ export function PrayerScreen(): ReactElement {
   const isOnline = useAppSelector(selectIsOnline);
   const hasPremium = useAppSelector(selectHasPremium);
   const canRefresh = useAppSelector(
-    (state) => isFocused && isOnline && selectIsAppActive(state) && selectIsEntitlementLoaded(state),
+    (state) =>
+      isFocused && isOnline && selectIsAppActive(state) && selectIsEntitlementLoaded(state),
   );
   const hasRefreshFailed = useAppSelector(
     (state) => selectLatestSessionRefresh(state)?.status === "failed",
