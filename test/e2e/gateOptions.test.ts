@@ -1,0 +1,80 @@
+import { guardApps } from "test/e2e/support/gateSteps";
+import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+
+const openPhone = setUpBrowser();
+
+async function openGuardedPhone() {
+  const simulator = await openPhone();
+  await guardApps(simulator);
+  return simulator;
+}
+
+async function turnOnOption(label) {
+  const simulator = await openGuardedPhone();
+  await simulator.tap("Settings", "tab");
+  await simulator.tap("Gate options");
+  await simulator.tap(label, "switch");
+  await simulator.phone.getByRole("switch", { name: label, checked: true }).waitFor();
+  return simulator;
+}
+
+it("prays for 2 minutes instead of opening the app", async () => {
+  const simulator = await openGuardedPhone();
+  await simulator.tapInPanel("Instagram");
+
+  await simulator.tap("Pray for 2 minutes instead");
+
+  expect(await simulator.showsText(/Step 1 of/)).toBe(true);
+});
+
+it("leads the first gate with a prayer", async () => {
+  const simulator = await turnOnOption("Prayer first");
+  await simulator.tapInPanel("Instagram");
+
+  await simulator.tap("Pray for 2 minutes");
+
+  expect(await simulator.showsText(/Step 1 of/)).toBe(true);
+});
+
+it("explains a longer wait after a Continue", async () => {
+  const simulator = await turnOnOption("Increasing wait");
+  await simulator.tapInPanel("Instagram");
+  await simulator.tap("Continue to app");
+  await simulator.showsText("Instagram is open");
+
+  await simulator.tapInPanel("+11 min");
+
+  expect(await simulator.showsText(/once in the past hour/)).toBe(true);
+});
+
+it("sets quiet hours from the weekly review and meets them at the gate", async () => {
+  const simulator = await openGuardedPhone();
+  for (let gateCount = 0; gateCount < 3; gateCount += 1) {
+    await simulator.tapInPanel("Instagram");
+    await simulator.tap("Put phone down");
+  }
+  await simulator.tapInPanel("Doorpost");
+  await simulator.tap(/Weekly review/);
+  await simulator.tap("Make these quiet hours");
+  await simulator.tap("Save");
+  await simulator.showsText("These are quiet hours");
+
+  await simulator.tapInPanel("Instagram");
+
+  expect(await simulator.showsText(/These are your quiet hours/)).toBe(true);
+});
+
+it("locks the journal after the app was left", async () => {
+  const simulator = await openPhone();
+  await simulator.tap("Skip");
+  await simulator.tap("Settings", "tab");
+  await simulator.tap("Journal lock", "switch");
+  await simulator.tap("Recognize me");
+  await simulator.tapInPanel("Launcher");
+  await simulator.tapInPanel("Doorpost");
+
+  await simulator.tap("Journal", "tab");
+  await simulator.tap("Cancel");
+
+  expect(await simulator.showsText("Your journal and prayer list are locked.")).toBe(true);
+});
