@@ -54,6 +54,11 @@ module.exports = {
     },
     {
       ...nodeOptions,
+      displayName: "bundle",
+      testMatch: ["<rootDir>/test/bundle/**/*.test.ts"],
+    },
+    {
+      ...nodeOptions,
       displayName: "e2e",
       testMatch: ["<rootDir>/test/e2e/**/*.test.ts"],
     },
