@@ -13,6 +13,10 @@ export const MAX_UNCONFIRMED_EDIT_COUNT = 20;
 /** How long a deleted row keeps its content. */
 export const DELETED_ROW_RETENTION_MS = 30 * DAY_MS;
 
+export function getRowKey(table: TableName, id: string): string {
+  return `${table}_${id}`;
+}
+
 /** Returns the longest prefix of `items` within the batch limits, measured as UTF-8 JSON. */
 export function takeBatch<Item>(items: Item[]): Item[] {
   const encoder = new TextEncoder();
@@ -81,8 +85,15 @@ const pushResultSchema = v.variant("status", [
 ]);
 export type PushResult = v.InferOutput<typeof pushResultSchema>;
 
+/**
+ * The SDK attaches the token of whoever is signed in when the request leaves. If that user is not
+ * `expectedUid`, the server refuses the request. The value grants no access.
+ */
+const expectedUidSchema = v.optional(v.string());
+
 export const syncPushSchemas = {
   request: v.strictObject({
+    expectedUid: expectedUidSchema,
     installationId: idSchema,
     /** Each item is a PushedRow, validated separately so that an invalid one blocks no other. */
     rows: v.pipe(
@@ -100,7 +111,7 @@ export const syncPushSchemas = {
 };
 
 export const syncPullSchemas = {
-  request: v.strictObject({ lastPulledAt: v.nullable(timestampSchema) }),
+  request: v.strictObject({ expectedUid: expectedUidSchema, lastPulledAt: v.nullable(timestampSchema) }),
   response: v.object({
     rows: v.array(serverRowSchema),
     /** The value to send in the next request. */

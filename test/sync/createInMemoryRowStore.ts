@@ -1,4 +1,5 @@
-import { getRowKey, purgeRecord } from "functions/src/sync/RowStore";
+import { getRowKey } from "contracts/sync";
+import { purgeRecord } from "functions/src/sync/RowStore";
 
 /** A RowStore for one user, to pass to `pushRows` and `pullRows`. */
 export function createInMemoryRowStore() {

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { idSchema, timestampSchema } from "contracts/fields";
-import { syncEntries, type TableName } from "contracts/rows";
+import { syncEntries } from "contracts/rows";
 import { type ServerRow, unconfirmedEditsSchema } from "contracts/sync";
 
 export const recordMetadataSchema = v.object({
@@ -29,10 +29,6 @@ export type RowRecord = ServerRow & v.InferOutput<typeof recordMetadataSchema>;
 
 /** A record before the transaction assigns its `serverUpdatedAt`. */
 export type PendingRecord = Omit<RowRecord, "serverUpdatedAt">;
-
-export function getRowKey(table: TableName, id: string): string {
-  return `${table}_${id}`;
-}
 
 export function toServerRow({ table, id, row }: ServerRow): ServerRow {
   return { table, id, row };

@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { timestampSchema } from "contracts/fields";
+import { getRowKey } from "contracts/sync";
 import { hasDeletionStarted } from "functions/src/account/accountDeletion";
 import {
   createAccountDeletedError,
@@ -8,7 +9,7 @@ import {
 } from "functions/src/account/runUserTransaction";
 import { getUserDocument } from "functions/src/documents";
 import { rowConverter } from "functions/src/sync/rowConverter";
-import { getRowKey, type RowStore } from "functions/src/sync/RowStore";
+import type { RowStore } from "functions/src/sync/RowStore";
 
 export const ROW_COLLECTION_ID = "rows";
 

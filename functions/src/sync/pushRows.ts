@@ -1,15 +1,10 @@
 import * as v from "valibot";
 
 import type { CallableRequest, CallableResponse } from "contracts/callables";
-import { pushedRowSchema, type PushResult } from "contracts/sync";
+import { getRowKey, pushedRowSchema, type PushResult } from "contracts/sync";
 import { describeIssue } from "functions/src/describeIssue";
 import { mergeRow } from "functions/src/sync/mergeRow";
-import {
-  getRowKey,
-  type PendingRecord,
-  type RowStore,
-  type RowTransaction,
-} from "functions/src/sync/RowStore";
+import type { PendingRecord, RowStore, RowTransaction } from "functions/src/sync/RowStore";
 
 type RecordsByKey = Map<string, PendingRecord>;
 

@@ -18,7 +18,7 @@ export function PendingMarker({ row }: { row: Pick<SyncFields, "dirty"> }): Reac
   return (
     <View style={styles.marker}>
       <Icon name="cloud-upload-outline" color="textSecondary" size={size.iconSm} />
-      <AppText variant="caption" color="textSecondary">
+      <AppText variant="secondary" color="textSecondary">
         Waiting to sync
       </AppText>
     </View>

@@ -17,7 +17,7 @@ const syncDocumentSchema = v.object({
 
 export type SyncDocument = v.InferOutput<typeof syncDocumentSchema>;
 
-export const syncDocumentDefinition: DocumentDefinition<SyncDocument> = {
+export const SYNC_DOCUMENT: DocumentDefinition<SyncDocument> = {
   name: "sync",
   schema: syncDocumentSchema,
 };
