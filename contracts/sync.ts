@@ -111,7 +111,10 @@ export const syncPushSchemas = {
 };
 
 export const syncPullSchemas = {
-  request: v.strictObject({ expectedUid: expectedUidSchema, lastPulledAt: v.nullable(timestampSchema) }),
+  request: v.strictObject({
+    expectedUid: expectedUidSchema,
+    lastPulledAt: v.nullable(timestampSchema),
+  }),
   response: v.object({
     rows: v.array(serverRowSchema),
     /** The value to send in the next request. */

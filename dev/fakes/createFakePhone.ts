@@ -3,6 +3,7 @@ import { applyAirplaneMode } from "dev/fakes/airplaneMode";
 import { FakeAppleSignInButton } from "dev/fakes/FakeAppleSignInButton";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
 import { FakeAppTokenLabel } from "dev/fakes/FakeAppTokenLabel";
+import { createFakeBackgroundSync, type FakeBackgroundSync } from "dev/fakes/fakeBackgroundSync";
 import { createFakeClock, type FakeClock } from "dev/fakes/fakeClock";
 import { FakeDateTimePicker } from "dev/fakes/FakeDateTimePicker";
 import { createFakeGateGuard, type FakeGateGuard } from "dev/fakes/fakeGateGuard";
@@ -48,6 +49,7 @@ export interface FakePhoneOptions extends Pick<
 /** The app's services, with the controls through which the simulator and tests drive them. */
 export interface FakePhone extends Services {
   appLifecycle: FakeAppLifecycle;
+  backgroundSync: FakeBackgroundSync;
   clock: FakeClock;
   gateGuard: FakeGateGuard;
   identityProviders: FakeIdentityProviders;
@@ -77,6 +79,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
   return {
     ...applyAirplaneMode(options, networkStatus),
     appLifecycle,
+    backgroundSync: createFakeBackgroundSync(),
     clock,
     components: {
       AppleSignInButton: FakeAppleSignInButton,

@@ -1,4 +1,5 @@
 import { createDeviceAppLifecycle } from "src/services/appLifecycle/deviceAppLifecycle";
+import { deviceBackgroundSync } from "src/services/backgroundSync/deviceBackgroundSync";
 import { deviceClock } from "src/services/clock/deviceClock";
 import { DeviceDateTimePicker } from "src/services/dateTimePicker/DeviceDateTimePicker";
 import { createDeviceFirebaseClients } from "src/services/firebase/createDeviceFirebaseClients";
@@ -27,6 +28,7 @@ export function createDeviceServices(): Services {
   return {
     ...createDeviceFirebaseClients(),
     appLifecycle: createDeviceAppLifecycle(),
+    backgroundSync: deviceBackgroundSync,
     clock: deviceClock,
     components: {
       AppleSignInButton: DeviceAppleSignInButton,

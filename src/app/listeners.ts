@@ -11,6 +11,7 @@ import { startPrayerListeners } from "src/redux/prayer/prayerListeners";
 import { startReminderListeners } from "src/redux/reminders/reminderListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
+import { startSyncListeners } from "src/redux/sync/syncListeners";
 import { startThoughtListeners } from "src/redux/thoughts/thoughtListeners";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
@@ -30,6 +31,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startPrayerListeners()),
     ...dispatch(startRowListeners()),
     ...dispatch(startThoughtListeners()),
+    ...dispatch(startSyncListeners()),
   ];
   return () => {
     for (const unsubscribe of subscriptions) {

@@ -3,6 +3,7 @@ import type { ComponentType } from "react";
 import type { AppLifecycle } from "src/services/appLifecycle/AppLifecycle";
 import type { AuthClient } from "src/services/auth/AuthClient";
 import type { BackendClient } from "src/services/backend/BackendClient";
+import type { BackgroundSync } from "src/services/backgroundSync/BackgroundSync";
 import type { Clock } from "src/services/clock/Clock";
 import type { DateTimePickerProps } from "src/services/dateTimePicker/DateTimePicker";
 import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
@@ -40,6 +41,7 @@ export interface Services {
   appLifecycle: AppLifecycle;
   authClient: AuthClient;
   backendClient: BackendClient;
+  backgroundSync: BackgroundSync;
   clock: Clock;
   components: NativeComponents;
   gateGuard: GateGuard;

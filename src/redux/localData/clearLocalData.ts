@@ -4,6 +4,8 @@ import { launchApp } from "src/redux/launch/launchApp";
 import { localDataCleared } from "src/redux/launch/launchSlice";
 import { selectTranslation } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
+import { syncResumed } from "src/redux/sync/syncSlice";
+import { prepareSyncForClear } from "src/redux/sync/syncThunks";
 import { selectDailyVerse } from "src/redux/verses/verseSelectors";
 
 /** Removes the shields, the pending request and the queued events from the native guard. */
@@ -34,8 +36,10 @@ export function clearLocalData(): AppThunk {
     try {
       // The guard comes first: a shield without its row could not be removed from the app.
       await dispatch(resetGuard());
+      await dispatch(prepareSyncForClear());
       await database.clear();
     } catch (error) {
+      dispatch(syncResumed());
       await dispatch(configureGuard());
       throw error;
     }

@@ -31,7 +31,10 @@ function addUnconfirmedEdits(editsByKey: UnconfirmedEdits, batch: PushedRow[]): 
   return { ...editsByKey, ...Object.fromEntries(entries) };
 }
 
-function removeUnconfirmedEdits(editsByKey: UnconfirmedEdits, batch: PushedRow[]): UnconfirmedEdits {
+function removeUnconfirmedEdits(
+  editsByKey: UnconfirmedEdits,
+  batch: PushedRow[],
+): UnconfirmedEdits {
   const rowKeys = new Set(batch.map(({ table, row }) => getRowKey(table, row.id)));
   return Object.fromEntries(Object.entries(editsByKey).filter(([rowKey]) => !rowKeys.has(rowKey)));
 }

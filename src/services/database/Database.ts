@@ -6,7 +6,7 @@ import { createDocumentStore, type DocumentStore } from "src/services/database/d
 import { createGateEventStore, type GateEventStore } from "src/services/database/gateEventStore";
 import { createJsonStorage } from "src/services/database/jsonStorage";
 import { createRowStore } from "src/services/database/rowStore";
-import { FORMAT_VERSION_KEY, KEY_PREFIX } from "src/services/database/storageKeys";
+import { DOCUMENT_PREFIX, FORMAT_VERSION_KEY, KEY_PREFIX } from "src/services/database/storageKeys";
 import type { DatabaseObserver, TableStore } from "src/services/database/TableStore";
 import { createTaskQueue } from "src/services/database/taskQueue";
 import { createThoughtCache, type ThoughtCache } from "src/services/database/thoughtCache";
@@ -75,8 +75,12 @@ export function createDatabase(
     clear: () =>
       enqueueTask(async () => {
         const suffixes = await jsonStorage.listKeySuffixes(KEY_PREFIX);
-        const keys = suffixes.map((suffix) => KEY_PREFIX + suffix);
-        await jsonStorage.removeValues(keys.filter((key) => key !== FORMAT_VERSION_KEY));
+        const keys = suffixes
+          .map((suffix) => KEY_PREFIX + suffix)
+          .filter((key) => key !== FORMAT_VERSION_KEY);
+        // Documents are removed last, because one records the account to which the rows belong.
+        await jsonStorage.removeValues(keys.filter((key) => !key.startsWith(DOCUMENT_PREFIX)));
+        await jsonStorage.removeValues(keys.filter((key) => key.startsWith(DOCUMENT_PREFIX)));
       }),
   };
 }

@@ -16,6 +16,8 @@ export interface GateEventStore extends TableStore<GateEvent> {
   readRange(startAt: number, endAt: number): Promise<GateEvent[]>;
   /** Resolves with at most `maxCount` dirty events, reading only the days that may hold one. */
   readDirty(maxCount: number): Promise<GateEvent[]>;
+  /** The first call reads every day that may hold a dirty event; later calls use a cache. */
+  countDirty(): Promise<number>;
 }
 
 interface StoredDay {
@@ -51,6 +53,7 @@ export function createGateEventStore(context: StoreContext): GateEventStore {
     DIRTY_GATE_EVENT_DAYS_KEY,
     GATE_EVENT_DAY_PREFIX,
   );
+  const dirtyCountsByDay = new Map<string, number>();
 
   function parseDay(day: string, items: unknown[]): StoredDay {
     const storedDay: StoredDay = { day, events: [], invalidItems: [] };
@@ -76,7 +79,18 @@ export function createGateEventStore(context: StoreContext): GateEventStore {
     return storedDays.flatMap(({ events }) => events);
   }
 
+  async function sumDirtyCounts(days: string[]): Promise<number> {
+    const uncountedDays = await readDays(days.filter((day) => !dirtyCountsByDay.has(day)));
+    for (const { day, events } of uncountedDays) {
+      dirtyCountsByDay.set(day, events.filter((event) => event.dirty).length);
+    }
+    return days.reduce((sum, day) => sum + (dirtyCountsByDay.get(day) ?? 0), 0);
+  }
+
   async function writeDays(storedDays: StoredDay[]): Promise<void> {
+    for (const { day } of storedDays) {
+      dirtyCountsByDay.delete(day);
+    }
     await dirtyDayIndex.add(storedDays.filter((item) => hasDirtyEvent(item)).map(({ day }) => day));
     await jsonStorage.writeValues(
       storedDays.map(({ day, events, invalidItems }) => [
@@ -116,6 +130,16 @@ export function createGateEventStore(context: StoreContext): GateEventStore {
         dirtyEvents.push(...events.filter((event) => event.dirty));
       }
       return dirtyEvents.slice(0, maxCount);
+    },
+
+    async countDirty() {
+      const days = await enqueueTask(() => dirtyDayIndex.read());
+      const uncountedDays = days.filter((day) => !dirtyCountsByDay.has(day));
+      for (const batchDays of splitIntoBatches(uncountedDays, DAYS_PER_BATCH)) {
+        await enqueueTask(() => sumDirtyCounts(batchDays));
+      }
+      // One task computes the total, so that it includes the writes between the batches.
+      return enqueueTask(async () => sumDirtyCounts(await dirtyDayIndex.read()));
     },
 
     update: (inputs, getNextRow) =>
