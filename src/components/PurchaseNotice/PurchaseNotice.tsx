@@ -5,7 +5,7 @@ import { STORE_NAMES } from "src/domain/subscriptionTexts";
 import { useAppSelector } from "src/hooks/store";
 import type { PurchaseActions } from "src/hooks/usePurchaseActions";
 import { useServices } from "src/hooks/useServices";
-import { selectHasPremium, selectRefreshStatus } from "src/redux/entitlement/entitlementSlice";
+import { selectPurchaseStep, selectRefreshStatus } from "src/redux/entitlement/entitlementSlice";
 
 type NoticeName = NonNullable<PurchaseActions["outcome"]> | "unverified" | "rejected";
 
@@ -61,19 +61,22 @@ function getNotices(
   };
 }
 
-/** Shows the latest outcome, or else the state of a purchase that grants no access yet. */
+/** Shows the state of a purchase that the server has not confirmed, or else the latest outcome. */
 export function PurchaseNotice({ actions }: { actions: PurchaseActions }): ReactElement | null {
   const { storeBilling } = useServices();
-  const hasPremium = useAppSelector(selectHasPremium);
-  const refreshStatus = useAppSelector(selectRefreshStatus);
+  const step = useAppSelector(selectPurchaseStep);
+  const isRejected = useAppSelector((state) => selectRefreshStatus(state) === "rejected");
   const notices = getNotices(STORE_NAMES[storeBilling.getStore()], actions);
   const { outcome } = actions;
 
-  const isUnconfirmed = refreshStatus === "unverified" || refreshStatus === "rejected";
-  if (!hasPremium && isUnconfirmed && (outcome === null || outcome === "inactive")) {
-    return <Banner {...notices[refreshStatus]} />;
+  // A background refresh can supersede these two outcomes.
+  const isProvisional = outcome === "inactive" || outcome === "pending";
+  if (step === "confirm") {
+    return <Banner {...notices.unverified} />;
   }
-  // A background refresh can change the entitlement after the action has ended.
-  const isObsolete = hasPremium ? outcome === "inactive" : outcome === "active";
+  if (step !== "none" && isRejected && (outcome === null || isProvisional)) {
+    return <Banner {...notices.rejected} />;
+  }
+  const isObsolete = step === "none" ? isProvisional : outcome === "active";
   return outcome && !isObsolete ? <Banner {...notices[outcome]} /> : null;
 }

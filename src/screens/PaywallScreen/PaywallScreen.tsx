@@ -8,8 +8,8 @@ import { Button } from "src/components/Button/Button";
 import { IconButton } from "src/components/IconButton/IconButton";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
 import { PremiumBenefits } from "src/components/PremiumBenefits/PremiumBenefits";
+import { PurchaseLayout } from "src/components/PurchaseLayout/PurchaseLayout";
 import { PurchaseNotice } from "src/components/PurchaseNotice/PurchaseNotice";
-import { Screen } from "src/components/Screen/Screen";
 import { STORE_NAMES } from "src/domain/subscriptionTexts";
 import { useAppSelector } from "src/hooks/store";
 import { usePurchaseActions } from "src/hooks/usePurchaseActions";
@@ -88,7 +88,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
   }
 
   return (
-    <Screen
+    <PurchaseLayout
       header={
         <View style={styles.header}>
           <AppText variant="caption" color="accent" style={styles.headerTitle}>
@@ -116,6 +116,6 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
         <PremiumBenefits />
       </View>
       {step === "subscribe" && renderPlans()}
-    </Screen>
+    </PurchaseLayout>
   );
 }

@@ -5,6 +5,7 @@ import { Button } from "src/components/Button/Button";
 import { ListSection } from "src/components/ListSection/ListSection";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
 import { PremiumBenefits } from "src/components/PremiumBenefits/PremiumBenefits";
+import { PurchaseLayout } from "src/components/PurchaseLayout/PurchaseLayout";
 import { PurchaseNotice } from "src/components/PurchaseNotice/PurchaseNotice";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
@@ -81,13 +82,13 @@ export function SubscriptionScreen({ navigation }: RootScreenProps<"Subscription
     : "You subscribed through another app store. To change or cancel, use the phone you subscribed on or that store’s website.";
 
   return (
-    <Screen header={header} footer={footer}>
+    <PurchaseLayout header={header} footer={footer}>
       <SubscriptionSummaryCard />
       <ListSection title="Included in Premium" footnote={hasSubscription ? billingNote : undefined}>
         <View style={styles.benefits}>
           <PremiumBenefits />
         </View>
       </ListSection>
-    </Screen>
+    </PurchaseLayout>
   );
 }

@@ -1,0 +1,293 @@
+import { NO_ENTITLEMENT } from "contracts/entitlement";
+import { MONTHLY_PRODUCT_ID } from "contracts/storeProducts";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "contracts/timeZones";
+import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
+import { startApp } from "src/app/startApp";
+import {
+  selectEntitlement,
+  selectHasPremium,
+  selectIsEntitlementLoaded,
+} from "src/redux/entitlement/entitlementSlice";
+import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
+import { purchasePremium } from "src/redux/entitlement/purchaseThunks";
+import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import { BackendError } from "src/services/backend/BackendClient";
+import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
+import { buildEntitlement, cacheEntitlement } from "test/premium";
+import { createStorePhone } from "test/purchases";
+import { advanceTimeBy, perform } from "test/renderApp";
+
+/** Starts the store and its listeners without screens. */
+async function startStore(phone) {
+  const { store } = startApp(phone);
+  await advanceTimeBy(0);
+  await perform(() => store.dispatch(firstFrameRendered()));
+  return { ...store, hasPremium: () => selectHasPremium(store.getState()) };
+}
+
+async function createSubscriberPhone() {
+  const phone = await createStorePhone();
+  phone.storeBilling.addSubscription(MONTHLY_PRODUCT_ID);
+  return phone;
+}
+
+async function returnToApp({ appLifecycle, clock }, awayMs = 0) {
+  await perform(() => appLifecycle.showApp(LAUNCHER));
+  await perform(() => clock.skipTime(awayMs));
+  await perform(() => appLifecycle.showApp(DOORPOST));
+}
+
+const signIn = ({ auth }, idToken = "user@example.com") =>
+  perform(() => auth.signIn({ provider: "google", idToken }));
+
+/** Delays the next response of `handler`, and returns the function that sends it. */
+function deferResponse(handler) {
+  let resolveResponse;
+  handler.mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
+  return (response) => perform(() => resolveResponse(response));
+}
+
+describe("a free, signed-out user", () => {
+  it("gets no anonymous user and sends no entitlement request", async () => {
+    const phone = await createStorePhone();
+    await startStore(phone);
+
+    await returnToApp(phone, DAY_MS);
+
+    expect(await phone.auth.getCurrentUser()).toBeNull();
+    expect(phone.server.getEntitlement).not.toHaveBeenCalled();
+    expect(phone.server.verifyPurchase).not.toHaveBeenCalled();
+  });
+});
+
+describe("the device's purchase", () => {
+  it("is verified and finished at launch", async () => {
+    const phone = await createSubscriberPhone();
+
+    const { hasPremium } = await startStore(phone);
+
+    expect(hasPremium()).toBe(true);
+    expect(phone.storeBilling.state.get().isFinished).toBe(true);
+  });
+
+  it("is finished if the server finds it refunded", async () => {
+    const phone = await createSubscriberPhone();
+    phone.server.verifyPurchase.mockResolvedValue(
+      buildEntitlement({ premium: false, lapseReason: "refunded" }),
+    );
+
+    await startStore(phone);
+
+    expect(phone.storeBilling.state.get().isFinished).toBe(true);
+  });
+
+  it("stays unfinished until the server has verified it", async () => {
+    const phone = await createSubscriberPhone();
+    phone.server.verifyPurchase.mockRejectedValue(new BackendError("server-error"));
+
+    await startStore(phone);
+
+    expect(phone.storeBilling.state.get().isFinished).toBe(false);
+  });
+
+  it("is verified when the connection returns", async () => {
+    const phone = await createSubscriberPhone();
+    phone.networkStatus.state.set({ isOnline: false });
+    const { hasPremium } = await startStore(phone);
+
+    await perform(() => phone.networkStatus.state.set({ isOnline: true }));
+
+    expect(hasPremium()).toBe(true);
+  });
+
+  it("is retried although the store stops listing transactions", async () => {
+    const phone = await createSubscriberPhone();
+    phone.backend.setHandler("verifyPurchase", undefined);
+    const { hasPremium } = await startStore(phone);
+    phone.backend.setHandler("verifyPurchase", phone.server.verifyPurchase);
+    jest
+      .spyOn(phone.storeBilling, "listTransactions")
+      .mockRejectedValue(new StoreBillingError("storeUnreachable", "Injected"));
+
+    await advanceTimeBy(MINUTE_MS);
+
+    expect(hasPremium()).toBe(true);
+  });
+
+  it("is verified on foreground if it was made outside the app", async () => {
+    const phone = await createStorePhone();
+    const { hasPremium } = await startStore(phone);
+    phone.storeBilling.addSubscription(MONTHLY_PRODUCT_ID);
+
+    await returnToApp(phone);
+
+    expect(hasPremium()).toBe(true);
+  });
+
+  it.each([
+    [14, 1],
+    [15, 2],
+  ])("after %i minutes away has been submitted %i times", async (minuteCount, expectedCount) => {
+    const phone = await createSubscriberPhone();
+    await startStore(phone);
+
+    await returnToApp(phone, minuteCount * MINUTE_MS);
+
+    expect(phone.server.verifyPurchase).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it("is not overwritten by the answer to an earlier request", async () => {
+    const phone = await createStorePhone();
+    await signIn(phone);
+    const { dispatch, hasPremium } = await startStore(phone);
+    const respond = deferResponse(phone.server.getEntitlement);
+    await perform(() => void dispatch(refreshEntitlement()));
+    await perform(() => void dispatch(purchasePremium(MONTHLY_PRODUCT_ID)));
+
+    await respond(NO_ENTITLEMENT);
+
+    expect(hasPremium()).toBe(true);
+  });
+});
+
+describe("a change of uid", () => {
+  it("resubmits the device's purchase for the account", async () => {
+    const phone = await createSubscriberPhone();
+    const { hasPremium } = await startStore(phone);
+
+    await signIn(phone);
+
+    expect(hasPremium()).toBe(true);
+  });
+
+  it("resubmits the device's purchase for an anonymous user after sign-out", async () => {
+    const phone = await createSubscriberPhone();
+    await signIn(phone);
+    const { hasPremium } = await startStore(phone);
+
+    await perform(() => phone.auth.signOut());
+
+    expect(hasPremium()).toBe(true);
+    expect(await phone.auth.getCurrentUser()).toMatchObject({ isAnonymous: true });
+  });
+
+  it("is not reported as a lapse while the purchase is resubmitted", async () => {
+    const phone = await createSubscriberPhone();
+    const { getState } = await startStore(phone);
+    deferResponse(phone.server.verifyPurchase);
+
+    await signIn(phone);
+
+    expect(selectIsEntitlementLoaded(getState())).toBe(false);
+  });
+
+  it("does not carry the cache over, even without the server", async () => {
+    const phone = await createStorePhone();
+    await cacheEntitlement(phone);
+    const { getState, hasPremium } = await startStore(phone);
+    phone.backend.setHandler("getEntitlement", undefined);
+
+    await signIn(phone);
+
+    expect(hasPremium()).toBe(false);
+    expect(selectIsEntitlementLoaded(getState())).toBe(true);
+  });
+
+  it("discards the response for the previous uid", async () => {
+    const phone = await createStorePhone();
+    await signIn(phone, "first@example.com");
+    const respond = deferResponse(phone.server.getEntitlement);
+    const { hasPremium } = await startStore(phone);
+    await signIn(phone, "second@example.com");
+
+    await respond(buildEntitlement());
+
+    expect(hasPremium()).toBe(false);
+    expect(JSON.stringify(phone.storage.writtenEntries)).not.toContain(MONTHLY_PRODUCT_ID);
+  });
+
+  it("reads the account's subscription although the device's store is unusable", async () => {
+    const phone = await createStorePhone();
+    jest
+      .spyOn(phone.storeBilling, "listTransactions")
+      .mockRejectedValue(new StoreBillingError("notAllowed", "Injected"));
+    phone.server.getEntitlement.mockResolvedValue(buildEntitlement({ store: "apple" }));
+    const { hasPremium } = await startStore(phone);
+
+    await signIn(phone);
+
+    expect(hasPremium()).toBe(true);
+  });
+});
+
+describe("expiry", () => {
+  // Between two ticks of the clock state.
+  const REMAINING_MS = 90_500;
+
+  async function startWithExpiry(expiresAt) {
+    const phone = await createStorePhone();
+    await cacheEntitlement(phone, buildEntitlement({ expiresAt }));
+    return { ...phone, ...(await startStore(phone)) };
+  }
+
+  it("fetches the renewal at expiresAt", async () => {
+    const { backend, getState } = await startWithExpiry(Date.now() + REMAINING_MS);
+    const renewal = buildEntitlement();
+    backend.setHandler("getEntitlement", () => renewal);
+
+    await advanceTimeBy(REMAINING_MS);
+
+    expect(selectEntitlement(getState())).toEqual(renewal);
+  });
+
+  it("ends access at expiresAt if the store answers expired", async () => {
+    const { backend, hasPremium } = await startWithExpiry(Date.now() + REMAINING_MS);
+    backend.setHandler("getEntitlement", () =>
+      buildEntitlement({ premium: false, lapseReason: "expired" }),
+    );
+
+    await advanceTimeBy(REMAINING_MS);
+
+    expect(hasPremium()).toBe(false);
+  });
+
+  it("trusts the cache until expiresAt plus 3 days, and not a millisecond longer", async () => {
+    const { backend, hasPremium } = await startWithExpiry(Date.now() + REMAINING_MS - 3 * DAY_MS);
+    backend.setHandler("getEntitlement", undefined);
+
+    await advanceTimeBy(REMAINING_MS - 1);
+    expect(hasPremium()).toBe(true);
+
+    await advanceTimeBy(1);
+    expect(hasPremium()).toBe(false);
+  });
+
+  it("ends access on return if the grace period ended in the background", async () => {
+    const phone = await startWithExpiry(Date.now() + HOUR_MS);
+    phone.backend.setHandler("getEntitlement", undefined);
+
+    await returnToApp(phone, HOUR_MS + 3 * DAY_MS);
+
+    expect(phone.hasPremium()).toBe(false);
+  });
+
+  it("trusts the cache at an offline launch", async () => {
+    const phone = await createStorePhone();
+    await cacheEntitlement(phone, buildEntitlement({ expiresAt: Date.now() - 2 * DAY_MS }));
+    phone.networkStatus.state.set({ isOnline: false });
+
+    const { hasPremium } = await startStore(phone);
+
+    expect(hasPremium()).toBe(true);
+  });
+});
+
+it("replaces an unreadable cache with the server's record", async () => {
+  const phone = await createStorePhone();
+  await cacheEntitlement(phone);
+  phone.storage.shouldFailRead = (key) => key.endsWith("entitlement");
+
+  const { hasPremium } = await startStore(phone);
+
+  expect(hasPremium()).toBe(true);
+});
