@@ -100,6 +100,7 @@ export function createFakeGateEnforcement(dependencies: FakeGateDependencies): F
   }
 
   function openRequest(): void {
+    hiddenAt = null;
     const guardedAppId = getShieldedApp()?.guardedAppId;
     if (guardedAppId && guardedAppId !== state.get().pendingRequest?.guardedAppId) {
       closePendingRequest("dismissed");

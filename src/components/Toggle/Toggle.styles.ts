@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import { lightColors } from "src/style/colors";
 import { opacity, radius, size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
@@ -21,6 +22,6 @@ export const createStyles = ({ colors }: AppTheme) =>
       width: THUMB_SIZE,
       height: THUMB_SIZE,
       borderRadius: radius.pill,
-      backgroundColor: colors.card,
+      backgroundColor: lightColors.card,
     },
   });

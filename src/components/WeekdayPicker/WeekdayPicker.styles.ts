@@ -5,7 +5,13 @@ import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    week: { flexDirection: "row", marginHorizontal: -spacing.lg, justifyContent: "space-evenly" },
+    week: {
+      flexDirection: "row",
+      alignSelf: "center",
+      justifyContent: "space-between",
+      width: "100%",
+      minWidth: 7 * size.touchTarget,
+    },
     target: { width: size.touchTarget, height: size.touchTarget, padding: spacing.xxs },
     day: {
       flex: 1,

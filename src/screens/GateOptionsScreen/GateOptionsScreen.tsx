@@ -61,7 +61,7 @@ export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">
     },
     {
       title: "Increasing wait",
-      subtitle: `Adds ${WAIT_INCREMENT_SECONDS} s for each time you continued to that app in the past hour, up to ${MAX_WAIT_SECONDS} s.`,
+      subtitle: `Each Continue in the past hour adds ${WAIT_INCREMENT_SECONDS} seconds for that app, up to ${MAX_WAIT_SECONDS}.`,
       isOn: settings.waitIncrementSeconds > 0,
       onChange: (isOn: boolean) =>
         saveChanges({ waitIncrementSeconds: isOn ? WAIT_INCREMENT_SECONDS : 0 }),
