@@ -12,6 +12,11 @@ import type {
 
 const appleCancellationSchema = v.object({ code: v.literal("ERR_REQUEST_CANCELED") });
 
+const googleClientIdsSchema = v.object({
+  webClientId: v.pipe(v.string(), v.nonEmpty("EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID is empty")),
+  iosClientId: v.pipe(v.string(), v.nonEmpty("EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID is empty")),
+});
+
 function requireIdToken(idToken: string | null): string {
   if (idToken === null) {
     throw new AuthError("invalid-credential");
@@ -41,10 +46,11 @@ async function requestAppleAuthorization(): Promise<AppleAuthorization | null> {
 }
 
 async function requestGoogleCredential(): Promise<SignInCredential | null> {
-  GoogleSignin.configure({
+  const clientIds: Record<string, unknown> = {
     webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
     iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
-  });
+  };
+  GoogleSignin.configure(v.parse(googleClientIdsSchema, clientIds));
   await GoogleSignin.hasPlayServices({ showPlayServicesUpdateDialog: true });
   const response = await GoogleSignin.signIn();
   if (response.type === "cancelled") {

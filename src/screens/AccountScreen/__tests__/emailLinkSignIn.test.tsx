@@ -1,0 +1,286 @@
+import { screen } from "@testing-library/react-native";
+
+import {
+  EMAIL,
+  openAccount,
+  openLatestLink,
+  renderLockedApp,
+  requestLink,
+} from "test/accountScenarios";
+import {
+  advanceTimeBy,
+  launchApp,
+  perform,
+  press,
+  renderApp,
+  restartApp,
+  typeText,
+} from "test/renderApp";
+
+async function renderWithRequestedLink(options?) {
+  const phone = await renderApp(options);
+  await openAccount();
+  await requestLink();
+  return phone;
+}
+
+async function openLinkFromAnotherDevice(phone) {
+  await phone.auth.sendEmailLink(EMAIL);
+  await openLatestLink(phone);
+}
+
+/** Makes each call of `method` wait for `delayMs`. */
+function delayAuthRequests(phone, method, delayMs) {
+  const sendRequest = phone.auth[method];
+  return jest.spyOn(phone.auth, method).mockImplementation(async (argument) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return sendRequest(argument);
+  });
+}
+
+describe("requesting a link", () => {
+  it.each([
+    ["", "Enter your email address."],
+    ["name", "Enter an address like name@example.com."],
+    ["name@example", "Enter an address like name@example.com."],
+    [`${"a".repeat(250)}@example.com`, "Enter an address like name@example.com."],
+  ])("rejects invalid address %#", async (email, expectedError) => {
+    const phone = await renderApp();
+    await openAccount();
+
+    await requestLink(email);
+
+    expect(screen.getByText(expectedError)).toBeOnTheScreen();
+    expect(phone.auth.sentLinks).toEqual([]);
+  });
+
+  it("trims the address and accepts an apostrophe and a plus sign", async () => {
+    const phone = await renderApp();
+    await openAccount();
+
+    await requestLink(" o'test+tag@example.com ");
+
+    expect(phone.auth.sentLinks).toMatchObject([{ email: "o'test+tag@example.com" }]);
+  });
+
+  it("retries with the typed address after a network failure", async () => {
+    const phone = await renderApp();
+    await openAccount();
+    phone.auth.setErrorCode("unreachable");
+    await requestLink();
+    phone.auth.setErrorCode(null);
+
+    await press("Retry");
+
+    expect(screen.getByText(/We sent a link to first@example.com/)).toBeOnTheScreen();
+  });
+
+  it("times out after 15 seconds", async () => {
+    const phone = await renderApp();
+    await openAccount();
+    delayAuthRequests(phone, "sendEmailLink", 60_000);
+    await requestLink();
+
+    await advanceTimeBy(15_000);
+
+    expect(screen.getByText(/taking longer than it should/)).toBeOnTheScreen();
+  });
+
+  it("sends the link again", async () => {
+    const phone = await renderWithRequestedLink();
+
+    await press("Send it again");
+
+    expect(phone.auth.sentLinks).toHaveLength(2);
+    expect(screen.getByText(/A new link is on its way/)).toBeOnTheScreen();
+  });
+
+  it("still waits for the link after a restart", async () => {
+    const phone = await renderWithRequestedLink();
+
+    await restartApp(phone);
+    await openAccount();
+
+    expect(screen.getByText("Check your email")).toBeOnTheScreen();
+  });
+
+  it("returns to the form to sign in another way", async () => {
+    await renderWithRequestedLink();
+
+    await press("Sign in another way");
+
+    expect(screen.getByLabelText("Email address")).toBeOnTheScreen();
+  });
+});
+
+describe("opening a link", () => {
+  it("signs in from another screen", async () => {
+    const phone = await renderWithRequestedLink();
+    await press("Back");
+
+    await openLatestLink(phone);
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+  });
+
+  it("signs in on a cold start", async () => {
+    const phone = await renderWithRequestedLink();
+    screen.unmount();
+    phone.links.deliverUrl(phone.auth.sentLinks[0].link);
+
+    await launchApp(phone);
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+  });
+
+  it("ignores a used launch URL that the system repeats", async () => {
+    const phone = await renderWithRequestedLink();
+    await openLatestLink(phone);
+    screen.unmount();
+    phone.links.deliverUrl(phone.auth.sentLinks[0].link);
+
+    await launchApp(phone);
+
+    expect(screen.queryByRole("heading", { name: "Account" })).toBeNull();
+  });
+
+  it("removes the address from storage once the link is used", async () => {
+    const phone = await renderWithRequestedLink();
+
+    await openLatestLink(phone);
+
+    expect([...phone.storage.values.values()].join(",")).not.toContain(`"${EMAIL}"`);
+  });
+
+  it("replaces an anonymous user", async () => {
+    const phone = await renderWithRequestedLink();
+    await perform(() => phone.auth.signInAnonymously());
+
+    await openLatestLink(phone);
+
+    expect(await phone.auth.getCurrentUser()).toMatchObject({ email: EMAIL });
+  });
+
+  it("asks for the address if another device requested the link", async () => {
+    const phone = await renderApp();
+    await openLinkFromAnotherDevice(phone);
+
+    await typeText("Email address", EMAIL);
+    await press("Sign in");
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+  });
+
+  it("asks for the address if the link was sent to another one", async () => {
+    const phone = await renderWithRequestedLink();
+    await phone.auth.sendEmailLink("second@example.com");
+
+    await openLatestLink(phone);
+
+    expect(screen.getByText("This link was sent to a different address.")).toBeOnTheScreen();
+    expect(await phone.auth.getCurrentUser()).toBeNull();
+  });
+
+  it("returns to onboarding after a link that arrived during it", async () => {
+    const phone = await renderApp({ settings: { hasCompletedOnboarding: false } });
+    await openLinkFromAnotherDevice(phone);
+    await typeText("Email address", EMAIL);
+    await press("Sign in");
+
+    await press("Back");
+
+    expect(screen.getByText("A moment with God before the scroll")).toBeOnTheScreen();
+    expect(await phone.auth.getCurrentUser()).toMatchObject({ email: EMAIL });
+  });
+
+  it("replaces an expired link with one that works", async () => {
+    const phone = await renderWithRequestedLink();
+    phone.auth.setErrorCode("invalid-link");
+    await openLatestLink(phone);
+    phone.auth.setErrorCode(null);
+
+    await press("Send a new link");
+    await openLatestLink(phone);
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+  });
+
+  it("does not switch accounts while signed in", async () => {
+    const phone = await renderWithRequestedLink();
+    await openLatestLink(phone);
+    await phone.auth.sendEmailLink("second@example.com");
+
+    await openLatestLink(phone);
+
+    expect(screen.getByText(/already signed in/)).toBeOnTheScreen();
+    expect(await phone.auth.getCurrentUser()).toMatchObject({ email: EMAIL });
+  });
+
+  it("ignores a URL that is not a sign-in link", async () => {
+    const phone = await renderApp();
+
+    await perform(() => phone.links.deliverUrl("doorpost://gate"));
+
+    expect(screen.queryByRole("heading", { name: "Account" })).toBeNull();
+  });
+});
+
+describe("a slow sign-in", () => {
+  it("shows a spinner until 15 seconds have elapsed", async () => {
+    const phone = await renderWithRequestedLink();
+    delayAuthRequests(phone, "signIn", 60_000);
+    await openLatestLink(phone);
+
+    await advanceTimeBy(14_999);
+
+    expect(screen.getByRole("button", { name: "Signing in…" })).toBeBusy();
+  });
+
+  it("can be retried after the timeout", async () => {
+    const phone = await renderWithRequestedLink();
+    const signIn = delayAuthRequests(phone, "signIn", 60_000);
+    await openLatestLink(phone);
+    await advanceTimeBy(15_000);
+    signIn.mockRestore();
+
+    await press("Retry");
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+  });
+
+  it("replaces the timeout error when it completes", async () => {
+    const phone = await renderWithRequestedLink();
+    delayAuthRequests(phone, "signIn", 20_000);
+    await openLatestLink(phone);
+
+    await advanceTimeBy(20_000);
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+  });
+});
+
+describe("with a locked journal", () => {
+  async function openLinkWithoutUnlocking() {
+    const phone = await renderLockedApp();
+    await openAccount();
+    await requestLink();
+    await openLatestLink(phone);
+    return phone;
+  }
+
+  it("stays signed out if the owner does not unlock it", async () => {
+    const phone = await openLinkWithoutUnlocking();
+
+    expect(await phone.auth.getCurrentUser()).toBeNull();
+  });
+
+  it("finishes with the same link once the owner unlocks it", async () => {
+    const phone = await openLinkWithoutUnlocking();
+    phone.systemUi.showPrompt.mockResolvedValue(true);
+
+    await press("Finish signing in");
+
+    expect(screen.getByText("You’re signed in")).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,37 @@
+import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
+import type { AuthUser, SignInProvider } from "src/services/auth/AuthClient";
+import { launchApp, perform, press, typeText } from "test/renderApp";
+import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
+
+export const EMAIL = "first@example.com";
+
+export function buildUser(providers: SignInProvider[] = ["email"]): AuthUser {
+  return { uid: `uid-${EMAIL}`, isAnonymous: false, email: EMAIL, providers };
+}
+
+export async function openAccount() {
+  await press("Settings");
+  await press(/^Account/);
+}
+
+export async function requestLink(email = EMAIL) {
+  await typeText("Email address", email);
+  await press("Email me a link");
+}
+
+export async function openLatestLink(phone: TestPhone) {
+  await perform(() => phone.links.deliverUrl(phone.auth.sentLinks.at(-1).link));
+}
+
+/** Turns the journal lock on for the next launch, and makes every system prompt fail. */
+export async function lockJournal(phone: TestPhone) {
+  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+  phone.systemUi.showPrompt.mockResolvedValue(false);
+}
+
+export async function renderLockedApp(options?: TestPhoneOptions) {
+  const phone = await createTestPhone(options);
+  await lockJournal(phone);
+  await launchApp(phone);
+  return phone;
+}
