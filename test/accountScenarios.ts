@@ -5,7 +5,7 @@ import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/tes
 
 export const EMAIL = "first@example.com";
 
-export function buildUser(providers: SignInProvider[] = ["email"]): AuthUser {
+function buildUser(providers: SignInProvider[] = ["email"]): AuthUser {
   return { uid: `uid-${EMAIL}`, isAnonymous: false, email: EMAIL, providers };
 }
 
@@ -27,6 +27,12 @@ export async function openLatestLink(phone: TestPhone) {
 export async function lockJournal(phone: TestPhone) {
   await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
   phone.systemUi.showPrompt.mockResolvedValue(false);
+}
+
+export async function createSignedInPhone(options?: TestPhoneOptions, providers?: SignInProvider[]) {
+  const phone = await createTestPhone(options);
+  phone.auth.setUser(buildUser(providers));
+  return phone;
 }
 
 export async function renderLockedApp(options?: TestPhoneOptions) {

@@ -11,6 +11,7 @@ export interface AccountAction<Name extends string> {
   runningName: Name | null;
   /** Why the latest thunk rejected. */
   errorCode: AccountErrorCode | null;
+  clearError: () => void;
   /** Runs the latest thunk again. */
   retry: () => void;
 }
@@ -36,6 +37,7 @@ export function useAccountAction<Name extends string>(): AccountAction<Name> {
     run,
     runningName: isRunning && latestRun ? latestRun.name : null,
     errorCode,
+    clearError: () => setErrorCode(null),
     retry() {
       if (latestRun) {
         run(latestRun.name, latestRun.thunk);

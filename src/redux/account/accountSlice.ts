@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import { authUserChanged } from "src/redux/auth/authSlice";
 import type { RootState } from "src/redux/rootReducer";
 
 export type LinkPurpose = "signIn" | "reauthentication";
@@ -44,6 +45,13 @@ const accountSlice = createSlice({
     noticeChanged(state, action: PayloadAction<AccountNotice | null>) {
       state.notice = action.payload;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(authUserChanged, (state, action) => {
+      if (action.payload === null && state.notice === "alreadySignedIn") {
+        state.notice = null;
+      }
+    });
   },
 });
 

@@ -26,7 +26,7 @@ export function CheckEmail({ request }: { request: LinkRequest }): ReactElement 
       buttons={
         <>
           {hasResent && (
-            <Banner tone="success" message="A new link is on its way. Look in your spam, too." />
+            <Banner tone="success" message="A new link is on its way." />
           )}
           <Button
             variant="soft"
@@ -46,7 +46,7 @@ export function CheckEmail({ request }: { request: LinkRequest }): ReactElement 
       <EmptyState
         icon="mail"
         title="Check your email"
-        message={`We sent a link to ${request.email}. Open it on this phone to sign in.`}
+        message={`We sent a link to ${request.email}. Open it on this phone. If it’s missing, look in your spam.`}
       />
     </AccountLayout>
   );

@@ -13,11 +13,12 @@ interface Props {
   isSubmitting: boolean;
   /** The server's objection to the submitted address. */
   submitError?: string;
+  onEdit: (text: string) => void;
   onSubmit: (email: string) => void;
 }
 
 export function EmailForm(props: Props): ReactElement {
-  const { submitTitle, isSubmitting, submitError, onSubmit } = props;
+  const { submitTitle, isSubmitting, submitError, onEdit, onSubmit } = props;
   const styles = useStyles(createStyles);
   const [text, setText] = useState("");
   const [validationError, setValidationError] = useState<string>();
@@ -25,6 +26,7 @@ export function EmailForm(props: Props): ReactElement {
   function changeText(nextText: string): void {
     setText(nextText);
     setValidationError(undefined);
+    onEdit(nextText);
   }
 
   function submitForm(): void {

@@ -45,12 +45,16 @@ export function EmailLinkSignIn({ link }: { link: ReceivedLink }): ReactElement 
         <AccountSummary
           icon="mail-open"
           title="Confirm your address"
-          message="To keep your account safe, enter the address that this link was sent to."
+          message="For your safety, enter the email address that received this link."
         />
         <EmailForm
           submitTitle="Sign in"
           isSubmitting={isSigningIn}
           submitError={isWrongAddress ? "This link was sent to a different address." : undefined}
+          onEdit={(text) => {
+            setTypedEmail(text);
+            action.clearError();
+          }}
           onSubmit={(email) => {
             setTypedEmail(email);
             signInAs(email);

@@ -25,11 +25,12 @@ export function SignInOptions(): ReactElement {
       <AccountSummary
         icon="cloud"
         title="Take it with you"
-        message="Sign in to back up your journal and keep it on every phone. Doorpost works without an account, too."
+        message="Back up your journal and keep it on every phone. Signing in is optional."
       />
       <EmailForm
         submitTitle="Email me a link"
         isSubmitting={action.runningName === "email"}
+        onEdit={action.clearError}
         onSubmit={(email) => action.run("email", sendEmailLink({ email, purpose: "signIn" }))}
       />
       <View style={styles.separator}>

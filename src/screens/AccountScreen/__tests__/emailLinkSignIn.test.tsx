@@ -75,6 +75,17 @@ describe("requesting a link", () => {
     expect(screen.getByText(/We sent a link to first@example.com/)).toBeOnTheScreen();
   });
 
+  it("does not offer to retry the old address after an edit", async () => {
+    const phone = await renderApp();
+    await openAccount();
+    phone.auth.setErrorCode("unreachable");
+    await requestLink();
+
+    await typeText("Email address", "second@example.com");
+
+    expect(screen.queryByRole("button", { name: "Retry" })).toBeNull();
+  });
+
   it("times out after 15 seconds", async () => {
     const phone = await renderApp();
     await openAccount();
@@ -191,6 +202,15 @@ describe("opening a link", () => {
 
     expect(screen.getByText("A moment with God before the scroll")).toBeOnTheScreen();
     expect(await phone.auth.getCurrentUser()).toMatchObject({ email: EMAIL });
+  });
+
+  it("does not let the onboarding page below it consume Android’s Back", async () => {
+    const phone = await renderApp({ settings: { hasCompletedOnboarding: false } });
+    await press("Continue");
+
+    await openLinkFromAnotherDevice(phone);
+
+    expect(phone.appLifecycle.pressBack()).toBe(false);
   });
 
   it("replaces an expired link with one that works", async () => {
