@@ -29,7 +29,10 @@ export async function lockJournal(phone: TestPhone) {
   phone.systemUi.showPrompt.mockResolvedValue(false);
 }
 
-export async function createSignedInPhone(options?: TestPhoneOptions, providers?: SignInProvider[]) {
+export async function createSignedInPhone(
+  options?: TestPhoneOptions,
+  providers?: SignInProvider[],
+) {
   const phone = await createTestPhone(options);
   phone.auth.setUser(buildUser(providers));
   return phone;

@@ -4,34 +4,23 @@ import { createServer } from "node:http";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth } from "firebase/auth";
 
-import {
-  AUTH_EMULATOR_URL,
-  EMULATOR_PROJECT_ID,
-  emulatorFirebaseOptions,
-} from "dev/connectToEmulators";
+import { createEmulatorIdToken, fetchSignInLinks } from "dev/authEmulator";
+import { emulatorFirebaseOptions } from "dev/connectToEmulators";
 import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
-import {
-  createProviderIdToken,
-  createSignedOutClient,
-  createUniqueEmail,
-} from "test/emulator/support/clients";
+import { createSignedOutClient, createUniqueEmail } from "test/emulator/support/clients";
 
 function createAuthClient(auth = createSignedOutClient().auth) {
   return createFirebaseAuthClient(auth, { url: "http://localhost" });
 }
 
 function buildCredential(provider, email = createUniqueEmail()) {
-  return { provider, idToken: createProviderIdToken(email), rawNonce: "nonce" };
+  return { provider, idToken: createEmulatorIdToken(email), rawNonce: "nonce" };
 }
 
 async function requestEmailCredential(authClient, email = createUniqueEmail()) {
   await authClient.sendEmailLink(email);
-  const response = await fetch(
-    `${AUTH_EMULATOR_URL}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`,
-  );
-  const { oobCodes } = await response.json();
-  const { oobLink } = oobCodes.findLast((code) => code.email === email);
-  return { provider: "email", email, link: oobLink };
+  const linksByEmail = await fetchSignInLinks();
+  return { provider: "email", email, link: linksByEmail.get(email) };
 }
 
 afterEach(() => jest.useRealTimers());

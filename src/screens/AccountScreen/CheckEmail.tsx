@@ -25,9 +25,7 @@ export function CheckEmail({ request }: { request: LinkRequest }): ReactElement 
       action={action}
       buttons={
         <>
-          {hasResent && (
-            <Banner tone="success" message="A new link is on its way." />
-          )}
+          {hasResent && <Banner tone="success" message="A new link is on its way." />}
           <Button
             variant="soft"
             title="Send it again"

@@ -9,6 +9,7 @@ import {
 } from "firebase/auth";
 import { getFunctions, httpsCallable } from "firebase/functions";
 
+import { createEmulatorIdToken } from "dev/authEmulator";
 import { connectToEmulators, emulatorFirebaseOptions } from "dev/connectToEmulators";
 
 afterAll(() => Promise.all(getApps().map((app) => deleteApp(app))));
@@ -31,15 +32,10 @@ export function createUniqueEmail() {
   return `${randomUUID()}@example.com`;
 }
 
-/** The Auth emulator accepts unsigned JSON as a Google or Apple ID token. */
-export function createProviderIdToken(email) {
-  return JSON.stringify({ sub: email, email, email_verified: true });
-}
-
 /** Signs in to a new account, or to the existing account of `email`. */
 export async function createSignedInClient(email = createUniqueEmail()) {
   const client = createSignedOutClient();
-  const credential = GoogleAuthProvider.credential(createProviderIdToken(email));
+  const credential = GoogleAuthProvider.credential(createEmulatorIdToken(email));
   const { user } = await signInWithCredential(client.auth, credential);
   return { ...client, uid: user.uid, email };
 }

@@ -46,13 +46,17 @@ describe("requestAppleAuthorization", () => {
   });
 
   it("resolves with null if the sheet is cancelled", async () => {
-    signInAsync.mockRejectedValue(Object.assign(new Error("Cancelled"), { code: "ERR_REQUEST_CANCELED" }));
+    signInAsync.mockRejectedValue(
+      Object.assign(new Error("Cancelled"), { code: "ERR_REQUEST_CANCELED" }),
+    );
 
     expect(await requestAppleAuthorization()).toBeNull();
   });
 
   it("rejects for any other failure", async () => {
-    signInAsync.mockRejectedValue(Object.assign(new Error("Failed"), { code: "ERR_REQUEST_FAILED" }));
+    signInAsync.mockRejectedValue(
+      Object.assign(new Error("Failed"), { code: "ERR_REQUEST_FAILED" }),
+    );
 
     await expect(requestAppleAuthorization()).rejects.toThrow("Failed");
   });
