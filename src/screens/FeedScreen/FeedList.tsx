@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useEffect, useRef } from "react";
+import { type ReactElement, useCallback, useEffect, useRef, useState } from "react";
 import { FlatList, RefreshControl, type ViewToken } from "react-native";
 
 import { Banner } from "src/components/Banner/Banner";
@@ -37,6 +37,15 @@ export function FeedList(): ReactElement {
   const manualRefresh = useAsyncAction(refresh);
   useEffect(() => void refresh(), [refresh, accessKey, isOnline, today]);
 
+  // FlatList reports its end once per length, and may do so while a refresh is still running.
+  const [countAtEndReached, setCountAtEndReached] = useState<number>();
+  const needsNextPage = isOnline && status === "idle" && countAtEndReached === thoughts.length;
+  useEffect(() => {
+    if (needsNextPage) {
+      void dispatch(loadNextPage());
+    }
+  }, [dispatch, needsNextPage, countAtEndReached]);
+
   const trackVisibleThoughts = useCallback(
     ({ viewableItems }: { viewableItems: ViewToken<ListedThought>[] }) => {
       lastVisibleThoughtRef.current = viewableItems.at(-1)?.item;
@@ -53,7 +62,7 @@ export function FeedList(): ReactElement {
       contentContainerStyle={screenContentStyle}
       windowSize={7}
       onViewableItemsChanged={trackVisibleThoughts}
-      onEndReached={() => void dispatch(loadNextPage())}
+      onEndReached={() => setCountAtEndReached(thoughts.length)}
       refreshControl={
         <RefreshControl
           refreshing={manualRefresh.isRunning}
