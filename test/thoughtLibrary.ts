@@ -37,7 +37,9 @@ export function serveThoughts(phone: TestPhone, thoughts: Thought[]) {
       const { id, publishedAt } = page.at(-1) ?? {};
       return {
         thoughts: page.filter((thought) => !isLocked(thought)),
-        lockedThoughts: page.filter((thought) => isLocked(thought)).map((item) => lockThought(item)),
+        lockedThoughts: page
+          .filter((thought) => isLocked(thought))
+          .map((item) => lockThought(item)),
         nextCursor: remainingThoughts.length > page.length ? { id, publishedAt } : null,
       };
     }),

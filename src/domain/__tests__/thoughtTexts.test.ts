@@ -6,7 +6,9 @@ describe("formatSharedText", () => {
   it("returns a free thought as plain text with its source", () => {
     const text = formatSharedText(buildThought({ body: "Be *still*\nand know.\n\n> Selah." }));
 
-    expect(text).toBe("Morning\n\nBe still and know.\n\nSelah.\n\n— Doorpost\nShared from Doorpost");
+    expect(text).toBe(
+      "Morning\n\nBe still and know.\n\nSelah.\n\n— Doorpost\nShared from Doorpost",
+    );
   });
 
   it.each(THOUGHT_TYPES)("omits the body of a premium %s", (type) => {

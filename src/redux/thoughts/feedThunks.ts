@@ -3,17 +3,17 @@ import { nanoid } from "@reduxjs/toolkit";
 import { compareThoughts, type ThoughtCursor } from "contracts/library";
 import type { ListedThought } from "src/domain/thoughts";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
+import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectAccessKey } from "src/redux/thoughts/thoughtSelectors";
 import { feedRequested, feedRequestFailed, rangeReceived } from "src/redux/thoughts/thoughtsSlice";
-import { BackendError } from "src/services/backend/BackendClient";
 
 /** Requests one page after `startCursor`, and further pages while `needsPageAfter` is true. */
 function loadRange(
   startCursor: ThoughtCursor | null,
   needsPageAfter: (cursor: ThoughtCursor) => boolean,
 ): AppThunk {
-  return async (dispatch, getState, { backendClient }) => {
+  return async (dispatch, getState, { backendClient, logger }) => {
     const accessKey = selectAccessKey(getState());
     if (accessKey === null || !selectIsOnline(getState())) {
       return;
@@ -33,9 +33,7 @@ function loadRange(
         endCursor = page.nextCursor;
       } while (endCursor && isCurrent() && needsPageAfter(endCursor));
     } catch (error) {
-      if (!(error instanceof BackendError)) {
-        throw error;
-      }
+      logUnexpectedError(logger, error);
       if (isCurrent()) {
         dispatch(feedRequestFailed());
       }

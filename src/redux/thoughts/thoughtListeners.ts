@@ -5,6 +5,7 @@ import {
   selectHasPremium,
   selectIsEntitlementLoaded,
 } from "src/redux/entitlement/entitlementSlice";
+import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
@@ -60,10 +61,15 @@ const fetchSavedThoughtsOnChange = addAppListener({
       selectAccessKey(state) !== selectAccessKey(previousState)),
   async effect(_action, listenerApi) {
     listenerApi.cancelActiveListeners();
-    for (const { id } of rowSlices.savedThoughts.selectAll(listenerApi.getState())) {
-      if (selectAvailability(listenerApi.getState(), id) === "remote") {
-        await listenerApi.pause(listenerApi.dispatch(fetchThought(id)));
+    try {
+      for (const { id } of rowSlices.savedThoughts.selectAll(listenerApi.getState())) {
+        const isRemote = selectAvailability(listenerApi.getState(), id) === "remote";
+        if (isRemote && !listenerApi.signal.aborted) {
+          await listenerApi.dispatch(fetchThought(id));
+        }
       }
+    } catch (error) {
+      logUnexpectedError(listenerApi.extra.logger, error);
     }
   },
 });

@@ -11,7 +11,6 @@ import {
   type ThoughtAvailability,
 } from "src/domain/thoughts";
 import { selectAuthUser } from "src/redux/auth/authSlice";
-import { selectIsOnline } from "src/redux/device/deviceSlice";
 import {
   selectHasPremium,
   selectIsEntitlementLoaded,
@@ -46,11 +45,7 @@ export const selectHasPremiumBodies = createSelector([selectSortedThoughts], (th
 
 /** Ends with the last page that the server sent. Without the server, it is the whole cache. */
 export const selectFeedThoughts = createSelector(
-  [
-    selectSortedThoughts,
-    selectFeedType,
-    (state: RootState) => (selectIsOnline(state) ? state.thoughts.feed.nextCursor : null),
-  ],
+  [selectSortedThoughts, selectFeedType, (state: RootState) => state.thoughts.feed.nextCursor],
   (thoughts, type, endCursor) =>
     thoughts.filter((thought) => isInRange(thought, { type, startCursor: null, endCursor })),
 );

@@ -8,6 +8,7 @@ import {
   type ListedThought,
   type ThoughtRange,
 } from "src/domain/thoughts";
+import { networkChanged } from "src/redux/device/deviceSlice";
 import type { LoadStatus } from "src/redux/rows/rowSlices";
 
 export type FeedStatus = "refreshing" | "refreshFailed" | "loadingPage" | "pageFailed" | "idle";
@@ -18,7 +19,7 @@ interface FeedState {
   status: FeedStatus;
   /** The latest request. A response to any other is discarded. */
   requestId: string | null;
-  /** Where the next page starts. Null after the last page, and until the server has answered. */
+  /** Where the next page starts. Null after the last page, and without an answer from the server. */
   nextCursor: ThoughtCursor | null;
 }
 
@@ -102,6 +103,13 @@ const thoughtsSlice = createSlice({
         }
       }
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(networkChanged, (state, { payload: { isOnline } }) => {
+      if (!isOnline) {
+        state.feed = { ...initialState.feed, type: state.feed.type };
+      }
+    });
   },
 });
 

@@ -39,7 +39,7 @@ export function FeedList(): ReactElement {
 
   // FlatList reports its end once per length, and may do so while a refresh is still running.
   const [countAtEndReached, setCountAtEndReached] = useState<number>();
-  const needsNextPage = isOnline && status === "idle" && countAtEndReached === thoughts.length;
+  const needsNextPage = status === "idle" && countAtEndReached === thoughts.length;
   useEffect(() => {
     if (needsNextPage) {
       void dispatch(loadNextPage());
@@ -53,7 +53,7 @@ export function FeedList(): ReactElement {
     [],
   );
 
-  const showsRefreshError = isOnline && status === "refreshFailed" && thoughts.length > 0;
+  const showsRefreshError = status === "refreshFailed" && thoughts.length > 0;
   return (
     <FlatList
       aria-label="Latest thoughts"
@@ -75,7 +75,7 @@ export function FeedList(): ReactElement {
       ListHeaderComponent={
         showsRefreshError ? (
           <Banner
-            message="The library can’t be reached, so these are the thoughts on your phone."
+            message="The library can’t be reached."
             action={{ title: "Retry", onPress: manualRefresh.run }}
           />
         ) : null

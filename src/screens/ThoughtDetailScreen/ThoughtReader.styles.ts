@@ -5,6 +5,17 @@ import { fontFamily, getMaxFontScale, type TextVariant, typography } from "src/s
 
 const SYSTEM_FONT = `-apple-system, Roboto, "Segoe UI", sans-serif`;
 
+const { sky, sun, farHill, middleHill, nearHill } = landscapePalettes.dawn;
+
+/** The verse card's scene from near to far, in gradients because the document loads no image. */
+const LANDSCAPE_LAYERS = [
+  `radial-gradient(90vw 12vw at 30vw 52vw, ${nearHill} 98%, transparent)`,
+  `radial-gradient(70vw 20vw at 78vw 53vw, ${middleHill} 99%, transparent)`,
+  `radial-gradient(60vw 22vw at 14vw 51vw, ${farHill} 99%, transparent)`,
+  `radial-gradient(7vw 7vw at 52vw 30vw, ${sun} 97%, transparent)`,
+  `linear-gradient(${sky[0]}, ${sky[1]} 22vw, ${sky[2]} 36vw)`,
+].map((gradient) => `${gradient} top / 100% 46vw no-repeat`);
+
 /** Returns the CSS for `buildThoughtHtml`. `fontScale` is the system text size. */
 export function createStyleSheet({ colors }: AppTheme, fontScale: number): string {
   function formatFont(variant: TextVariant): string {
@@ -54,13 +65,13 @@ export function createStyleSheet({ colors }: AppTheme, fontScale: number): strin
     }
     figure {
       margin: 0;
-      padding: 32vw ${spacing.xxl}px 16vw;
+      padding: 50vw ${spacing.xl}px ${spacing.xxl}px;
       border-radius: calc(50vw - ${spacing.xl}px) calc(50vw - ${spacing.xl}px) ${radius.card}px ${radius.card}px;
-      background: ${landscapePalettes.dawn.nearHill};
+      background: ${LANDSCAPE_LAYERS.join(", ")}, ${nearHill};
       color: ${sceneColors.text};
       text-align: center;
     }
-    figure p { ${formatFont("display")} font-family: ${fontFamily.serifItalic}, serif; }
+    figure p { ${formatFont("quote")} }
     figcaption { color: ${sceneColors.accent}; }
   `;
 }

@@ -3,6 +3,7 @@ import { useEffect, useReducer, useState } from "react";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
+import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import { selectAccessKey } from "src/redux/thoughts/thoughtSelectors";
 import { fetchThought } from "src/redux/thoughts/thoughtThunks";
 
@@ -26,7 +27,7 @@ export function useThoughtRequest(thoughtId: string): ThoughtRequest {
     let isCurrent = true;
     if (accessKey !== null) {
       void dispatch(fetchThought(thoughtId))
-        .catch((error: unknown) => logger.logError(error))
+        .catch((error: unknown) => logUnexpectedError(logger, error))
         .then(() => {
           if (isCurrent) {
             setSettledRequestKey(requestKey);

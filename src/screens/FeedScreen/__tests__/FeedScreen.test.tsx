@@ -5,7 +5,18 @@ import starterThoughts from "src/generated/starterThoughts.json";
 import { buildThought, buildThoughts } from "test/builders";
 import { launchApp, perform, press, restartApp } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
-import { delayNextResponse, getFeedList, getFeedTitles, goOffline, goOnline, openFeed, pullToRefresh, renderAppWithThoughts, renderFeed, scrollToFeedEnd } from "test/thoughtLibrary";
+import {
+  delayNextResponse,
+  getFeedList,
+  getFeedTitles,
+  goOffline,
+  goOnline,
+  openFeed,
+  pullToRefresh,
+  renderAppWithThoughts,
+  renderFeed,
+  scrollToFeedEnd,
+} from "test/thoughtLibrary";
 
 const REFLECTION = buildThought();
 const STORY = buildThought({ id: "harvest", type: "story", title: "Harvest" });
@@ -166,6 +177,19 @@ describe("without the server", () => {
 
     expect(getFeedTitles()).toEqual(["Morning"]);
     expect(screen.getByText("Offline")).toBeVisible();
+  });
+
+  it("keeps the whole cache listed until the refresh after reconnecting has answered", async () => {
+    const { phone, server } = await renderFeed(buildThoughts(30));
+    await scrollToFeedEnd();
+    await restartApp(phone);
+    await openFeed();
+    await goOffline(phone);
+
+    delayNextResponse(server);
+    await goOnline(phone);
+
+    expect(getFeedTitles()).toHaveLength(30);
   });
 
   it("keeps the newest 200 thoughts and an older saved one across a restart", async () => {

@@ -48,24 +48,24 @@ it("reports a failed save", async () => {
 it("orders thoughts and verses by savedAt, latest first", async () => {
   await renderFeed([THOUGHT], {
     savedThoughts: [buildSavedRow({ savedAt: 1 })],
-    savedVerses: [buildSavedVerse({ savedAt: 2 })],
+    savedVerses: [buildSavedVerse({ id: "Psalm.90.2", savedAt: 2 })],
   });
 
   await openSaved();
 
-  expect(getBookmarkLabels()).toEqual(["Unsave Psalm 90:12", "Unsave Morning"]);
+  expect(getBookmarkLabels()).toEqual(["Unsave Psalm 90:2", "Unsave Morning"]);
 });
 
 it("filters by verses", async () => {
   await renderFeed([THOUGHT], {
     savedThoughts: [buildSavedRow()],
-    savedVerses: [buildSavedVerse()],
+    savedVerses: [buildSavedVerse({ id: "Psalm.90.2" })],
   });
   await openSaved();
 
   await press("Verses", "radio");
 
-  expect(getBookmarkLabels()).toEqual(["Unsave Psalm 90:12"]);
+  expect(getBookmarkLabels()).toEqual(["Unsave Psalm 90:2"]);
 });
 
 it("keeps the title of a withdrawn thought", async () => {

@@ -3,7 +3,15 @@ import { screen } from "@testing-library/react-native";
 import { buildSavedThought, buildThought } from "test/builders";
 import { activatePremium, lapsePremium } from "test/premium";
 import { perform, press, restartApp } from "test/renderApp";
-import { delayNextResponse, goOffline, isTextStored, openFeed, openSaved, pullToRefresh, renderFeed } from "test/thoughtLibrary";
+import {
+  delayNextResponse,
+  goOffline,
+  isTextStored,
+  openFeed,
+  openSaved,
+  pullToRefresh,
+  renderFeed,
+} from "test/thoughtLibrary";
 
 const THOUGHT = buildThought({ premium: true, body: "For subscribers only." });
 const LOCKED_CARD = "Morning, Reflection, locked";

@@ -6,7 +6,9 @@ it.each([
   [1.5, "28.5px"],
   [3, "38px"],
 ])("at fontScale %d sets the body text to %s", (fontScale, expectedSize) => {
-  const [, fontSize] = /body {\s*font: 400 ([\d.]+px)/.exec(createStyleSheet(lightTheme, fontScale));
+  const [, fontSize] = /body {\s*font: 400 ([\d.]+px)/.exec(
+    createStyleSheet(lightTheme, fontScale),
+  );
 
   expect(fontSize).toBe(expectedSize);
 });

@@ -14,7 +14,12 @@ const getWebView = () => screen.getByLabelText("Morning");
 async function renderView() {
   const onLinkPress = jest.fn();
   render(
-    <DeviceHtmlView label="Morning" bodyHtml="<p>Text</p>" styleSheet="" onLinkPress={onLinkPress} />,
+    <DeviceHtmlView
+      label="Morning"
+      bodyHtml="<p>Text</p>"
+      styleSheet=""
+      onLinkPress={onLinkPress}
+    />,
   );
   await advanceTimeBy(0);
   return { onLinkPress, ...getWebView().props };
