@@ -2,6 +2,7 @@ import type { Row, TableName } from "contracts/rows";
 import { createFakePhone } from "dev/fakes/createFakePhone";
 import { createFakeAuthClient } from "dev/fakes/fakeAuthClient";
 import { createFakeBackendClient } from "dev/fakes/fakeBackendClient";
+import { createFakeFiles } from "dev/fakes/fakeFiles";
 import { createObservableState } from "dev/fakes/observableState";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
 import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsSlice";
@@ -35,6 +36,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}) {
     ...rowsByTable
   } = options;
   const testServices = {
+    files: createFakeFiles(),
     logger: { logError: jest.fn() },
     storage: createMemoryStorage(),
     systemUi: { showPrompt: jest.fn(async () => true), pickApps: jest.fn(async () => null) },

@@ -3,6 +3,7 @@ import { browserLocalPersistence, initializeAuth } from "firebase/auth";
 import { type Functions, getFunctions } from "firebase/functions";
 
 import { createEmulatorIdToken } from "dev/authEmulator";
+import { browserFiles } from "dev/browser/browserFiles";
 import { createBrowserStorage } from "dev/browser/browserStorage";
 import { type BrowserSystemUi, createBrowserSystemUi } from "dev/browser/browserSystemUi";
 import { createPersistedStateFactory } from "dev/browser/persistedState";
@@ -37,6 +38,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
     createIdToken: createEmulatorIdToken,
     createState: createPersistedStateFactory(name),
     createUuid: () => crypto.randomUUID(),
+    files: browserFiles,
     logger: consoleLogger,
     storage,
     systemUi,

@@ -36,7 +36,7 @@ import type { Services } from "src/services/Services";
 /** What differs between the browser and a test. */
 export interface FakePhoneOptions extends Pick<
   Services,
-  "authClient" | "backendClient" | "logger" | "storage"
+  "authClient" | "backendClient" | "files" | "logger" | "storage"
 > {
   /** Returns an Apple or Google ID token that `authClient` accepts. */
   createIdToken: (email: string) => string;
@@ -78,6 +78,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
 
   return {
     ...applyAirplaneMode(options, networkStatus),
+    appearance: { setTheme: () => undefined },
     appLifecycle,
     backgroundSync: createFakeBackgroundSync(),
     clock,
@@ -88,6 +89,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
       HtmlView: FakeHtmlView,
     },
     gateGuard,
+    files: options.files,
     haptics: { playSuccess: () => undefined, playTap: () => undefined },
     identifiers,
     identityProviders: createFakeIdentityProviders(options, gateGuard),

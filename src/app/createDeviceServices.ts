@@ -1,7 +1,9 @@
+import { deviceAppearance } from "src/services/appearance/deviceAppearance";
 import { createDeviceAppLifecycle } from "src/services/appLifecycle/deviceAppLifecycle";
 import { deviceBackgroundSync } from "src/services/backgroundSync/deviceBackgroundSync";
 import { deviceClock } from "src/services/clock/deviceClock";
 import { DeviceDateTimePicker } from "src/services/dateTimePicker/DeviceDateTimePicker";
+import { createDeviceFiles } from "src/services/files/createDeviceFiles";
 import { createDeviceFirebaseClients } from "src/services/firebase/createDeviceFirebaseClients";
 import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel";
 import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
@@ -27,6 +29,7 @@ import { createDeviceStoreBilling } from "src/services/storeBilling/createDevice
 export function createDeviceServices(): Services {
   return {
     ...createDeviceFirebaseClients(),
+    appearance: deviceAppearance,
     appLifecycle: createDeviceAppLifecycle(),
     backgroundSync: deviceBackgroundSync,
     clock: deviceClock,
@@ -36,6 +39,7 @@ export function createDeviceServices(): Services {
       DateTimePicker: DeviceDateTimePicker,
       HtmlView: DeviceHtmlView,
     },
+    files: createDeviceFiles(),
     gateGuard: createDeviceGateGuard(),
     haptics: deviceHaptics,
     identifiers: deviceIdentifiers,

@@ -7,9 +7,11 @@ import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
 import { startJournalListeners } from "src/redux/journal/journalListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
+import { startLocalDataListeners } from "src/redux/localData/localDataListeners";
 import { startPrayerListeners } from "src/redux/prayer/prayerListeners";
 import { startReminderListeners } from "src/redux/reminders/reminderListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
+import { startSettingsListeners } from "src/redux/settings/settingsListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
 import { startSyncListeners } from "src/redux/sync/syncListeners";
 import { startThoughtListeners } from "src/redux/thoughts/thoughtListeners";
@@ -29,7 +31,9 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startJournalLockListeners()),
     ...dispatch(startReminderListeners()),
     ...dispatch(startPrayerListeners()),
+    ...dispatch(startLocalDataListeners()),
     ...dispatch(startRowListeners()),
+    ...dispatch(startSettingsListeners()),
     ...dispatch(startThoughtListeners()),
     ...dispatch(startSyncListeners()),
   ];

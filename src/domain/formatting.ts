@@ -49,8 +49,11 @@ export function formatWeekdays(weekdayMask: number): string {
   );
 }
 
+export function formatInteger(value: number): string {
+  return String(value).replaceAll(/\B(?=(\d{3})+$)/g, ",");
+}
+
 /** Returns "1 app" or "1,200 apps". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  const digits = String(count).replaceAll(/\B(?=(\d{3})+$)/g, ",");
-  return `${digits} ${count === 1 ? singular : plural}`;
+  return `${formatInteger(count)} ${count === 1 ? singular : plural}`;
 }

@@ -6,11 +6,14 @@ import type { RootStackParamList } from "src/navigation/routes";
 import { TabNavigator } from "src/navigation/TabNavigator";
 import { useAccountRedirect } from "src/navigation/useAccountRedirect";
 import { selectSettings } from "src/redux/settings/settingsSlice";
+import { AboutScreen } from "src/screens/AboutScreen/AboutScreen";
 import { AccountScreen } from "src/screens/AccountScreen/AccountScreen";
 import { AppsToGuardScreen } from "src/screens/AppsToGuardScreen/AppsToGuardScreen";
 import { DeleteAccountScreen } from "src/screens/DeleteAccountScreen/DeleteAccountScreen";
 import { GateOptionsScreen } from "src/screens/GateOptionsScreen/GateOptionsScreen";
+import { ImportScreen } from "src/screens/ImportScreen/ImportScreen";
 import { JournalEditorScreen } from "src/screens/JournalEditorScreen/JournalEditorScreen";
+import { PrivacyPolicyScreen, TermsScreen } from "src/screens/LegalScreens/LegalScreens";
 import { OnboardingScreen } from "src/screens/OnboardingScreen/OnboardingScreen";
 import { PaywallScreen } from "src/screens/PaywallScreen/PaywallScreen";
 import { PrayerListScreen } from "src/screens/PrayerListScreen/PrayerListScreen";
@@ -21,6 +24,7 @@ import { SubscriptionScreen } from "src/screens/SubscriptionScreen/SubscriptionS
 import { ThoughtDetailScreen } from "src/screens/ThoughtDetailScreen/ThoughtDetailScreen";
 import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
 import { WeeklyReviewScreen } from "src/screens/WeeklyReviewScreen/WeeklyReviewScreen";
+import { YourDataScreen } from "src/screens/YourDataScreen/YourDataScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
@@ -42,6 +46,11 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       <Stack.Screen name="AppsToGuard" component={AppsToGuardScreen} />
       <Stack.Screen name="Translation" component={TranslationScreen} />
+      <Stack.Screen name="YourData" component={YourDataScreen} />
+      <Stack.Screen name="Import" component={ImportScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="PrivacyPolicy" component={PrivacyPolicyScreen} />
+      <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="JournalEditor" component={JournalEditorScreen} />
       <Stack.Screen name="ThoughtDetail" component={ThoughtDetailScreen} />
       <Stack.Screen

@@ -21,10 +21,12 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
+  About: undefined;
   Account: undefined;
   AppsToGuard: undefined;
   DeleteAccount: undefined;
   GateOptions: undefined;
+  Import: undefined;
   /** Saving a new entry marks the prayer request `answeredRequestId` as answered. */
   JournalEditor: { entryId: string } | { prefill: JournalPrefill; answeredRequestId?: string };
   Onboarding: undefined;
@@ -43,6 +45,7 @@ export type RootStackParamList = {
   ThoughtDetail: { thoughtId: string };
   WeeklyReview: undefined;
   Translation: undefined;
+  YourData: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 };
 

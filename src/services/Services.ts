@@ -1,11 +1,13 @@
 import type { ComponentType } from "react";
 
+import type { Appearance } from "src/services/appearance/Appearance";
 import type { AppLifecycle } from "src/services/appLifecycle/AppLifecycle";
 import type { AuthClient } from "src/services/auth/AuthClient";
 import type { BackendClient } from "src/services/backend/BackendClient";
 import type { BackgroundSync } from "src/services/backgroundSync/BackgroundSync";
 import type { Clock } from "src/services/clock/Clock";
 import type { DateTimePickerProps } from "src/services/dateTimePicker/DateTimePicker";
+import type { Files } from "src/services/files/Files";
 import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
 import type { GateGuard } from "src/services/gateGuard/GateGuard";
 import type { Haptics } from "src/services/haptics/Haptics";
@@ -38,12 +40,14 @@ export interface NativeComponents {
 
 /** Everything outside JavaScript that the app uses. The entry point passes it to `App`. */
 export interface Services {
+  appearance: Appearance;
   appLifecycle: AppLifecycle;
   authClient: AuthClient;
   backendClient: BackendClient;
   backgroundSync: BackgroundSync;
   clock: Clock;
   components: NativeComponents;
+  files: Files;
   gateGuard: GateGuard;
   haptics: Haptics;
   identifiers: Identifiers;

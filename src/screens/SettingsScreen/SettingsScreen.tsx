@@ -67,9 +67,23 @@ export function SettingsScreen(): ReactElement {
       <ListSection title="Privacy">
         <JournalLockRow />
         <ListRow
+          icon="archive-outline"
+          title="Your data"
+          subtitle="Export, import or delete"
+          onPress={() => navigation.navigate("YourData")}
+        />
+        <ListRow
           icon="shield-checkmark-outline"
           title="Privacy policy"
           onPress={() => navigation.navigate("PrivacyPolicy")}
+        />
+      </ListSection>
+
+      <ListSection>
+        <ListRow
+          icon="information-circle-outline"
+          title="About Doorpost"
+          onPress={() => navigation.navigate("About")}
         />
       </ListSection>
     </Screen>

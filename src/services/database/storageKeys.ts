@@ -6,6 +6,7 @@ export const KEY_PREFIX = "doorpost:";
 export const FORMAT_VERSION_KEY = `${KEY_PREFIX}formatVersion`;
 export const DIRTY_GATE_EVENT_DAYS_KEY = `${KEY_PREFIX}dirtyGateEventDays`;
 export const GATE_EVENT_DAY_PREFIX = `${KEY_PREFIX}gateEvents:`;
+export const QUARANTINE_PREFIX = `${KEY_PREFIX}quarantine:`;
 export const DOCUMENT_PREFIX = `${KEY_PREFIX}document:`;
 
 export function getRowKeyPrefix(table: TableName): string {
@@ -17,5 +18,5 @@ export function getRowIndexKey(table: TableName): string {
 }
 
 export function getQuarantineKey(key: string, quarantinedAt: number): string {
-  return `${KEY_PREFIX}quarantine:${quarantinedAt}:${key}`;
+  return `${QUARANTINE_PREFIX}${quarantinedAt}:${key}`;
 }

@@ -1,0 +1,15 @@
+export interface PickedFile {
+  byteCount: number;
+  readBytes(): Promise<Uint8Array>;
+  /** Removes the app's temporary copy, if the picker made one. The original is never changed. */
+  release(): void;
+}
+
+export interface Files {
+  /** Joins `chunks` into one file and offers it. Resolves alike if the user cancels. */
+  shareJsonFile(fileName: string, chunks: string[]): Promise<void>;
+  /** Resolves with null on cancel. */
+  pickFile(): Promise<PickedFile | null>;
+  /** Removes the temporary copies that `shareJsonFile` left. */
+  removeSharedFiles(): void;
+}
