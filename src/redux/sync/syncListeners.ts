@@ -49,7 +49,7 @@ function requiresSync(action: UnknownAction, state: RootState, previousState: Ro
 }
 
 function startWriteListeners(): AppThunk<Unsubscribe[]> {
-  return (dispatch) => {
+  return (dispatch, getState) => {
     const syncAfterWrites = debounce(() => void dispatch(syncNow()), WRITE_DEBOUNCE_MS, {
       maxWait: WRITE_MAX_WAIT_MS,
     });
@@ -60,7 +60,7 @@ function startWriteListeners(): AppThunk<Unsubscribe[]> {
           predicate: (action, state) =>
             (dirtyRowsWritten.match(action) || lifecycleChanged.match(action)) &&
             selectIsReadyToSync(state),
-          effect(action, { getState }) {
+          effect(action) {
             if (dirtyRowsWritten.match(action)) {
               syncAfterWrites();
             }

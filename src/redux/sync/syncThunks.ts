@@ -21,8 +21,8 @@ function waitForState(isExpected: (state: RootState) => boolean): AppThunk {
           dispatch(
             addAppListener({
               predicate: (_action, state) => isExpected(state),
-              effect(_action, { unsubscribe }) {
-                unsubscribe();
+              effect(_action, listenerApi) {
+                listenerApi.unsubscribe();
                 resolve();
               },
             }),

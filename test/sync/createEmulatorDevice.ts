@@ -1,0 +1,20 @@
+import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
+import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createInterceptingClient } from "test/sync/createInterceptingClient";
+import { createSyncDevice } from "test/sync/createSyncDevice";
+
+/** A signed-out device with the app's Firebase adapters over `auth` and `functions`. */
+export async function createEmulatorDevice({ auth, functions }) {
+  const authClient = createFirebaseAuthClient(auth, { url: "http://localhost" });
+  const backend = createInterceptingClient(createFirebaseBackendClient(functions));
+  const device = await createSyncDevice({ authClient, backendClient: backend });
+  return Object.assign(device, {
+    backend,
+    // The Auth emulator accepts unsigned JSON as a Google ID token.
+    signIn: (email) =>
+      authClient.signIn({
+        provider: "google",
+        idToken: JSON.stringify({ sub: email, email, email_verified: true }),
+      }),
+  });
+}

@@ -1,0 +1,94 @@
+import { randomUUID } from "node:crypto";
+
+import { applyAirplaneMode } from "dev/fakes/airplaneMode";
+import { createFakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
+import { createFakeBackgroundSync } from "dev/fakes/fakeBackgroundSync";
+import { createFakeClock } from "dev/fakes/fakeClock";
+import { createFakeGateGuard } from "dev/fakes/fakeGateGuard";
+import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
+import { createFakeNetworkStatus } from "dev/fakes/fakeNetworkStatus";
+import { createObservableState } from "dev/fakes/observableState";
+import { createAppStore } from "src/app/createAppStore";
+import { startAuthListeners } from "src/redux/auth/authListeners";
+import { startDeviceListeners } from "src/redux/device/deviceListeners";
+import { launchApp } from "src/redux/launch/launchApp";
+import { loadDeferredTables } from "src/redux/rows/loadRows";
+import { rowSlices } from "src/redux/rows/rowSlices";
+import { deleteRows, patchRows, saveRows } from "src/redux/rows/writeRows";
+import { startSyncListeners } from "src/redux/sync/syncListeners";
+import { selectPendingRowCount, selectSyncStatus } from "src/redux/sync/syncSlice";
+import { syncNow } from "src/redux/sync/syncThunks";
+import { buildJournalEntry } from "test/builders";
+import { createMemoryStorage } from "test/memoryStorage";
+
+function createState(_name, initialState) {
+  return createObservableState(initialState);
+}
+
+/**
+ * The app's real store and database in plain Node, without screens. It syncs only when a test calls
+ * `sync`, until `startTriggers` is called.
+ */
+export async function createSyncDevice(clients) {
+  const appLifecycle = createFakeAppLifecycle();
+  const clock = createFakeClock(createState, "UTC");
+  const identifiers = createFakeIdentifiers(createState, randomUUID);
+  const networkStatus = createFakeNetworkStatus(createState);
+  const loggedErrors = [];
+  const services = {
+    ...applyAirplaneMode(clients, networkStatus),
+    appLifecycle,
+    backgroundSync: createFakeBackgroundSync(),
+    clock,
+    gateGuard: createFakeGateGuard({ appLifecycle, clock, createState, identifiers }, {}),
+    identifiers,
+    logger: { logError: (error) => loggedErrors.push(error) },
+    networkStatus,
+    storage: createMemoryStorage(),
+  };
+  let store;
+  let subscriptions = [];
+
+  const device = {
+    ...services,
+    loggedErrors,
+    dispatch: (action) => store.dispatch(action),
+    select: (selector) => selector(store.getState()),
+    getStatus: () => device.select(selectSyncStatus),
+    getPendingCount: () => device.select(selectPendingRowCount),
+    getEntries: () => device.select(rowSlices.journalEntries.selectAll),
+    getBodies: () =>
+      device
+        .getEntries()
+        .map(({ body }) => body)
+        .sort(),
+    saveEntry: (id, body) =>
+      device.dispatch(saveRows("journalEntries", [buildJournalEntry({ id, body })])),
+    editEntry: (id, body) => device.dispatch(patchRows("journalEntries", [id], { body })),
+    deleteEntry: (id) => device.dispatch(deleteRows("journalEntries", [id])),
+    setOnline: (isOnline) => networkStatus.state.set({ isOnline }),
+    sync: () => device.dispatch(syncNow()),
+    startTriggers: () => subscriptions.push(...device.dispatch(startSyncListeners())),
+    stop() {
+      for (const unsubscribe of subscriptions.splice(0)) {
+        unsubscribe();
+      }
+    },
+    /** Ends the process, and launches a new one on the same stored values. */
+    async restart(...additionalListeners) {
+      device.stop();
+      // The previous process keeps a copy, so its unfinished writes have no effect.
+      const { values } = device.storage;
+      device.storage.values = new Map(values);
+      device.storage = Object.assign(createMemoryStorage(), { values });
+      store = createAppStore({ ...services, storage: device.storage });
+      subscriptions = [startAuthListeners, startDeviceListeners, ...additionalListeners].flatMap(
+        (startListeners) => store.dispatch(startListeners()),
+      );
+      await store.dispatch(launchApp());
+      await store.dispatch(loadDeferredTables());
+    },
+  };
+  await device.restart();
+  return device;
+}
