@@ -1,11 +1,18 @@
 import type { ReminderType } from "contracts/rows";
 import { DAY_MS } from "contracts/timeZones";
-import type { LocalReminderType } from "src/domain/reminderRules";
+import { formatWeekdays } from "src/domain/formatting";
+import { getReminderLimit, type LocalReminderType } from "src/domain/reminderRules";
+
+export const REMINDER_TYPE_LABELS: Record<ReminderType, string> = {
+  verse: "Verse",
+  prayer: "Prayer",
+  thought: "Thought",
+};
 
 export const REMINDER_TITLES: Record<ReminderType, string> = {
   verse: "Today’s verse",
-  prayer: "Time to pray",
-  thought: "A thought for today",
+  prayer: "A moment to pray",
+  thought: "A thought for you",
 };
 
 /** A reminder can be set for any hour, so no text names a time of day. */
@@ -39,4 +46,13 @@ export function getInvitation(type: LocalReminderType, date: string, time: strin
   const invitations = INVITATIONS[type];
   const index = (Date.parse(date) / DAY_MS + Number(time.slice(0, 2))) % invitations.length;
   return invitations[index] ?? "";
+}
+
+export function getLimitMessage(type: ReminderType): string {
+  const types = type === "thought" ? "thought" : "verse and prayer";
+  return `Up to ${getReminderLimit(type)} ${types} reminders can be on at once. Turn one off first.`;
+}
+
+export function getConflictMessage(type: ReminderType, weekdayMask: number): string {
+  return `You already have a ${type} reminder at this time (${formatWeekdays(weekdayMask)}). Choose another time or other days.`;
 }

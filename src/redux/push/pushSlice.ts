@@ -1,4 +1,4 @@
-import { createSlice } from "@reduxjs/toolkit";
+import { createAction, createSlice } from "@reduxjs/toolkit";
 
 import type { RootState } from "src/redux/rootReducer";
 
@@ -17,6 +17,9 @@ const pushSlice = createSlice({
 
 export const pushReducer = pushSlice.reducer;
 export const { registrationFailed, registrationUpdated } = pushSlice.actions;
+
+/** Updates the registration on the server, as after a new token or a failure. */
+export const registrationRequested = createAction("push/registrationRequested");
 
 export const selectHasRegistrationFailed = (state: RootState): boolean =>
   state.push.hasRegistrationFailed;

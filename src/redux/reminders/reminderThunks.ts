@@ -34,11 +34,10 @@ export function scheduleReminders(): AppThunk {
   };
 }
 
-/** Follows a delivery, which can start the process without launching the app. */
+/** Follows a delivery, which can start the process without a screen. */
 export function refillReminders(): AppThunk {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState) => {
     if (!selectAreRemindersLoaded(getState())) {
-      await database.open();
       await dispatch(loadTable("reminders"));
     }
     await dispatch(scheduleReminders());

@@ -1,0 +1,92 @@
+import type { ReactElement } from "react";
+
+import { getLocalDate, getUtcOffsetMs } from "contracts/timeZones";
+import { DOORPOST } from "dev/fakes/fakeAppLifecycle";
+import {
+  PanelButton,
+  PanelSection,
+  PanelSwitch,
+  PanelText,
+  type SectionProps,
+} from "dev/simulator/panel/PanelControls";
+import { useObservableState } from "dev/simulator/useObservableState";
+import { formatCount, formatDate } from "src/domain/formatting";
+import type { PlannedNotification } from "src/domain/reminderPlan";
+
+const LISTED_NOTIFICATION_COUNT = 5;
+
+function describeNotification(
+  { type, fireAt, repeat }: PlannedNotification,
+  timeZone: string,
+): string {
+  const date = formatDate(getLocalDate(fireAt, timeZone), "ddd MMM D");
+  const time = new Date(fireAt + getUtcOffsetMs(fireAt, timeZone)).toISOString().slice(11, 16);
+  return `${date} ${time} · ${type} · ${repeat === "none" ? "once" : repeat}`;
+}
+
+export function NotificationsSection({ phone }: SectionProps): ReactElement {
+  const { appLifecycle, backendClient, clock, logger, pushChannel, reminderScheduler } = phone;
+  const { pending, displayed } = useObservableState(reminderScheduler.state);
+  const { isRegistered, isFailing } = useObservableState(pushChannel.state);
+  const { timeZone } = useObservableState(clock.state);
+
+  function deliverNext(): void {
+    const nextFireAt = pending[0]?.fireAt ?? 0;
+    clock.skipTime(Math.max(0, nextFireAt - clock.now()));
+    void reminderScheduler.deliverNext();
+  }
+
+  function tapDisplayed(): void {
+    appLifecycle.showApp(DOORPOST);
+    reminderScheduler.tapDisplayed();
+  }
+
+  function tapAtColdStart(): void {
+    reminderScheduler.state.set({ tapsAtLaunch: true });
+    location.reload();
+  }
+
+  async function emitPush(): Promise<void> {
+    const page = await backendClient.call("listThoughts", {
+      cursor: null,
+      type: null,
+      pageSize: 1,
+    });
+    const [thought] = [...page.thoughts, ...page.lockedThoughts];
+    if (thought) {
+      appLifecycle.showApp(DOORPOST);
+      pushChannel.emitMessage({ thoughtId: thought.id });
+    }
+  }
+
+  return (
+    <PanelSection title="Notifications">
+      <PanelText>{formatCount(pending.length, "notification")} scheduled</PanelText>
+      {pending.slice(0, LISTED_NOTIFICATION_COUNT).map((notification) => (
+        <PanelText key={notification.id}>{describeNotification(notification, timeZone)}</PanelText>
+      ))}
+      {pending.length > 0 && (
+        <PanelButton title="Skip to the next and deliver it" onPress={deliverNext} />
+      )}
+      {displayed && (
+        <>
+          <PanelText>
+            Delivered: {displayed.title}. {displayed.body}
+          </PanelText>
+          <PanelButton title="Tap it" onPress={tapDisplayed} />
+          <PanelButton title="Tap it from a cold start" onPress={tapAtColdStart} />
+        </>
+      )}
+      <PanelText>Push token: {isRegistered ? "registered" : "none"}</PanelText>
+      <PanelButton
+        title="Emit a thought push and tap it"
+        onPress={() => void emitPush().catch((error: unknown) => logger.logError(error))}
+      />
+      <PanelSwitch
+        label="Push registration fails"
+        isOn={isFailing}
+        onChange={(isOn) => pushChannel.state.set({ isFailing: isOn })}
+      />
+    </PanelSection>
+  );
+}

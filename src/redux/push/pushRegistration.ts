@@ -1,0 +1,126 @@
+import * as v from "valibot";
+
+import type { ThoughtReminder } from "contracts/push";
+import { selectAuthUser } from "src/redux/auth/authSlice";
+import { selectIsOnline, selectTimeZone } from "src/redux/device/deviceSlice";
+import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
+import { selectInstallationId } from "src/redux/launch/launchSlice";
+import {
+  selectActiveReminders,
+  selectAreRemindersLoaded,
+} from "src/redux/reminders/remindersSlice";
+import type { RootState } from "src/redux/rootReducer";
+import type { AppThunk } from "src/redux/storeTypes";
+import type { DocumentDefinition } from "src/services/database/documentStore";
+import { limitToTimeout } from "src/services/limitToTimeout";
+
+export const TOKEN_TIMEOUT_MS = 15_000;
+export const SIGN_OUT_TIMEOUT_MS = 3000;
+
+/** The uid under which the server may hold this device's token. */
+const REGISTERED_UID_DOCUMENT: DocumentDefinition<string> = {
+  name: "pushRegisteredUid",
+  schema: v.string(),
+};
+
+/** Lives as long as the process, so that it outlasts the clearing of local data. */
+export interface RegistrationCache {
+  /** The value of `REGISTERED_UID_DOCUMENT`; undefined until it is read. */
+  uid?: string | null;
+  /** The last accepted request as JSON. It is not stored, so every launch registers again. */
+  requestJson?: string;
+}
+
+function selectThoughtReminders(state: RootState): ThoughtReminder[] {
+  return selectActiveReminders(state)
+    .filter(({ type }) => type === "thought")
+    .map(({ time, days }) => ({ time, days }));
+}
+
+function forgetRegistration(cache: RegistrationCache): AppThunk {
+  return async (_dispatch, _getState, { database }) => {
+    cache.uid = null;
+    cache.requestJson = undefined;
+    await database.documents.remove(REGISTERED_UID_DOCUMENT);
+  };
+}
+
+/** The app can no longer call the server as `previousUid`, so it invalidates the token instead. */
+function invalidateToken(cache: RegistrationCache, previousUid: string): AppThunk {
+  return async (dispatch, _getState, { database, pushChannel }) => {
+    // Restores the document after local data was cleared, so that a later launch can retry.
+    await database.documents.write(REGISTERED_UID_DOCUMENT, previousUid);
+    await limitToTimeout(pushChannel.unregister(), TOKEN_TIMEOUT_MS);
+    await dispatch(forgetRegistration(cache));
+  };
+}
+
+function registerInstallation(cache: RegistrationCache, uid: string): AppThunk {
+  return async (_dispatch, getState, { backendClient, database, pushChannel }) => {
+    const deviceToken = await limitToTimeout(pushChannel.register(), TOKEN_TIMEOUT_MS);
+    const request = {
+      ...deviceToken,
+      installationId: selectInstallationId(getState()),
+      timeZone: selectTimeZone(getState()),
+      reminders: selectThoughtReminders(getState()),
+    };
+    const requestJson = JSON.stringify(request);
+    if (requestJson === cache.requestJson) {
+      return;
+    }
+    // Recorded first: the server may apply a request whose response is lost.
+    await database.documents.write(REGISTERED_UID_DOCUMENT, uid);
+    cache.uid = uid;
+    cache.requestJson = undefined;
+    await backendClient.call("registerInstallation", request);
+    cache.requestJson = requestJson;
+  };
+}
+
+function unregisterInstallation(): AppThunk<Promise<null>> {
+  return (_dispatch, getState, { backendClient }) =>
+    backendClient.call("unregisterInstallation", {
+      installationId: selectInstallationId(getState()),
+    });
+}
+
+/** Brings the server's registration in line with the state. Run one call at a time. */
+export function updateRegistration(cache: RegistrationCache): AppThunk {
+  return async (dispatch, getState, { database }) => {
+    if (cache.uid === undefined) {
+      const { value } = await database.documents.read(REGISTERED_UID_DOCUMENT);
+      cache.uid = value ?? null;
+    }
+    const uid = selectAuthUser(getState())?.uid;
+    if (cache.uid !== null && cache.uid !== uid) {
+      await dispatch(invalidateToken(cache, cache.uid));
+    }
+    if (uid === undefined || !selectAreRemindersLoaded(getState())) {
+      return;
+    }
+    const isRegistered = cache.uid === uid;
+    if (selectThoughtReminders(getState()).length > 0) {
+      // A registration is kept after a lapse, so that pushes resume with a renewal.
+      if (isRegistered || selectHasPremium(getState())) {
+        await dispatch(registerInstallation(cache, uid));
+      }
+    } else if (isRegistered) {
+      await dispatch(unregisterInstallation());
+      await dispatch(forgetRegistration(cache));
+    }
+  };
+}
+
+/** Never rejects. If it fails, `updateRegistration` invalidates the token after the sign-out. */
+export function unregisterBeforeSignOut(): AppThunk {
+  return async (dispatch, getState, { database, logger }) => {
+    try {
+      const { value: registeredUid } = await database.documents.read(REGISTERED_UID_DOCUMENT);
+      if (registeredUid !== undefined && selectIsOnline(getState())) {
+        await limitToTimeout(dispatch(unregisterInstallation()), SIGN_OUT_TIMEOUT_MS);
+      }
+    } catch (error) {
+      logger.logError(error);
+    }
+  };
+}

@@ -1,0 +1,56 @@
+import { useState } from "react";
+
+import { ALL_WEEKDAYS } from "contracts/fields";
+import {
+  exceedsReminderLimit,
+  getConflictingDays,
+  type ReminderDraft,
+} from "src/domain/reminderRules";
+import { getConflictMessage, getLimitMessage } from "src/domain/reminderTexts";
+import { useAppSelector } from "src/hooks/store";
+import { useServices } from "src/hooks/useServices";
+import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
+import { rowSlices } from "src/redux/rows/rowSlices";
+
+const NEW_REMINDER = { type: "verse", time: "08:00", days: ALL_WEEKDAYS, enabled: true } as const;
+const EDITABLE_FIELDS = ["type", "time", "days", "enabled"] as const;
+
+interface ReminderForm {
+  draft: ReminderDraft;
+  updateDraft: (changes: Partial<ReminderDraft>) => void;
+  hasChanges: boolean;
+  errors: Partial<Record<"time" | "days" | "enabled", string>>;
+  isPremiumRequired: boolean;
+  isValid: boolean;
+}
+
+export function useReminderForm(reminderId: string | undefined): ReminderForm {
+  const { identifiers } = useServices();
+  const reminders = useAppSelector(rowSlices.reminders.selectAll);
+  const hasPremium = useAppSelector(selectHasPremium);
+  const [initialDraft] = useState<ReminderDraft>(
+    () =>
+      reminders.find(({ id }) => id === reminderId) ?? {
+        id: identifiers.createUuid(),
+        ...NEW_REMINDER,
+      },
+  );
+  const [draft, setDraft] = useState(initialDraft);
+
+  const conflictingDays = getConflictingDays(draft, reminders);
+  const errors = {
+    time: conflictingDays === 0 ? undefined : getConflictMessage(draft.type, conflictingDays),
+    days: draft.days === 0 ? "Choose at least one day." : undefined,
+    enabled: exceedsReminderLimit(draft, reminders) ? getLimitMessage(draft.type) : undefined,
+  };
+  const isPremiumRequired = draft.type === "thought" && !hasPremium;
+
+  return {
+    draft,
+    updateDraft: (changes) => setDraft((previousDraft) => ({ ...previousDraft, ...changes })),
+    hasChanges: EDITABLE_FIELDS.some((field) => draft[field] !== initialDraft[field]),
+    errors,
+    isPremiumRequired,
+    isValid: !isPremiumRequired && Object.values(errors).every((error) => error === undefined),
+  };
+}

@@ -1,0 +1,18 @@
+export class TimeoutError extends Error {
+  override readonly name = "TimeoutError";
+
+  constructor(timeoutMs: number) {
+    super(`The request did not finish within ${timeoutMs} ms`);
+  }
+}
+
+/** Rejects with TimeoutError after `timeoutMs`. `request` is not cancelled and may still succeed. */
+export function limitToTimeout<Result>(
+  request: Promise<Result>,
+  timeoutMs: number,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
+    void request.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
