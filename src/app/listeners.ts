@@ -9,6 +9,7 @@ import { startJournalListeners } from "src/redux/journal/journalListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
 import { startLocalDataListeners } from "src/redux/localData/localDataListeners";
 import { startPrayerListeners } from "src/redux/prayer/prayerListeners";
+import { startPushListeners } from "src/redux/push/pushListeners";
 import { startReminderListeners } from "src/redux/reminders/reminderListeners";
 import { startRowListeners } from "src/redux/rows/rowListeners";
 import { startSettingsListeners } from "src/redux/settings/settingsListeners";
@@ -29,6 +30,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startGuardListeners()),
     ...dispatch(startJournalListeners()),
     ...dispatch(startJournalLockListeners()),
+    ...dispatch(startPushListeners()),
     ...dispatch(startReminderListeners()),
     ...dispatch(startPrayerListeners()),
     ...dispatch(startLocalDataListeners()),

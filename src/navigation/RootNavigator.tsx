@@ -20,6 +20,8 @@ import { PrayerListScreen } from "src/screens/PrayerListScreen/PrayerListScreen"
 import { PrayerRequestEditorScreen } from "src/screens/PrayerRequestEditorScreen/PrayerRequestEditorScreen";
 import { PrayerSessionScreen } from "src/screens/PrayerSessionScreen/PrayerSessionScreen";
 import { QuietHoursEditorScreen } from "src/screens/QuietHoursEditorScreen/QuietHoursEditorScreen";
+import { ReminderEditorScreen } from "src/screens/ReminderEditorScreen/ReminderEditorScreen";
+import { RemindersScreen } from "src/screens/RemindersScreen/RemindersScreen";
 import { SubscriptionScreen } from "src/screens/SubscriptionScreen/SubscriptionScreen";
 import { ThoughtDetailScreen } from "src/screens/ThoughtDetailScreen/ThoughtDetailScreen";
 import { TranslationScreen } from "src/screens/TranslationScreen/TranslationScreen";
@@ -69,6 +71,8 @@ export function RootNavigator(): ReactElement {
         component={PrayerSessionScreen}
         options={{ animation: "fade", gestureEnabled: false }}
       />
+      <Stack.Screen name="Reminders" component={RemindersScreen} />
+      <Stack.Screen name="ReminderEditor" component={ReminderEditorScreen} />
     </Stack.Navigator>
   );
 }

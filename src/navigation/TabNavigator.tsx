@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import type { TabParamList } from "src/navigation/routes";
+import { useNotificationNavigation } from "src/navigation/useNotificationNavigation";
 import { FeedScreen } from "src/screens/FeedScreen/FeedScreen";
 import { HomeScreen } from "src/screens/HomeScreen/HomeScreen";
 import { JournalScreen } from "src/screens/JournalScreen/JournalScreen";
@@ -26,6 +27,7 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 export function TabNavigator(): ReactElement {
   const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
+  useNotificationNavigation();
 
   return (
     <Tabs.Navigator

@@ -39,6 +39,7 @@ export type RootStackParamList = {
     schedule?: GateSchedule;
     prefill?: Pick<GateSchedule, "startTime" | "endTime">;
   };
+  ReminderEditor: { reminderId: string } | undefined;
   Reminders: undefined;
   Subscription: undefined;
   Terms: undefined;
