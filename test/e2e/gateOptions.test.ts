@@ -61,7 +61,7 @@ it("sets quiet hours from the weekly review and meets them at the gate", async (
 
   await simulator.tapInPanel("Instagram");
 
-  expect(await simulator.showsText(/These are your quiet hours/)).toBe(true);
+  expect(await simulator.showsText(/it’s your quiet hours/)).toBe(true);
 });
 
 it("locks the journal after the app was left", async () => {

@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "src/components/Button/Button";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useBackHandler } from "src/hooks/useBackHandler";
+import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import type { OpenGate } from "src/redux/gate/gateSlice";
 import { type GateChoice, resolveGate } from "src/redux/gate/resolveGate";
 import { selectDailyShortSession } from "src/redux/prayer/prayerSelectors";
@@ -24,6 +25,7 @@ export function GateButtons({ gate, waitSeconds, isVisible }: Props): ReactEleme
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const shortSession = useAppSelector(selectDailyShortSession);
+  const buttonSize = useIsCompactHeight() ? "small" : "large";
   const [waitedSeconds, setWaitedSeconds] = useState(0);
   const remainingSeconds = waitSeconds - waitedSeconds;
 
@@ -62,8 +64,9 @@ export function GateButtons({ gate, waitSeconds, isVisible }: Props): ReactEleme
           onPress={() => void startPrayer()}
         />
       )}
-      <Button title="Put phone down" onPress={() => submitChoice("putDown")} />
+      <Button size={buttonSize} title="Put phone down" onPress={() => submitChoice("putDown")} />
       <Button
+        size={buttonSize}
         variant={remainingSeconds > 0 ? "quiet" : "outlined"}
         title={remainingSeconds > 0 ? `Continue to app in ${remainingSeconds}` : "Continue to app"}
         disabled={remainingSeconds > 0}

@@ -25,9 +25,7 @@ function getWaitExplanation(wait: GateWait): string | undefined {
     const times = wait.continueCount === 1 ? "once" : formatCount(wait.continueCount, "time");
     return `A longer pause: you opened it ${times} in the past hour.`;
   }
-  return wait.reason === "quietHours"
-    ? "These are your quiet hours, so the pause is longer."
-    : undefined;
+  return wait.reason === "quietHours" ? "A longer pause: it’s your quiet hours." : undefined;
 }
 
 export function GatePause({ gate }: { gate: OpenGate }): ReactElement {
