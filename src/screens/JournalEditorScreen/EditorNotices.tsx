@@ -27,7 +27,7 @@ function ConflictCopyNotice({ entryId }: { entryId: string }): ReactElement {
   );
 }
 
-/** Tells what another device has done to the entry. */
+/** Tells how the text on screen relates to the saved entry. */
 export function EditorNotices({ editor }: { editor: JournalEditorState }): ReactElement | null {
   const { draft, entry, isClosing, showEntry } = editor;
 
@@ -46,6 +46,9 @@ export function EditorNotices({ editor }: { editor: JournalEditorState }): React
         action={hasChanges(draft) ? undefined : { title: "Show", onPress: () => showEntry(entry) }}
       />
     );
+  }
+  if (editor.hasRestoredChanges && hasChanges(draft)) {
+    return <Banner icon="pencil" message="This shows changes that you haven’t saved yet." />;
   }
   return entry.conflictOfId === null ? null : <ConflictCopyNotice entryId={entry.id} />;
 }

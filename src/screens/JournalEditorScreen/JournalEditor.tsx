@@ -14,6 +14,7 @@ import { EditorFooter } from "src/screens/JournalEditorScreen/EditorFooter";
 import { EditorNotices } from "src/screens/JournalEditorScreen/EditorNotices";
 import { EntryTextFields } from "src/screens/JournalEditorScreen/EntryTextFields";
 import { KeepDraftGuard } from "src/screens/JournalEditorScreen/KeepDraftGuard";
+import { LinkedThoughtRow } from "src/screens/JournalEditorScreen/LinkedThoughtRow";
 import { useJournalEditor } from "src/screens/JournalEditorScreen/useJournalEditor";
 
 const KIND_OPTIONS = JOURNAL_KINDS.map((kind) => ({
@@ -60,6 +61,7 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }):
           />
         </ListSection>
       )}
+      {draft.linkedThoughtId !== null && <LinkedThoughtRow thoughtId={draft.linkedThoughtId} />}
       <EntryTextFields editor={editor} />
       {hasChanges(draft) && !editor.isClosing && (
         <KeepDraftGuard onKeep={editor.keepDraft} onDiscard={editor.discardDraft} />

@@ -24,6 +24,8 @@ export interface JournalEditorState {
   /** The saved entry as it is now; undefined if it is new or has been deleted. */
   entry: JournalEntry | undefined;
   errors: JournalErrors;
+  /** Whether the editor opened on a stored draft of a saved entry. */
+  hasRestoredChanges: boolean;
   hasAttemptedSave: boolean;
   hasAutosaveFailed: boolean;
   /** Whether a save or deletion is running or has finished. */
@@ -85,6 +87,7 @@ export function useJournalEditor(initialDraft: JournalDraft): JournalEditorState
     draft,
     entry,
     errors,
+    hasRestoredChanges: !initialDraft.isNew && hasChanges(initialDraft),
     hasAttemptedSave,
     hasAutosaveFailed: autosave.hasFailed,
     isClosing: save.isRunning || deleteEntry.isRunning || isSaved,

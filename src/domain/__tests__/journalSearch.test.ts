@@ -1,0 +1,46 @@
+import {
+  getExcerpt,
+  getSearchTerms,
+  indexNextBatch,
+  searchEntries,
+} from "src/domain/journalSearch";
+import { buildJournalEntry } from "test/builders";
+
+describe("searchEntries", () => {
+  it.each([
+    ["a decomposed accent", "Zoe\u0308 called", "zoë"],
+    ["a typographic apostrophe", "God’s time", "god's"],
+    ["terms in another order", "peace at night", "night peace"],
+    ["regular expression syntax", "why (not)?", "(not)?"],
+  ])("matches %s", (_description, body, query) => {
+    const entry = buildJournalEntry({ body });
+
+    expect(searchEntries([entry], getSearchTerms(query))).toEqual([entry]);
+  });
+
+  it("requires every term", () => {
+    const entry = buildJournalEntry({ body: "peace at night" });
+
+    expect(searchEntries([entry], getSearchTerms("peace morning"))).toEqual([]);
+  });
+});
+
+describe("indexNextBatch", () => {
+  it("splits long entries into several batches", () => {
+    const entries = Array.from({ length: 15 }, () =>
+      buildJournalEntry({ body: "a".repeat(10_000) }),
+    );
+
+    expect([indexNextBatch(entries), indexNextBatch(entries)]).toEqual([true, false]);
+  });
+});
+
+describe("getExcerpt", () => {
+  it("starts shortly before a match deep in the body", () => {
+    expect(getExcerpt(`${"word ".repeat(200)}Café`, "cafe")).toMatch(/^…(word ){4,6}Café$/);
+  });
+
+  it("does not split a surrogate pair", () => {
+    expect(getExcerpt(`a${"🙏".repeat(200)}`)).toMatch(/^a(🙏)+$/u);
+  });
+});
