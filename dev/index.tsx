@@ -2,6 +2,7 @@ import { registerRootComponent } from "expo";
 
 import { createBrowserPhone } from "dev/browser/createBrowserPhone";
 import { loadSystemFont } from "dev/browser/loadSystemFont";
+import { styleTextInputs } from "dev/browser/styleTextInputs";
 import { Simulator } from "dev/simulator/Simulator";
 import { App } from "src/app/App";
 import { startApp } from "src/app/startApp";
@@ -9,6 +10,7 @@ import { startApp } from "src/app/startApp";
 const phone = createBrowserPhone(new URLSearchParams(location.search).get("phone") ?? "1");
 const runtime = startApp(phone);
 loadSystemFont();
+styleTextInputs();
 
 // For the screenshot script and the browser's console.
 Object.assign(globalThis, { phone });

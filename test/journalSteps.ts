@@ -13,6 +13,11 @@ export async function renderJournal(options?: TestPhoneOptions) {
   return phone;
 }
 
+export async function chooseKind(label: string) {
+  await press(/^Kind of entry/);
+  await press(label, "radio");
+}
+
 export function waitForAutosave() {
   return advanceTimeBy(500);
 }

@@ -7,7 +7,7 @@ export type JournalErrors = Record<"title" | "body" | "answeredOn", string | und
 function getLengthError(subject: string, text: string, maxLength: number): string | undefined {
   const excessCount = text.length - maxLength;
   return excessCount > 0
-    ? `${subject} is ${formatCount(excessCount, "character")} too long. Shorten it to save.`
+    ? `${subject} is ${formatCount(excessCount, "character")} too long.`
     : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { type ReactElement, type Ref, useRef, useState } from "react";
+import { type ReactElement, type Ref, useRef } from "react";
 import { Pressable, TextInput, type TextInputProps } from "react-native";
 
 import type { JournalKind } from "contracts/rows";
@@ -29,7 +29,6 @@ interface InputProps extends TextInputProps {
 function GrowingInput({ variant, ...inputProps }: InputProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useAppTheme();
-  const [minHeight, setMinHeight] = useState<number>();
 
   return (
     <TextInput
@@ -39,8 +38,7 @@ function GrowingInput({ variant, ...inputProps }: InputProps): ReactElement {
       placeholderTextColor={colors.textSecondary}
       selectionColor={colors.accent}
       maxFontSizeMultiplier={getMaxFontScale(variant)}
-      onContentSizeChange={({ nativeEvent }) => setMinHeight(nativeEvent.contentSize.height)}
-      style={[typography[variant], styles.input, { minHeight }]}
+      style={[typography[variant], styles.input]}
       {...inputProps}
     />
   );

@@ -2,9 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { JOURNAL_KINDS } from "contracts/rows";
-import { ChipGroup } from "src/components/ChipGroup/ChipGroup";
 import { DateTimeRow } from "src/components/DateTimeRow/DateTimeRow";
 import { ListSection } from "src/components/ListSection/ListSection";
+import { OptionButton } from "src/components/OptionButton/OptionButton";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { hasChanges, type JournalDraft } from "src/domain/journalDrafts";
@@ -27,23 +27,24 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }):
   const editor = useJournalEditor(initialDraft);
   const { draft, errors, changeValues } = editor;
 
-  return (
-    <Screen
-      header={
-        <ScreenHeader
-          onBack={() => navigation.goBack()}
-          actions={editor.entry && <DeleteEntryButton deleteEntry={editor.deleteEntry} />}
-        />
-      }
-      footer={<EditorFooter editor={editor} />}
-    >
-      <EditorNotices editor={editor} />
-      <ChipGroup
-        label="Kind"
+  const actions = (
+    <>
+      <OptionButton
+        label="Kind of entry"
         options={KIND_OPTIONS}
         value={draft.values.kind}
         onChange={(kind) => changeValues({ kind })}
       />
+      {editor.entry && <DeleteEntryButton deleteEntry={editor.deleteEntry} />}
+    </>
+  );
+
+  return (
+    <Screen
+      header={<ScreenHeader onBack={() => navigation.goBack()} actions={actions} />}
+      footer={<EditorFooter editor={editor} />}
+    >
+      <EditorNotices editor={editor} />
       {draft.values.kind === "answered_prayer" && (
         <ListSection>
           <DateTimeRow

@@ -1,7 +1,7 @@
 import { StyleSheet } from "react-native";
 
 import { screenContentStyle } from "src/components/Screen/Screen.styles";
-import { radius, size, spacing } from "src/style/layout";
+import { size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
@@ -25,24 +25,7 @@ export const createStyles = ({ colors }: AppTheme) =>
       backgroundColor: colors.background,
     },
     newerButton: { alignSelf: "flex-start", marginLeft: -spacing.md },
-    yearButton: {
-      position: "absolute",
-      top: 0,
-      right: spacing.xl,
-      justifyContent: "center",
-      minHeight: size.touchTarget,
-    },
-    yearPill: {
-      flexDirection: "row",
-      alignItems: "center",
-      gap: spacing.xs,
-      paddingHorizontal: spacing.md,
-      paddingVertical: spacing.xs,
-      borderRadius: radius.pill,
-      borderWidth: size.border,
-      borderColor: colors.border,
-      backgroundColor: colors.card,
-    },
+    yearButton: { position: "absolute", top: 0, right: spacing.xl },
     timelineRow: { flexDirection: "row", gap: spacing.md, paddingBottom: spacing.md },
     day: { alignItems: "center", minWidth: spacing.xxl + spacing.xs },
     log: {

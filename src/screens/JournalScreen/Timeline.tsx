@@ -3,6 +3,7 @@ import { SectionList, View, type ViewToken } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
+import { OptionButton } from "src/components/OptionButton/OptionButton";
 import { formatDate } from "src/domain/formatting";
 import type { TimelineItem, TimelineMonth } from "src/domain/timeline";
 import { useAppSelector } from "src/hooks/store";
@@ -12,7 +13,6 @@ import { selectTimelineMonths } from "src/redux/journal/journalSelectors";
 import { EmptyJournal } from "src/screens/JournalScreen/EmptyJournal";
 import { createStyles } from "src/screens/JournalScreen/JournalScreen.styles";
 import { TimelineRow } from "src/screens/JournalScreen/TimelineRow";
-import { YearButton } from "src/screens/JournalScreen/YearButton";
 
 type TimelineViewToken = Omit<ViewToken, "section"> & { section?: TimelineMonth };
 
@@ -78,7 +78,14 @@ export function Timeline(): ReactElement {
         contentContainerStyle={styles.list}
       />
       {years.length > 0 && (
-        <YearButton years={years} visibleYear={scrolledYear ?? startYear} onSelect={jumpToYear} />
+        <View style={styles.yearButton}>
+          <OptionButton
+            label="Jump to a year"
+            options={years.map((year) => ({ value: year, label: String(year) }))}
+            value={scrolledYear ?? startYear}
+            onChange={jumpToYear}
+          />
+        </View>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import starterThoughts from "src/generated/starterThoughts.json";
 import { buildJournalEntry } from "test/builders";
-import { getEditorBody, renderJournal } from "test/journalSteps";
+import { chooseKind, getEditorBody, renderJournal } from "test/journalSteps";
 import { pickDateTime, press, typeText } from "test/renderApp";
 
 async function openNewEntry(body?: string) {
@@ -23,7 +23,7 @@ async function openEntry(overrides = {}) {
 
 async function saveAnsweredPrayer(prayedSince: string, answeredOn: string) {
   const phone = await openNewEntry("The scan came back clear.");
-  await press("Answered prayer", "radio");
+  await chooseKind("Answered prayer");
   await pickDateTime("Prayed since", prayedSince);
   await pickDateTime("Answered on", answeredOn);
   await press("Save");
@@ -33,21 +33,21 @@ async function saveAnsweredPrayer(prayedSince: string, answeredOn: string) {
 describe("saving", () => {
   it("lists a new entry after Save", async () => {
     await openNewEntry("A quiet morning.");
-    await typeText("Title", "Sunday");
 
     await press("Save");
 
-    expect(screen.getByRole("button", { name: /Sunday.*A quiet morning/ })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: /A quiet morning/ })).toBeOnTheScreen();
   });
 
   it("changes an edited entry in place", async () => {
     const { phone, entry } = await openEntry();
+    await typeText("Title", " Sunday ");
     await typeText("Entry", "Second words");
 
     await press("Save");
 
     expect(await phone.readStoredRows("journalEntries")).toMatchObject([
-      { id: entry.id, body: "Second words", createdAt: entry.createdAt },
+      { id: entry.id, title: "Sunday", body: "Second words", createdAt: entry.createdAt },
     ]);
   });
 
@@ -68,7 +68,7 @@ describe("saving", () => {
   });
 
   it("opens the linked thought", async () => {
-    const [thought] = starterThoughts;
+    const [thought] = starterThoughts.thoughts;
     await openEntry({ linkedThoughtId: thought.id });
 
     await press(`${thought.title}, Read it again`);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildJournalEntry } from "test/builders";
-import { getEditorBody, openJournalTab, waitForAutosave } from "test/journalSteps";
+import { chooseKind, getEditorBody, openJournalTab, waitForAutosave } from "test/journalSteps";
 import { advanceTimeBy, launchApp, press, restartApp, typeText } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 
@@ -59,7 +59,9 @@ it("keeps a pulled text as a separate entry", async () => {
 it("marks the separate entry in the list", async () => {
   await saveOverPulledText();
 
-  expect(screen.getByRole("button", { name: /Theirs.*Kept from another/ })).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: /Theirs/ })).toHaveTextContent(
+    /Kept from another device/,
+  );
 });
 
 it("removes the mark on request", async () => {
@@ -100,7 +102,7 @@ it("keeps a text that was pulled after the draft was stored", async () => {
 
 it("applies a changed kind to the pulled text", async () => {
   const { phone, pullChange } = await openSyncedEntry();
-  await press("Prayer note", "radio");
+  await chooseKind("Prayer note");
   await pullChange({ body: "Theirs" });
 
   await press("Save");

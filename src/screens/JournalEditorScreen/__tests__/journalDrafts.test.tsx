@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { buildJournalEntry } from "test/builders";
 import {
+  chooseKind,
   getDraftKeys,
   getEditorBody,
   openJournalTab,
@@ -100,7 +101,7 @@ it("removes the draft when the text is changed back", async () => {
 it("leaves an empty new entry without asking", async () => {
   await renderJournal();
   await press("New entry");
-  await press("Prayer note", "radio");
+  await chooseKind("Prayer note");
 
   await press("Back");
 

@@ -43,7 +43,10 @@ describe("Entries", () => {
 
   it("searches without regard to case and accents", async () => {
     await renderJournal({
-      journalEntries: [buildEntryOn("2027-01-01", { title: "At the Café" }), buildEntryOn("2027-01-02")],
+      journalEntries: [
+        buildEntryOn("2027-01-01", { title: "At the Café" }),
+        buildEntryOn("2027-01-02"),
+      ],
     });
 
     await searchJournal("CAFE");

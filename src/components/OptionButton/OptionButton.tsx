@@ -3,44 +3,35 @@ import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";
+import type { SelectionProps } from "src/components/Option";
+import { createStyles } from "src/components/OptionButton/OptionButton.styles";
 import { OptionSheet } from "src/components/OptionSheet/OptionSheet";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { useStyles } from "src/hooks/useStyles";
-import { createStyles } from "src/screens/JournalScreen/JournalScreen.styles";
 import { size } from "src/style/layout";
 
-interface Props {
-  years: number[];
-  visibleYear: number;
-  onSelect: (year: number) => void;
-}
-
-export function YearButton({ years, visibleYear, onSelect }: Props): ReactElement {
+/** A pill that shows the selected option and opens an OptionSheet. */
+export function OptionButton<Value>(props: SelectionProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
   const [isOpen, setIsOpen] = useState(false);
+  const selectedLabel = props.options.find(({ value }) => value === props.value)?.label ?? "";
 
   return (
     <>
       <Touchable
         accessibilityRole="button"
-        aria-label={`Jump to a year, ${visibleYear}`}
+        aria-label={`${props.label}, ${selectedLabel}`}
         onPress={() => setIsOpen(true)}
-        style={styles.yearButton}
+        style={styles.target}
       >
-        <View style={styles.yearPill}>
-          <AppText variant="label">{visibleYear}</AppText>
+        <View style={styles.pill}>
+          <AppText variant="label" style={styles.label}>
+            {selectedLabel}
+          </AppText>
           <Icon name="chevron-down" size={size.iconSm} />
         </View>
       </Touchable>
-      {isOpen && (
-        <OptionSheet
-          label="Jump to a year"
-          options={years.map((year) => ({ value: year, label: String(year) }))}
-          value={visibleYear}
-          onChange={onSelect}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
+      {isOpen && <OptionSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );
 }
