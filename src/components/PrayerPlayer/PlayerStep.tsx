@@ -18,8 +18,16 @@ import { selectTranslation } from "src/redux/settings/settingsSlice";
 import type { TextVariant } from "src/style/typography";
 
 const FADE_DURATION_MS = 600;
-/** The length of the longest step, in characters, that gets the larger type. */
 const SHORT_STEP_MAX_LENGTH = 130;
+const MEDIUM_STEP_MAX_LENGTH = 210;
+
+/** The more characters a step has, the smaller its type, so that it rarely has to scroll. */
+function getTextVariants(length: number): { regular: TextVariant; compact: TextVariant } {
+  if (length <= SHORT_STEP_MAX_LENGTH) {
+    return { regular: "display", compact: "verse" };
+  }
+  return { regular: "verse", compact: length <= MEDIUM_STEP_MAX_LENGTH ? "sectionTitle" : "body" };
+}
 
 interface Props {
   step: PrayerStep;
@@ -36,9 +44,9 @@ export function PlayerStep({ step, caption, isRunning }: Props): ReactElement {
   const requestNames = areHidden ? [] : requests.map(({ name }) => name);
   const spokenText = getSpokenText(step, translation, requestNames);
   const { hasSpeechFailed } = useStepSpeech(spokenText, isRunning);
-  const [shortVariant, longVariant]: [TextVariant, TextVariant] = useIsCompactHeight()
-    ? ["verse", "sectionTitle"]
-    : ["display", "verse"];
+  const textVariant = getTextVariants(spokenText.length)[
+    useIsCompactHeight() ? "compact" : "regular"
+  ];
 
   useEffect(() => haptics.playTap(), [haptics]);
 
@@ -54,10 +62,7 @@ export function PlayerStep({ step, caption, isRunning }: Props): ReactElement {
         <AppText variant="caption" color="accent" align="center">
           {caption}
         </AppText>
-        <AppText
-          variant={spokenText.length > SHORT_STEP_MAX_LENGTH ? longVariant : shortVariant}
-          align="center"
-        >
+        <AppText variant={textVariant} align="center">
           {step.text}
         </AppText>
         {requests.length > 0 && <StepRequests requests={requests} areHidden={areHidden} />}

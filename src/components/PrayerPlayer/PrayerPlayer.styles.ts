@@ -6,7 +6,11 @@ import type { AppTheme } from "src/style/themes";
 const PAUSE_BUTTON_SIZE = 76;
 const SEGMENT_HEIGHT = 3;
 
-export const sceneStyles = StyleSheet.create({ scene: { flex: 1 } });
+export const sceneStyles = StyleSheet.create({
+  scene: { flex: 1 },
+  // The text starts on the flat foot of the nearest hill.
+  sky: { marginBottom: -spacing.sm },
+});
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({

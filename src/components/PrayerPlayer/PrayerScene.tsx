@@ -13,10 +13,12 @@ import { useAppSelector } from "src/hooks/store";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import { selectDayIndex } from "src/redux/device/deviceSlice";
 import { landscapePalettes } from "src/style/colors";
+import { size } from "src/style/layout";
 import { sceneTheme } from "src/style/themes";
 
 /** The landscape's share of the window height. */
-const LANDSCAPE_FRACTION = { compact: 0.29, regular: 0.35 };
+const LANDSCAPE_FRACTION = { compact: 0.33, regular: 0.35 };
+const SHADE_TO_HEADER_RATIO = 1.4;
 
 interface Props {
   focus: PrayerFocus;
@@ -37,6 +39,7 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
   const height = Math.round(
     frame.height * LANDSCAPE_FRACTION[useIsCompactHeight() ? "compact" : "regular"],
   );
+  const shadeHeight = (insets.top + size.touchTarget) * SHADE_TO_HEADER_RATIO;
 
   return (
     <ThemeProvider value={sceneTheme}>
@@ -44,7 +47,7 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
       <View
         style={[sceneStyles.scene, { backgroundColor: nearHill, paddingBottom: insets.bottom }]}
       >
-        <View style={{ minHeight: height, paddingTop: insets.top }}>
+        <View style={[sceneStyles.sky, { minHeight: height, paddingTop: insets.top }]}>
           <View aria-hidden style={StyleSheet.absoluteFill}>
             <Landscape
               timeOfDay={timeOfDay}
@@ -53,15 +56,15 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
               height={height}
             />
             {/* Darkens the top of the sky, so that the header keeps its contrast. */}
-            <Svg width={frame.width} height={height} style={StyleSheet.absoluteFill}>
+            <Svg width={frame.width} height={shadeHeight} style={StyleSheet.absoluteFill}>
               <Defs>
                 <LinearGradient id={shadeId} x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={nearHill} stopOpacity={0.85} />
-                  <Stop offset="0.3" stopColor={nearHill} stopOpacity={0.6} />
-                  <Stop offset="0.65" stopColor={nearHill} stopOpacity={0} />
+                  <Stop offset="0" stopColor={nearHill} stopOpacity={0.8} />
+                  <Stop offset="0.6" stopColor={nearHill} stopOpacity={0.5} />
+                  <Stop offset="1" stopColor={nearHill} stopOpacity={0} />
                 </LinearGradient>
               </Defs>
-              <Rect width={frame.width} height={height} fill={`url(#${shadeId})`} />
+              <Rect width={frame.width} height={shadeHeight} fill={`url(#${shadeId})`} />
             </Svg>
           </View>
           {header}

@@ -35,7 +35,7 @@ export function SessionClosing({ focus, result, onAddNote, onClose }: Props): Re
             {QUESTION}
           </AppText>
           <AppText color="textSecondary" align="center">
-            Keep a word, a name or a thought from this time.
+            Keep a word or thought from this time.
           </AppText>
         </FadeIn>
       </ScrollView>
