@@ -9,6 +9,7 @@ import { PhoneSection } from "dev/simulator/panel/PhoneSection";
 import { PremiumSection } from "dev/simulator/panel/PremiumSection";
 import { SampleDataSection } from "dev/simulator/panel/SampleDataSection";
 import { createStyles } from "dev/simulator/panel/SimulatorPanel.styles";
+import { SpeechSection } from "dev/simulator/panel/SpeechSection";
 import { TimeSection } from "dev/simulator/panel/TimeSection";
 import { AppText } from "src/components/AppText/AppText";
 import { useStyles } from "src/hooks/useStyles";
@@ -25,6 +26,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactElement {
       <AccountSection phone={phone} />
       <PremiumSection phone={phone} />
       <PhoneSection phone={phone} />
+      <SpeechSection phone={phone} />
     </ScrollView>
   );
 }
