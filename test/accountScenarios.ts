@@ -1,6 +1,9 @@
+import { pullRows } from "functions/src/sync/pullRows";
+import { pushRows } from "functions/src/sync/pushRows";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import type { AuthUser, SignInProvider } from "src/services/auth/AuthClient";
 import { launchApp, perform, press, typeText } from "test/renderApp";
+import { createInMemoryRowStore } from "test/sync/createInMemoryRowStore";
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
 
 export const EMAIL = "first@example.com";
@@ -27,6 +30,15 @@ export async function openLatestLink(phone: TestPhone) {
 export async function lockJournal(phone: TestPhone) {
   await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
   phone.systemUi.showPrompt.mockResolvedValue(false);
+}
+
+/** Makes the backend accept every pushed row, and returns the handler of `syncPush`. */
+export function acceptSyncRequests(phone: TestPhone) {
+  const store = createInMemoryRowStore();
+  const handlePush = jest.fn((request) => pushRows(store, request, Date.now()));
+  phone.backend.setHandler("syncPush", handlePush);
+  phone.backend.setHandler("syncPull", (request) => pullRows(store, request));
+  return handlePush;
 }
 
 export async function createSignedInPhone(

@@ -6,6 +6,7 @@ import { selectSignedInUser } from "src/redux/auth/authSlice";
 import { unlockJournal } from "src/redux/journalLock/journalLockThunks";
 import { clearLocalData } from "src/redux/localData/clearLocalData";
 import type { AppThunk } from "src/redux/storeTypes";
+import { syncResumed, syncSuspended } from "src/redux/sync/syncSlice";
 import { detachFromDeletedAccount } from "src/redux/sync/syncThunks";
 import type { SignInCredential } from "src/services/auth/AuthClient";
 
@@ -45,7 +46,7 @@ function buildDeletionRequest(): AppThunk<
   };
 }
 
-function leaveDeletedAccount(): AppThunk {
+export function leaveDeletedAccount(): AppThunk {
   return async (dispatch) => {
     await dispatch(detachFromDeletedAccount());
     await dispatch(cancelLinkRequest());
@@ -75,8 +76,15 @@ export function deleteAccount(localDataChoice: LocalDataChoice): AppThunk {
     if (!request) {
       return;
     }
-    await backendClient.call("deleteAccount", request);
-    await dispatch(leaveDeletedAccount());
+    // A concurrent sync would find the deletion and sign out before localDataChoice is applied.
+    dispatch(syncSuspended());
+    try {
+      await backendClient.call("deleteAccount", request);
+      await dispatch(leaveDeletedAccount());
+    } catch (error) {
+      dispatch(syncResumed());
+      throw error;
+    }
     if (localDataChoice === "erase") {
       await dispatch(eraseDeletedAccountData());
     } else {

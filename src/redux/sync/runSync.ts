@@ -9,6 +9,7 @@ import { pullChanges } from "src/redux/sync/pullChanges";
 import { pushGateEvents, pushInMemoryTables } from "src/redux/sync/pushChanges";
 import { createSyncSession, type SyncSession } from "src/redux/sync/syncSession";
 import {
+  deletedAccountFound,
   IN_MEMORY_TABLES,
   lastSyncedAtChanged,
   syncEnded,
@@ -23,6 +24,10 @@ function selectAreTablesLoaded(state: RootState): boolean {
 
 function isNetworkError(error: unknown): boolean {
   return error instanceof BackendError && ["unreachable", "timeout"].includes(error.code);
+}
+
+function isDeletedAccountError(error: unknown): boolean {
+  return error instanceof BackendError && error.code === "account-deleted";
 }
 
 function transferChanges(session: SyncSession): AppThunk<Promise<SyncOutcome>> {
@@ -64,7 +69,9 @@ export function runSync(uid: string): AppThunk {
     const session = createSyncSession(sessionId, uid, database, getState);
     dispatch(syncStarted(sessionId));
     const outcome = await dispatch(transferChanges(session)).catch((error: unknown) => {
-      if (session.isActive() && !isNetworkError(error)) {
+      if (session.isActive() && isDeletedAccountError(error)) {
+        dispatch(deletedAccountFound());
+      } else if (session.isActive() && !isNetworkError(error)) {
         logger.logError(error);
       }
       return "failed" as const;

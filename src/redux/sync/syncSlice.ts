@@ -1,4 +1,4 @@
-import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+import { createAction, createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { type SyncFields, TABLE_NAMES } from "contracts/rows";
 import { authUserChanged } from "src/redux/auth/authSlice";
@@ -94,6 +94,9 @@ export const {
   syncStarted,
   syncSuspended,
 } = syncSlice.actions;
+
+/** The server answered that the signed-in account was deleted. */
+export const deletedAccountFound = createAction("sync/deletedAccountFound");
 
 export const selectActiveSessionId = (state: RootState): string | null =>
   state.sync.activeSessionId;

@@ -1,0 +1,83 @@
+import { screen } from "@testing-library/react-native";
+
+import { BackendError } from "src/services/backend/BackendClient";
+import { acceptSyncRequests, createSignedInPhone, openAccount } from "test/accountScenarios";
+import { buildJournalEntry } from "test/builders";
+import { launchApp, perform, press } from "test/renderApp";
+
+/** The backend is unreachable, so the entry stays unsynced. */
+async function renderWithUnsyncedEntry() {
+  const phone = await createSignedInPhone({ journalEntries: [buildJournalEntry()] });
+  await launchApp(phone);
+  await openAccount();
+  return phone;
+}
+
+it("shows the pending count after a failed sync", async () => {
+  await renderWithUnsyncedEntry();
+
+  expect(screen.getByText("1 change")).toBeOnTheScreen();
+  expect(screen.getByText(/The last sync didn’t finish/)).toBeOnTheScreen();
+});
+
+it("shows the local time of the sync after Sync now", async () => {
+  acceptSyncRequests(await renderWithUnsyncedEntry());
+
+  await press("Sync now");
+
+  expect(screen.getByText("Today, 12:00 PM")).toBeOnTheScreen();
+  expect(screen.getByText("0 changes")).toBeOnTheScreen();
+});
+
+it("replaces Sync now with an explanation while offline", async () => {
+  const phone = await renderWithUnsyncedEntry();
+
+  await perform(() => phone.networkStatus.state.set({ isOnline: false }));
+
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Sync now" })).toBeNull();
+});
+
+it("counts the unsynced changes before a sign-out", async () => {
+  await renderWithUnsyncedEntry();
+
+  await press("Sign out");
+
+  expect(screen.getByText(/including 1 change/)).toBeOnTheScreen();
+});
+
+it("keeps unsynced rows after a sign-out", async () => {
+  const phone = await renderWithUnsyncedEntry();
+  await press("Sign out");
+
+  await press("Yes, sign out");
+
+  expect(screen.getByLabelText("Email address")).toBeOnTheScreen();
+  expect(await phone.readStoredRows("journalEntries")).toMatchObject([{ dirty: true }]);
+});
+
+describe("when another device deleted the account", () => {
+  async function renderWithDeletedAccount() {
+    const phone = await createSignedInPhone({ journalEntries: [buildJournalEntry()] });
+    phone.backend.setHandler("syncPush", () => Promise.reject(new BackendError("account-deleted")));
+    await launchApp(phone);
+    return phone;
+  }
+
+  it("signs out and says why", async () => {
+    const phone = await renderWithDeletedAccount();
+
+    expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
+    expect(await phone.auth.getCurrentUser()).toBeNull();
+  });
+
+  it("uploads the rows to the next account without a question", async () => {
+    const phone = await renderWithDeletedAccount();
+    acceptSyncRequests(phone);
+    phone.identityProviders.state.set({ email: "second@example.com" });
+
+    await press("Continue with Google");
+
+    expect(await phone.readStoredRows("journalEntries")).toMatchObject([{ dirty: false }]);
+  });
+});
