@@ -2,8 +2,8 @@ import { ThemeProvider } from "@react-navigation/native";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
-import { Banner } from "src/components/Banner/Banner";
 import { IconButton } from "src/components/IconButton/IconButton";
+import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/FeedScreen/FeedScreen.styles";
@@ -37,13 +37,7 @@ export function BookmarkedCard({ title, isSaved, onToggle, theme, children }: Pr
           style={styles.corner}
         />
       </ThemeProvider>
-      {toggle.hasFailed && (
-        <Banner
-          tone="error"
-          message="That couldn’t be saved."
-          action={{ title: "Retry", onPress: toggle.run }}
-        />
-      )}
+      <RetryBanner action={toggle} message="That couldn’t be saved." />
     </View>
   );
 }

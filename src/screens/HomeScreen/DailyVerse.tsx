@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "src/components/AppText/AppText";
-import { Banner } from "src/components/Banner/Banner";
 import { Icon, type IconName } from "src/components/Icon/Icon";
+import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { VerseCard } from "src/components/VerseCard/VerseCard";
 import { getSavedVerseId } from "src/domain/verses";
@@ -70,20 +70,8 @@ export function DailyVerse(): ReactElement {
           />
         </View>
       </VerseCard>
-      {save.hasFailed && (
-        <Banner
-          tone="error"
-          message="That couldn’t be saved."
-          action={{ title: "Retry", onPress: save.run }}
-        />
-      )}
-      {share.hasFailed && (
-        <Banner
-          tone="error"
-          message="The verse couldn’t be shared."
-          action={{ title: "Retry", onPress: share.run }}
-        />
-      )}
+      <RetryBanner action={save} message="That couldn’t be saved." />
+      <RetryBanner action={share} message="The verse couldn’t be shared." />
       {/* The shared image: the same card off screen, with a margin and without buttons. */}
       <View ref={sharedCardRef} aria-hidden collapsable={false} style={styles.sharedCard}>
         <VerseCard verse={verse} timeOfDay={timeOfDay} width={SHARED_CARD_WIDTH}>

@@ -6,6 +6,7 @@ import type { Thought } from "contracts/content";
 import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { IconButton } from "src/components/IconButton/IconButton";
+import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { buildThoughtHtml } from "src/domain/thoughtHtml";
@@ -57,20 +58,8 @@ export function ThoughtReader({ thought }: { thought: Thought }): ReactElement {
   );
   const footer = (
     <>
-      {save.hasFailed && (
-        <Banner
-          tone="error"
-          message="That couldn’t be saved."
-          action={{ title: "Retry", onPress: save.run }}
-        />
-      )}
-      {share.hasFailed && (
-        <Banner
-          tone="error"
-          message="The thought couldn’t be shared."
-          action={{ title: "Retry", onPress: share.run }}
-        />
-      )}
+      <RetryBanner action={save} message="That couldn’t be saved." />
+      <RetryBanner action={share} message="The thought couldn’t be shared." />
       {openLink.hasFailed && <Banner tone="error" message="That link couldn’t be opened." />}
       <Button title="Journal about this" icon="create-outline" onPress={openJournalEditor} />
     </>
