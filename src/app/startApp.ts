@@ -2,6 +2,7 @@ import { type AppStore, createAppStore } from "src/app/createAppStore";
 import { startListeners } from "src/app/listeners";
 import { launchApp } from "src/redux/launch/launchApp";
 import { selectIsLaunched } from "src/redux/launch/launchSlice";
+import { refillReminders } from "src/redux/reminders/reminderThunks";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { Services } from "src/services/Services";
 import type { Unsubscribe } from "src/services/Unsubscribe";
@@ -26,15 +27,14 @@ export function startApp(services: Services): AppRuntime {
   const stopListeners = startListeners(store.dispatch);
   const launch = store.dispatch(launchApp());
 
-  return {
-    services,
-    store,
-    stopListeners,
-    async runInBackground(thunk) {
-      await launch;
-      if (selectIsLaunched(store.getState())) {
-        await store.dispatch(thunk);
-      }
-    },
-  };
+  async function runInBackground(thunk: AppThunk): Promise<void> {
+    await launch;
+    if (selectIsLaunched(store.getState())) {
+      await store.dispatch(thunk);
+    }
+  }
+
+  services.reminderScheduler.setDeliveryHandler(() => runInBackground(refillReminders()));
+
+  return { services, store, stopListeners, runInBackground };
 }

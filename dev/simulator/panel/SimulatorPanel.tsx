@@ -3,6 +3,7 @@ import { ScrollView } from "react-native";
 
 import { AccountSection } from "dev/simulator/panel/AccountSection";
 import { LauncherSection } from "dev/simulator/panel/LauncherSection";
+import { NotificationsSection } from "dev/simulator/panel/NotificationsSection";
 import type { SectionProps } from "dev/simulator/panel/PanelControls";
 import { PermissionsSection } from "dev/simulator/panel/PermissionsSection";
 import { PhoneSection } from "dev/simulator/panel/PhoneSection";
@@ -25,6 +26,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactElement {
       <SampleDataSection phone={phone} />
       <AccountSection phone={phone} />
       <PremiumSection phone={phone} />
+      <NotificationsSection phone={phone} />
       <PhoneSection phone={phone} />
       <SpeechSection phone={phone} />
     </ScrollView>

@@ -1,8 +1,10 @@
+import { unregisterBeforeSignOut } from "src/redux/push/pushRegistration";
 import type { AppThunk } from "src/redux/storeTypes";
 
 /** Ends the session. Local rows stay on the device, including those that have not synced. */
 export function signOut(): AppThunk {
-  return async (_dispatch, _getState, { authClient }) => {
+  return async (dispatch, _getState, { authClient }) => {
+    await dispatch(unregisterBeforeSignOut());
     await authClient.signOut();
   };
 }
