@@ -73,3 +73,21 @@ it("asks about this phone’s data after a sign-in to a different account", asyn
 
   expect(await simulator.showsText("This phone’s data is from another account")).toBe(true);
 });
+
+it("signs another phone out of a deleted account", async () => {
+  const email = createUniqueEmail();
+  const firstPhone = await openHome();
+  const secondPhone = await openHome();
+  await signIn(secondPhone, email);
+  await signIn(firstPhone, email);
+  await openAccount(firstPhone);
+  await firstPhone.tap("Delete account");
+  await firstPhone.tap("Delete my account");
+  await firstPhone.tap("Delete account, erase data");
+  await firstPhone.phone.getByText(/this phone’s data erased/).waitFor();
+
+  await secondPhone.tapInPanel("Airplane mode", "switch");
+  await secondPhone.tapInPanel("Airplane mode", "switch");
+
+  expect(await secondPhone.showsText(/Your account has been deleted/)).toBe(true);
+});

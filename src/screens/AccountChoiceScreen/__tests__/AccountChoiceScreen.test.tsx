@@ -1,0 +1,83 @@
+import { screen } from "@testing-library/react-native";
+
+import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
+import { acceptSyncRequests, createSignedInPhone, lockJournal } from "test/accountScenarios";
+import { buildJournalEntry } from "test/builders";
+import { launchApp, press, restartApp } from "test/renderApp";
+
+const QUESTION = "This phone’s data is from another account";
+
+async function renderQuestion() {
+  const phone = await createSignedInPhone({ journalEntries: [buildJournalEntry()] });
+  await phone.database.documents.write(SYNC_DOCUMENT, createSyncDocument("previous-uid"));
+  const handlePush = acceptSyncRequests(phone);
+  await launchApp(phone);
+  return Object.assign(phone, { handlePush });
+}
+
+it("covers the rest of the app", async () => {
+  await renderQuestion();
+
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(screen.queryByRole("button", { name: "Settings" })).toBeNull();
+});
+
+it("returns after a restart without a network, having uploaded nothing", async () => {
+  const phone = await renderQuestion();
+  phone.networkStatus.state.set({ isOnline: false });
+
+  await restartApp(phone);
+
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(phone.handlePush).not.toHaveBeenCalled();
+});
+
+it("uploads the rows after a merge", async () => {
+  const phone = await renderQuestion();
+
+  await press("Add it to this account");
+
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(await phone.readStoredRows("journalEntries")).toMatchObject([{ dirty: false }]);
+});
+
+it("does not merge while the journal stays locked", async () => {
+  const phone = await renderQuestion();
+  await lockJournal(phone);
+  await restartApp(phone);
+
+  await press("Add it to this account");
+
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(phone.handlePush).not.toHaveBeenCalled();
+});
+
+it("warns of unsynced rows before removing them", async () => {
+  await renderQuestion();
+
+  await press("Remove it from this phone");
+
+  expect(screen.getByRole("alert")).toHaveTextContent(/1 change never synced/);
+});
+
+it("removes the rows without uploading them, and stays signed in", async () => {
+  const phone = await renderQuestion();
+  await press("Remove it from this phone");
+
+  await press("Remove data");
+
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(await phone.readStoredRows("journalEntries")).toEqual([]);
+  expect(phone.handlePush).not.toHaveBeenCalled();
+  expect(await phone.auth.getCurrentUser()).not.toBeNull();
+});
+
+it("signs out and keeps the rows if it is cancelled", async () => {
+  const phone = await renderQuestion();
+
+  await press("Cancel and sign out");
+
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(await phone.auth.getCurrentUser()).toBeNull();
+  expect(await phone.readStoredRows("journalEntries")).toHaveLength(1);
+});
