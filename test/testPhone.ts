@@ -2,6 +2,7 @@ import type { Row, TableName } from "contracts/rows";
 import { createFakePhone } from "dev/fakes/createFakePhone";
 import { createFakeAuthClient } from "dev/fakes/fakeAuthClient";
 import { createFakeBackendClient } from "dev/fakes/fakeBackendClient";
+import { fakeComponents } from "dev/fakes/fakeComponents";
 import { createFakeFiles } from "dev/fakes/fakeFiles";
 import { createObservableState } from "dev/fakes/observableState";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
@@ -47,6 +48,7 @@ export async function createTestPhone(options: TestPhoneOptions = {}) {
     ...testServices,
     authClient: auth,
     backendClient: backend,
+    components: { ...fakeComponents },
     createIdToken: (email) => email,
     createState: (_name, initialState) => createObservableState(initialState),
     createUuid,

@@ -9,6 +9,7 @@ import { type BrowserSystemUi, createBrowserSystemUi } from "dev/browser/browser
 import { createPersistedStateFactory } from "dev/browser/persistedState";
 import { connectToEmulators, emulatorFirebaseOptions } from "dev/connectToEmulators";
 import { createFakePhone, type FakePhone } from "dev/fakes/createFakePhone";
+import { fakeComponents } from "dev/fakes/fakeComponents";
 import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
 import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
 import { consoleLogger } from "src/services/logger/consoleLogger";
@@ -35,6 +36,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
   const phone = createFakePhone({
     authClient: createFirebaseAuthClient(auth, { url: location.origin }),
     backendClient: createFirebaseBackendClient(functions),
+    components: fakeComponents,
     createIdToken: createEmulatorIdToken,
     createState: createPersistedStateFactory(name),
     createUuid: () => crypto.randomUUID(),

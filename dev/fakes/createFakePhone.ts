@@ -1,13 +1,9 @@
 import type { PushPlatform } from "contracts/push";
 import { applyAirplaneMode } from "dev/fakes/airplaneMode";
-import { FakeAppleSignInButton } from "dev/fakes/FakeAppleSignInButton";
 import { createFakeAppLifecycle, type FakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
-import { FakeAppTokenLabel } from "dev/fakes/FakeAppTokenLabel";
 import { createFakeBackgroundSync, type FakeBackgroundSync } from "dev/fakes/fakeBackgroundSync";
 import { createFakeClock, type FakeClock } from "dev/fakes/fakeClock";
-import { FakeDateTimePicker } from "dev/fakes/FakeDateTimePicker";
 import { createFakeGateGuard, type FakeGateGuard } from "dev/fakes/fakeGateGuard";
-import { FakeHtmlView } from "dev/fakes/FakeHtmlView";
 import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
 import {
   createFakeIdentityProviders,
@@ -36,7 +32,7 @@ import type { Services } from "src/services/Services";
 /** What differs between the browser and a test. */
 export interface FakePhoneOptions extends Pick<
   Services,
-  "authClient" | "backendClient" | "files" | "logger" | "storage"
+  "authClient" | "backendClient" | "components" | "files" | "logger" | "storage"
 > {
   /** Returns an Apple or Google ID token that `authClient` accepts. */
   createIdToken: (email: string) => string;
@@ -82,12 +78,7 @@ export function createFakePhone(options: FakePhoneOptions): FakePhone {
     appLifecycle,
     backgroundSync: createFakeBackgroundSync(),
     clock,
-    components: {
-      AppleSignInButton: FakeAppleSignInButton,
-      AppTokenLabel: FakeAppTokenLabel,
-      DateTimePicker: FakeDateTimePicker,
-      HtmlView: FakeHtmlView,
-    },
+    components: options.components,
     gateGuard,
     files: options.files,
     haptics: { playSuccess: () => undefined, playTap: () => undefined },

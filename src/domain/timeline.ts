@@ -50,3 +50,8 @@ export function groupTimeline(
   }
   return months;
 }
+
+/** Returns the months of `startYear` and of every year before it. */
+export function listMonthsFromYear(months: TimelineMonth[], startYear: number): TimelineMonth[] {
+  return months.filter(({ year }) => year <= startYear);
+}

@@ -5,7 +5,7 @@ import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { OptionButton } from "src/components/OptionButton/OptionButton";
 import { formatDate } from "src/domain/formatting";
-import type { TimelineItem, TimelineMonth } from "src/domain/timeline";
+import { listMonthsFromYear, type TimelineItem, type TimelineMonth } from "src/domain/timeline";
 import { useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
 import { selectToday } from "src/redux/device/deviceSlice";
@@ -50,7 +50,7 @@ export function Timeline(): ReactElement {
     <View style={styles.fill}>
       <SectionList<TimelineItem, TimelineMonth>
         key={jump.count}
-        sections={months.filter(({ year }) => year <= startYear)}
+        sections={listMonthsFromYear(months, startYear)}
         keyExtractor={getItemKey}
         renderItem={({ item }) => <TimelineRow {...item} />}
         renderSectionHeader={({ section }) => (
