@@ -22,12 +22,14 @@ export type ExportedRow<Table extends TableName> = ContentByTable[Table] &
 
 export type ExportedTables = { [Table in TableName]: ExportedRow<Table>[] };
 
-/** The preferences that mean the same on any phone. */
+/** The preferences that mean the same on any phone. A privacy setting is never among them. */
 export const exportedSettingsSchema = v.pick(settingsSchema, [
   "translation",
   "theme",
   "isReadAloudEnabled",
   "defaultGateTiming",
+  "isDailyPrayerRequired",
+  "waitIncrementSeconds",
 ]);
 export type ExportedSettings = v.InferOutput<typeof exportedSettingsSchema>;
 

@@ -1,0 +1,166 @@
+import { screen } from "@testing-library/react-native";
+
+import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
+import { getRowKeyPrefix } from "src/services/database/storageKeys";
+import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
+import { launchApp, perform, press } from "test/renderApp";
+import { createTestPhone } from "test/testPhone";
+
+function createPhone() {
+  return createTestPhone({
+    journalEntries: [buildJournalEntry({ body: "Kept close" })],
+    guardedApps: [buildGuardedApp()],
+    reminders: [buildReminder()],
+  });
+}
+
+async function openYourData(existingPhone?) {
+  const phone = existingPhone ?? (await createPhone());
+  await launchApp(phone);
+  await press("Settings");
+  await press(/^Your data/);
+  return phone;
+}
+
+async function openLockedPhone() {
+  const phone = await createPhone();
+  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+  phone.systemUi.showPrompt.mockResolvedValue(false);
+  return openYourData(phone);
+}
+
+async function deleteEverything() {
+  await press("Delete all local data");
+  await press("Delete everything");
+}
+
+function signIn(phone) {
+  return perform(() => phone.auth.signIn({ provider: "google", idToken: "me@example.com" }));
+}
+
+describe("export", () => {
+  it("shares a dated file with the journal", async () => {
+    const phone = await openYourData();
+
+    await press(/^Export/);
+
+    expect(phone.files.sharedFiles).toEqual([
+      { fileName: "doorpost-2027-01-10.json", text: expect.stringContaining("Kept close") },
+    ]);
+  });
+
+  it("shares nothing while the journal stays locked", async () => {
+    const phone = await openLockedPhone();
+
+    await press(/^Export/);
+
+    expect(phone.files.sharedFiles).toEqual([]);
+  });
+
+  it("reports unreadable rows", async () => {
+    const phone = await openYourData();
+    phone.storage.values.set(`${getRowKeyPrefix("journalEntries")}a`, "{");
+
+    await press(/^Export/);
+
+    expect(screen.getByText(/Some items on this phone are damaged/)).toBeOnTheScreen();
+  });
+
+  it("reports a failure", async () => {
+    const phone = await openYourData();
+    phone.storage.shouldFailRead = () => true;
+
+    await press(/^Export/);
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/export couldn’t be made/);
+  });
+});
+
+describe("delete all", () => {
+  it("tells a signed-out user that there is no other copy", async () => {
+    await openYourData();
+
+    await press("Delete all local data");
+
+    expect(screen.getByText(/there is no other copy/)).toBeOnTheScreen();
+  });
+
+  it("names the number of unsynced rows", async () => {
+    const phone = await openYourData();
+    await perform(() => phone.networkStatus.state.set({ isOnline: false }));
+    await signIn(phone);
+
+    await press("Delete all local data");
+
+    expect(screen.getByText(/3 changes haven’t synced/)).toBeOnTheScreen();
+  });
+
+  it("exports from the confirmation", async () => {
+    const phone = await openYourData();
+    await press("Delete all local data");
+
+    await press("Export first");
+
+    expect(phone.files.sharedFiles).toHaveLength(1);
+  });
+
+  it("removes the rows and returns to onboarding", async () => {
+    const phone = await openYourData();
+
+    await deleteEverything();
+
+    expect([...phone.storage.values.values()].join(",")).not.toContain("Kept close");
+    expect(screen.getByRole("button", { name: "Continue" })).toBeOnTheScreen();
+  });
+
+  it("removes the shields and the scheduled reminders", async () => {
+    const phone = await openYourData();
+
+    await deleteEverything();
+
+    expect(phone.gateGuard.state.get().configuration.apps).toEqual([]);
+    expect(phone.reminderScheduler.state.get().pending).toEqual([]);
+  });
+
+  it("discards the guard's queued events", async () => {
+    const phone = await openYourData();
+    phone.storage.shouldFailWrite = (key) => key.includes("gateEvents:");
+    const event = { requestId: "a", guardedAppId: "b", requestedAt: Date.now(), verseId: "c" };
+    await perform(() =>
+      phone.gateGuard.state.set({
+        queuedEvents: [{ ...event, outcome: "put_down", waitedSeconds: 0 }],
+      }),
+    );
+
+    await deleteEverything();
+
+    expect(await phone.gateGuard.readQueuedEvents()).toEqual([]);
+  });
+
+  it("signs out", async () => {
+    const phone = await openYourData();
+    await signIn(phone);
+
+    await deleteEverything();
+
+    expect(await phone.auth.getCurrentUser()).toBeNull();
+  });
+
+  it("deletes nothing while the journal stays locked", async () => {
+    const phone = await openLockedPhone();
+
+    await deleteEverything();
+
+    expect(await phone.readStoredRows("journalEntries")).toHaveLength(1);
+  });
+
+  it("restores the shields and reports a storage failure", async () => {
+    const phone = await openYourData();
+    phone.storage.shouldFailWrite = () => true;
+
+    await deleteEverything();
+
+    expect(screen.getByRole("alert")).toHaveTextContent(/Not everything could be deleted/);
+    expect(phone.gateGuard.state.get().configuration.apps).toHaveLength(1);
+  });
+});

@@ -1,0 +1,25 @@
+import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+
+const openSimulator = setUpBrowser();
+
+it("restores the journal from an export after all local data was deleted", async () => {
+  const { page, showsText, tap, tapInPanel } = await openSimulator();
+  await tapInPanel("Load a few weeks");
+  await tap("Settings", "tab");
+  await tap(/^Your data/);
+  const [download] = await Promise.all([page.waitForEvent("download"), tap(/^Export/)]);
+
+  await tap("Delete all local data");
+  await tap("Delete everything");
+  await tap("Skip");
+  await tap("Settings", "tab");
+  await tap(/^Your data/);
+  await tap(/^Import/);
+  const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap("Choose a file")]);
+  await chooser.setFiles(await download.path());
+  await tap("Add to this phone");
+  await tap("Done");
+  await tap("Back");
+
+  expect(await showsText("3 apps")).toBe(true);
+});
