@@ -8,7 +8,7 @@ import { ErrorBoundary } from "src/components/ErrorBoundary/ErrorBoundary";
 import { useAppSelector } from "src/hooks/store";
 import { usePreferredTheme } from "src/hooks/usePreferredTheme";
 import { useServices } from "src/hooks/useServices";
-import { selectLaunchStatus } from "src/redux/launch/launchSlice";
+import { selectClearCount, selectLaunchStatus } from "src/redux/launch/launchSlice";
 import { LaunchErrorScreen } from "src/screens/LaunchErrorScreen/LaunchErrorScreen";
 import { fontSources } from "src/style/fonts";
 
@@ -17,6 +17,7 @@ export function AppRoot(): ReactElement | null {
   const { appLifecycle } = useServices();
   const theme = usePreferredTheme();
   const launchStatus = useAppSelector(selectLaunchStatus);
+  const clearCount = useAppSelector(selectClearCount);
   const [areFontsLoaded, fontError] = useFonts(fontSources);
   const isLoading = launchStatus === "loading" || (!areFontsLoaded && !fontError);
 
@@ -32,7 +33,8 @@ export function AppRoot(): ReactElement | null {
   return (
     <ThemeProvider value={theme}>
       <StatusBar style={theme.dark ? "light" : "dark"} />
-      <ErrorBoundary>
+      {/* The key restarts the screens even if a relaunch ends before React has rendered. */}
+      <ErrorBoundary key={clearCount}>
         {launchStatus === "ready" ? <AppContent /> : <LaunchErrorScreen status={launchStatus} />}
       </ErrorBoundary>
     </ThemeProvider>

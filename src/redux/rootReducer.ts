@@ -42,7 +42,9 @@ export type RootState = ReturnType<typeof combinedReducer>;
 
 export function rootReducer(state: RootState | undefined, action: UnknownAction): RootState {
   return combinedReducer(
-    localDataCleared.match(action) ? { auth: state?.auth, device: state?.device } : state,
+    localDataCleared.match(action)
+      ? { auth: state?.auth, device: state?.device, launch: state?.launch }
+      : state,
     action,
   );
 }

@@ -10,9 +10,19 @@ interface LaunchState {
   installationId: string;
   /** The storage keys whose values failed validation since the launch. */
   invalidKeys: Record<string, true>;
+  /** How often the local data was cleared in this process. */
+  clearCount: number;
 }
 
-const initialState: LaunchState = { status: "loading", installationId: "", invalidKeys: {} };
+const initialState: LaunchState = {
+  status: "loading",
+  installationId: "",
+  invalidKeys: {},
+  clearCount: 0,
+};
+
+/** Resets every slice except `auth` and `device`. Dispatch `launchApp` afterwards. */
+export const localDataCleared = createAction("launch/localDataCleared");
 
 const launchSlice = createSlice({
   name: "launch",
@@ -31,6 +41,11 @@ const launchSlice = createSlice({
       state.invalidKeys[action.payload] = true;
     },
   },
+  extraReducers: (builder) =>
+    builder.addCase(localDataCleared, ({ clearCount }) => ({
+      ...initialState,
+      clearCount: clearCount + 1,
+    })),
 });
 
 export const launchReducer = launchSlice.reducer;
@@ -40,11 +55,9 @@ export const { installationIdRead, invalidValueFound, launchFailed, launchSuccee
 /** Starts the work that Home and the Gate do not wait for. */
 export const firstFrameRendered = createAction("launch/firstFrameRendered");
 
-/** Resets every slice except `auth` and `device`. Dispatch `launchApp` afterwards. */
-export const localDataCleared = createAction("launch/localDataCleared");
-
 export const selectLaunchStatus = (state: RootState): LaunchStatus => state.launch.status;
 export const selectIsLaunched = (state: RootState): boolean => state.launch.status === "ready";
+export const selectClearCount = (state: RootState): number => state.launch.clearCount;
 export const selectInstallationId = (state: RootState): string => state.launch.installationId;
 
 export const selectUnacknowledgedInvalidKeys = createSelector(

@@ -33,31 +33,35 @@ function readExport(phone) {
 
 it("restores every row after export, delete all and import", async () => {
   const seedArbitrary = fc.integer({ min: 1, max: 1_000_000 });
-  const property = fc.asyncProperty(seedArbitrary, fc.array(bodyArbitrary), async (seed, bodies) => {
-    const rows = generateSampleData({
-      size: "oneMonth",
-      now: Date.now(),
-      timeZone: "UTC",
-      installationId: TEST_INSTALLATION_ID,
-      seed,
-    });
-    rows.journalEntries.push(
-      ...bodies.map((body) => buildJournalEntry({ body, dirty: false, serverVersion: 3 })),
-    );
-    const { phone, dispatch } = await launchStore(rows);
+  const property = fc.asyncProperty(
+    seedArbitrary,
+    fc.array(bodyArbitrary),
+    async (seed, bodies) => {
+      const rows = generateSampleData({
+        size: "oneMonth",
+        now: Date.now(),
+        timeZone: "UTC",
+        installationId: TEST_INSTALLATION_ID,
+        seed,
+      });
+      rows.journalEntries.push(
+        ...bodies.map((body) => buildJournalEntry({ body, dirty: false, serverVersion: 3 })),
+      );
+      const { phone, dispatch } = await launchStore(rows);
 
-    await dispatch(exportData());
-    await dispatch(clearLocalData());
-    expect(await phone.readStoredRows("journalEntries")).toEqual([]);
-    phone.files.pickedBytes = Buffer.from(phone.files.sharedFiles[0].text);
-    const { content } = await dispatch(pickExport());
-    await dispatch(importData(content));
+      await dispatch(exportData());
+      await dispatch(clearLocalData());
+      expect(await phone.readStoredRows("journalEntries")).toEqual([]);
+      phone.files.pickedBytes = Buffer.from(phone.files.sharedFiles[0].text);
+      const { content } = await dispatch(pickExport());
+      await dispatch(importData(content));
 
-    for (const table of TABLE_NAMES) {
-      const expectedRows = rows[table].map((row) => ({ ...row, dirty: true, serverVersion: 0 }));
-      expect(sortById(await phone.readStoredRows(table))).toEqual(sortById(expectedRows));
-    }
-  });
+      for (const table of TABLE_NAMES) {
+        const expectedRows = rows[table].map((row) => ({ ...row, dirty: true, serverVersion: 0 }));
+        expect(sortById(await phone.readStoredRows(table))).toEqual(sortById(expectedRows));
+      }
+    },
+  );
 
   await fc.assert(property, { seed: 4, numRuns: 12 });
 });
