@@ -9,7 +9,7 @@ import { createTestPhone } from "test/testPhone";
 const ANY_NAME = /^(Recent|Older|Never|Archived|Answered)$/;
 
 /** Opens the second step of the 2-minute intercession, whose `requestCount` is 2. */
-async function openRequestStep(journalLock = { isEnabled: false }) {
+async function openRequestStep({ isLockEnabled = false } = {}) {
   const phone = await createTestPhone({
     settings: { isReadAloudEnabled: true },
     prayerRequests: [
@@ -20,7 +20,7 @@ async function openRequestStep(journalLock = { isEnabled: false }) {
       buildPrayerRequest({ name: "Answered", status: "answered" }),
     ],
   });
-  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, journalLock);
+  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: isLockEnabled });
   await launchApp(phone);
   await press("Prayer");
   await press("Someone on Your Heart, 2 minutes");
@@ -68,7 +68,7 @@ it("keeps lastPrayedAt if the step is skipped at once", async () => {
 
 describe("with the journal lock", () => {
   it("shows, speaks and updates no request", async () => {
-    const phone = await openRequestStep({ isEnabled: true });
+    const phone = await openRequestStep({ isLockEnabled: true });
 
     await advanceTimeBy(10_000);
 
@@ -78,7 +78,7 @@ describe("with the journal lock", () => {
   });
 
   it("shows the names after unlocking", async () => {
-    await openRequestStep({ isEnabled: true });
+    await openRequestStep({ isLockEnabled: true });
 
     await press("Unlock your prayer list");
 
@@ -86,7 +86,7 @@ describe("with the journal lock", () => {
   });
 
   it("hides the names in the app switcher", async () => {
-    const phone = await openRequestStep({ isEnabled: true });
+    const phone = await openRequestStep({ isLockEnabled: true });
     await press("Unlock your prayer list");
 
     await perform(() => phone.appLifecycle.showApp(APP_SWITCHER));
