@@ -6,7 +6,6 @@ import type { AppThunk } from "src/redux/storeTypes";
 import type { SignInCredential } from "src/services/auth/AuthClient";
 import type { IdentityProviders } from "src/services/identityProviders/IdentityProviders";
 
-/** Work that needs the outgoing anonymous user belongs before `authClient.signIn`. */
 function replaceCurrentUser(credential: SignInCredential): AppThunk {
   return async (dispatch, _getState, { authClient }) => {
     await authClient.signIn(credential);

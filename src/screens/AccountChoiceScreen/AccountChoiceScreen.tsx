@@ -70,7 +70,7 @@ export function AccountChoiceScreen(): ReactElement {
       {isConfirmingErase && (
         <ConfirmSheet
           title="Remove this phone’s data?"
-          message="Your journal, prayers, guarded apps and settings leave this phone, and Doorpost starts afresh with this account. The other account isn’t changed."
+          message="Your journal, prayers, guarded apps and settings leave this phone, and the journal lock turns off. The other account isn’t changed."
           choices={[{ title: "Remove data", variant: "danger", onPress: confirmErase }]}
           onCancel={() => setIsConfirmingErase(false)}
         >

@@ -5,8 +5,9 @@ import { Button } from "src/components/Button/Button";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { useAccountAction } from "src/hooks/useAccountAction";
 import type { LinkRequest } from "src/redux/account/accountSlice";
-import { cancelLinkRequest, sendEmailLink } from "src/redux/account/emailLinks";
+import { sendEmailLink } from "src/redux/account/emailLinks";
 import { AccountLayout } from "src/screens/AccountScreen/AccountLayout";
+import { CancelLinkButton } from "src/screens/AccountScreen/CancelLinkButton";
 
 export function CheckEmail({ request }: { request: LinkRequest }): ReactElement {
   const action = useAccountAction<"resend" | "cancel">();
@@ -32,12 +33,7 @@ export function CheckEmail({ request }: { request: LinkRequest }): ReactElement 
             isLoading={action.runningName === "resend"}
             onPress={resendLink}
           />
-          <Button
-            variant="quiet"
-            size="small"
-            title="Sign in another way"
-            onPress={() => action.run("cancel", cancelLinkRequest())}
-          />
+          <CancelLinkButton run={action.run} />
         </>
       }
     >

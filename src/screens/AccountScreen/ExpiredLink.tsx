@@ -3,8 +3,9 @@ import type { ReactElement } from "react";
 import { Button } from "src/components/Button/Button";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { useAccountAction } from "src/hooks/useAccountAction";
-import { cancelLinkRequest, sendEmailLink } from "src/redux/account/emailLinks";
+import { sendEmailLink } from "src/redux/account/emailLinks";
 import { AccountLayout } from "src/screens/AccountScreen/AccountLayout";
+import { CancelLinkButton } from "src/screens/AccountScreen/CancelLinkButton";
 
 export function ExpiredLink({ email }: { email: string }): ReactElement {
   const action = useAccountAction<"send" | "cancel">();
@@ -19,12 +20,7 @@ export function ExpiredLink({ email }: { email: string }): ReactElement {
             isLoading={action.runningName === "send"}
             onPress={() => action.run("send", sendEmailLink({ email, purpose: "signIn" }))}
           />
-          <Button
-            variant="quiet"
-            size="small"
-            title="Sign in another way"
-            onPress={() => action.run("cancel", cancelLinkRequest())}
-          />
+          <CancelLinkButton run={action.run} />
         </>
       }
     >
