@@ -77,6 +77,17 @@ export function hasSameText(first: JournalText, second: JournalText): boolean {
   return first.body === second.body && (first.title ?? "").trim() === (second.title ?? "").trim();
 }
 
+/** Rebases a draft that outlived its save, so that its own text is not taken for a conflict. */
+export function resumeDraft(
+  draft: JournalDraft,
+  entry: JournalEntry | undefined,
+  timeZone: string,
+): JournalDraft {
+  return entry && hasSameText(entry, draft.values)
+    ? { ...draft, isNew: false, baseValues: createEditDraft(entry, timeZone).baseValues }
+    : draft;
+}
+
 export function hasSameKindAndDates(first: JournalValues, second: JournalValues): boolean {
   return (
     first.kind === second.kind &&

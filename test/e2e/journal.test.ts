@@ -45,7 +45,8 @@ it("removes a deleted entry from the Journal and the Timeline", async () => {
 
 it("offers a draft again after a reload", async () => {
   const { page, phone, tap } = await startEntry("Half a thought");
-  await page.waitForFunction(() => Object.keys(localStorage).join(",").includes("journalDraft"));
+  // The list below the editor shows the draft once it has been stored.
+  await phone.getByText("Draft", { exact: true }).waitFor({ state: "attached" });
 
   await page.reload();
   await tap("Journal", "tab");

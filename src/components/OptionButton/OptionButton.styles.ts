@@ -5,7 +5,8 @@ import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    target: { flexShrink: 1, justifyContent: "center", minHeight: size.touchTarget },
+    // At large text sizes the label wraps, so the pill fits between two icon buttons at 320 points.
+    target: { maxWidth: 4 * size.button, justifyContent: "center", minHeight: size.touchTarget },
     pill: {
       flexDirection: "row",
       alignItems: "center",

@@ -31,7 +31,7 @@ export function EditorFooter({ editor }: { editor: JournalEditorState }): ReactE
       {save.hasFailed && (
         <Banner
           tone="error"
-          message="Saving didn’t finish. Your words are still here."
+          message="Saving didn’t finish. Nothing is lost."
           action={{ title: "Retry", onPress: save.run }}
         />
       )}

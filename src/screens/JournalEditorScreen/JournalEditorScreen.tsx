@@ -10,6 +10,7 @@ import {
   createNewEntryDraft,
   type JournalDraft,
   type JournalPrefill,
+  resumeDraft,
 } from "src/domain/journalDrafts";
 import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
@@ -46,7 +47,9 @@ function StoredEntryEditor(props: { entryId: string; onBack: () => void }): Reac
   if (initialDraft) {
     return <JournalEditor initialDraft={initialDraft} />;
   }
-  const availableDraft = storedDraft ?? (entry && createEditDraft(entry, timeZone));
+  const availableDraft = storedDraft
+    ? resumeDraft(storedDraft, entry, timeZone)
+    : entry && createEditDraft(entry, timeZone);
   if (loadStatus === "loaded" && availableDraft) {
     setInitialDraft(availableDraft);
   }

@@ -32,6 +32,6 @@ export const createStyles = ({ colors }: AppTheme) =>
       flex: 1,
       justifyContent: "center",
       gap: spacing.xs,
-      paddingHorizontal: spacing.lg,
+      paddingLeft: spacing.lg,
     },
   });

@@ -64,6 +64,15 @@ it("marks the separate entry in the list", async () => {
   );
 });
 
+it("marks a saved edit as waiting to sync", async () => {
+  await openSyncedEntry();
+  await typeText("Entry", "Mine");
+
+  await press("Save");
+
+  expect(screen.getByRole("button", { name: /Mine/ })).toHaveTextContent(/Waiting to sync/);
+});
+
 it("removes the mark on request", async () => {
   await saveOverPulledText();
   await press(/Theirs/);

@@ -129,3 +129,20 @@ it("stays in the editor when Keep draft fails", async () => {
 
   expect(getEditorBody()).toBe("Half a thought");
 });
+
+it("creates no second entry from a draft that outlived its save", async () => {
+  const phone = await renderJournal();
+  await startEntry("Saved once");
+  await waitForAutosave();
+  phone.storage.shouldFailWrite = (key) => key.includes("journalDraft");
+  await press("Save");
+  phone.storage.shouldFailWrite = () => false;
+  await restartApp(phone);
+  await openJournalTab();
+
+  await press(/^Draft/);
+  await typeText("Entry", "Saved twice");
+  await press("Save");
+
+  expect(await phone.readStoredRows("journalEntries")).toMatchObject([{ body: "Saved twice" }]);
+});
