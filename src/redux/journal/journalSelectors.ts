@@ -4,16 +4,10 @@ import { groupTimeline } from "src/domain/timeline";
 import { selectTimeZone } from "src/redux/device/deviceSlice";
 import { selectDraftsLoadStatus } from "src/redux/journal/journalDraftsSlice";
 import type { RootState } from "src/redux/rootReducer";
+import { combineLoadStatuses } from "src/redux/rows/combineLoadStatuses";
 import { type LoadStatus, rowSlices } from "src/redux/rows/rowSlices";
 
 const { journalEntries, prayerLogs } = rowSlices;
-
-function combineLoadStatuses(statuses: LoadStatus[]): LoadStatus {
-  if (statuses.includes("failed")) {
-    return "failed";
-  }
-  return statuses.includes("loading") ? "loading" : "loaded";
-}
 
 export const selectEntriesLoadStatus = (state: RootState): LoadStatus =>
   combineLoadStatuses([journalEntries.selectLoadStatus(state), selectDraftsLoadStatus(state)]);

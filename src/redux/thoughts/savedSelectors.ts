@@ -4,6 +4,7 @@ import type { Verse } from "contracts/content";
 import type { SavedThought } from "contracts/rows";
 import { findVerse } from "src/domain/verses";
 import type { RootState } from "src/redux/rootReducer";
+import { combineLoadStatuses } from "src/redux/rows/combineLoadStatuses";
 import { type LoadStatus, rowSlices } from "src/redux/rows/rowSlices";
 import { selectTranslation } from "src/redux/settings/settingsSlice";
 import { selectIsLibraryLoaded } from "src/redux/thoughts/thoughtSelectors";
@@ -35,12 +36,9 @@ export const selectLatestSavedThought = createSelector(
 );
 
 export function selectSavedItemsStatus(state: RootState): LoadStatus {
-  const statuses = new Set([
+  return combineLoadStatuses([
     rowSlices.savedThoughts.selectLoadStatus(state),
     rowSlices.savedVerses.selectLoadStatus(state),
+    selectIsLibraryLoaded(state) ? "loaded" : "loading",
   ]);
-  if (statuses.has("failed")) {
-    return "failed";
-  }
-  return statuses.has("loading") || !selectIsLibraryLoaded(state) ? "loading" : "loaded";
 }
