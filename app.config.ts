@@ -118,8 +118,12 @@ function createPlugins(environment: Environment, appId: string): Plugins {
     "expo-localization",
     [
       "expo-build-properties",
-      // Notifee ships its core library in this directory. The path is relative to android/app.
-      { android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] } },
+      {
+        // Notifee ships its core library in this directory. The path is relative to android/app.
+        android: { extraMavenRepos: ["../../node_modules/@notifee/react-native/android/libs"] },
+        // An app that is built with the iOS 27 SDK fails at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+      },
     ],
     ["expo-dev-client", { addGeneratedScheme: environment.APP_VARIANT === "development" }],
     ["expo-local-authentication", { faceIDPermission: FACE_ID_TEXT }],

@@ -76,6 +76,15 @@ describe("the generated iOS app", () => {
     expect(readPlist("Doorpost/Info.plist")[key]).toEqual(expectedValue);
   });
 
+  it("adopts the scene life cycle that the iOS 27 SDK requires", () => {
+    const { UISceneConfigurations } = readPlist("Doorpost/Info.plist").UIApplicationSceneManifest;
+
+    expect(UISceneConfigurations.UIWindowSceneSessionRoleApplication).toMatchObject([
+      { UISceneDelegateClassName: "EXExpoAppSceneDelegate" },
+    ]);
+    expect(readIosFile("Doorpost/AppDelegate.swift")).toContain("ExpoReactNativeFactoryProvider");
+  });
+
   it("registers its own URL scheme and Google's", () => {
     const { CFBundleURLTypes } = readPlist("Doorpost/Info.plist");
 
