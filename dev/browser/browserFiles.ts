@@ -27,5 +27,5 @@ export const browserFiles: Files = {
         }
       : null;
   },
-  removeSharedFiles: () => undefined,
+  removeStaleFiles: () => undefined,
 };

@@ -24,7 +24,7 @@ export function createFakeFiles(): FakeFiles {
         },
       );
     },
-    removeSharedFiles: () => undefined,
+    removeStaleFiles: () => undefined,
   };
   return files;
 }

@@ -10,6 +10,7 @@ import { useStyles } from "src/hooks/useStyles";
 
 interface Choice extends ActionProps {
   variant?: "filled" | "soft" | "danger";
+  disabled?: boolean;
   isLoading?: boolean;
 }
 

@@ -11,7 +11,7 @@ export const TABLE_LABELS: Record<TableName, string> = {
   reminders: "Reminders",
   guardedApps: "Guarded apps",
   gateSchedules: "Gate schedules",
-  gateEvents: "Gate moments",
+  gateEvents: "Gate history",
 };
 
 export function describeImportProblem(problem: ImportProblem): string {

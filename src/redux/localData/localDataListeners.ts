@@ -8,7 +8,7 @@ export function startLocalDataListeners(): AppThunk<Unsubscribe[]> {
       addAppListener({
         // An export stays in the cache if the app was killed while the share sheet was open.
         actionCreator: firstFrameRendered,
-        effect: () => files.removeSharedFiles(),
+        effect: () => files.removeStaleFiles(),
       }),
     ),
   ];

@@ -16,7 +16,7 @@ import type { ExportAction } from "src/screens/YourDataScreen/useExport";
 
 function selectLossWarning(state: RootState): string {
   if (!selectSignedInUser(state) || selectSyncStatus(state) === "needsAccountChoice") {
-    return "This phone isn’t syncing with an account, so there is no other copy unless you have exported or synced before.";
+    return "This phone isn’t syncing with an account, so there is no other copy of anything you haven’t exported or synced.";
   }
   const pendingRowCount = selectPendingRowCount(state);
   const pendingText =
@@ -35,8 +35,7 @@ export function DeleteDataSheet({ exportAction, onClose }: Props): ReactElement 
   const dispatch = useAppDispatch();
   const lossWarning = useAppSelector(selectLossWarning);
   const deletion = useAsyncAction(async () => {
-    // An export that is still reading would miss the rows that are cleared.
-    if (!exportAction.isRunning && (await dispatch(unlockJournal()))) {
+    if (await dispatch(unlockJournal())) {
       await dispatch(signOut());
       await dispatch(clearLocalData());
     }
@@ -50,12 +49,15 @@ export function DeleteDataSheet({ exportAction, onClose }: Props): ReactElement 
         {
           title: "Export first",
           variant: "soft",
+          disabled: deletion.isRunning,
           isLoading: exportAction.isRunning,
           onPress: () => exportAction.run(),
         },
         {
           title: "Delete everything",
           variant: "danger",
+          // An export that overlaps the deletion would miss rows.
+          disabled: exportAction.isRunning,
           isLoading: deletion.isRunning,
           onPress: () => deletion.run(),
         },

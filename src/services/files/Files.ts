@@ -10,6 +10,6 @@ export interface Files {
   shareJsonFile(fileName: string, chunks: string[]): Promise<void>;
   /** Resolves with null on cancel. */
   pickFile(): Promise<PickedFile | null>;
-  /** Removes the temporary copies that `shareJsonFile` left. */
-  removeSharedFiles(): void;
+  /** Removes the copies that `shareJsonFile` left, except one that another app may be reading. */
+  removeStaleFiles(): void;
 }

@@ -14,13 +14,18 @@ export function createDeviceFiles(): Files {
 
   function removeSharedFiles(): void {
     clearTimeout(removalTimer);
+    removalTimer = undefined;
     if (directory.exists) {
       directory.delete();
     }
   }
 
   return {
-    removeSharedFiles,
+    removeStaleFiles() {
+      if (removalTimer === undefined) {
+        removeSharedFiles();
+      }
+    },
 
     async shareJsonFile(fileName, chunks) {
       removeSharedFiles();

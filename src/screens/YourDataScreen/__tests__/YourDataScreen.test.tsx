@@ -104,6 +104,16 @@ describe("delete all", () => {
     expect(phone.files.sharedFiles).toHaveLength(1);
   });
 
+  it("waits for a running export", async () => {
+    const phone = await openYourData();
+    phone.files.shareJsonFile = () => new Promise(() => undefined);
+    await press("Delete all local data");
+
+    await press("Export first");
+
+    expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
+  });
+
   it("removes the rows and returns to onboarding", async () => {
     const phone = await openYourData();
 

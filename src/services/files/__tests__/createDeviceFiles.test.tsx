@@ -49,6 +49,24 @@ it("keeps the file for 10 minutes on Android", async () => {
   expect(mockCache.text).toBeNull();
 });
 
+it("removes a file that an earlier process left", () => {
+  mockCache.text = "[]";
+
+  createDeviceFiles().removeStaleFiles();
+
+  expect(mockCache.text).toBeNull();
+});
+
+it("does not treat a file that was just shared on Android as stale", async () => {
+  jest.replaceProperty(Platform, "OS", "android");
+  const files = createDeviceFiles();
+  await files.shareJsonFile("a.json", ["[]"]);
+
+  files.removeStaleFiles();
+
+  expect(mockCache.text).toBe("[]");
+});
+
 it("removes the file if sharing fails", async () => {
   shareAsync.mockRejectedValueOnce(new Error("No share sheet"));
 
