@@ -7,6 +7,8 @@ export type LocalReminderType = (typeof LOCAL_REMINDER_TYPES)[number];
 
 export const MAX_LOCAL_REMINDER_COUNT = 20;
 
+const DEFAULT_TIMES = ["08:00", "21:00", "12:00", "18:00", "07:00", "15:00"] as const;
+
 export type ReminderDraft = Pick<Reminder, "id" | "type" | "time" | "days" | "enabled">;
 
 export function getReminderLimit(type: ReminderType): number {
@@ -30,6 +32,14 @@ export function getConflictingDays(draft: ReminderDraft, reminders: Reminder[]):
   return reminders
     .filter(({ id, type, time }) => id !== draft.id && type === draft.type && time === draft.time)
     .reduce((weekdayMask, { days }) => weekdayMask | (days & draft.days), 0);
+}
+
+/** Returns the first usual time that no reminder has, so that a new form opens without a conflict. */
+export function getDefaultTime(reminders: Reminder[]): string {
+  return (
+    DEFAULT_TIMES.find((time) => reminders.every((reminder) => reminder.time !== time)) ??
+    DEFAULT_TIMES[0]
+  );
 }
 
 /** A sync or an import can exceed a limit. Every device then activates the same, oldest reminders. */

@@ -4,6 +4,7 @@ import { ALL_WEEKDAYS } from "contracts/fields";
 import {
   exceedsReminderLimit,
   getConflictingDays,
+  getDefaultTime,
   type ReminderDraft,
 } from "src/domain/reminderRules";
 import { getConflictMessage, getLimitMessage } from "src/domain/reminderTexts";
@@ -12,7 +13,7 @@ import { useServices } from "src/hooks/useServices";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
 
-const NEW_REMINDER = { type: "verse", time: "08:00", days: ALL_WEEKDAYS, enabled: true } as const;
+const NEW_REMINDER = { type: "verse", days: ALL_WEEKDAYS, enabled: true } as const;
 const EDITABLE_FIELDS = ["type", "time", "days", "enabled"] as const;
 
 interface ReminderForm {
@@ -32,6 +33,7 @@ export function useReminderForm(reminderId: string | undefined): ReminderForm {
     () =>
       reminders.find(({ id }) => id === reminderId) ?? {
         id: identifiers.createUuid(),
+        time: getDefaultTime(reminders),
         ...NEW_REMINDER,
       },
   );

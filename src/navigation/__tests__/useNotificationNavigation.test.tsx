@@ -1,0 +1,42 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildReminder } from "test/builders";
+import { launchApp, perform, press, renderApp } from "test/renderApp";
+import { createTestPhone } from "test/testPhone";
+
+async function deliverReminder(type) {
+  const phone = await renderApp({ reminders: [buildReminder({ type })] });
+  await perform(() => phone.reminderScheduler.deliverNext());
+  return phone;
+}
+
+it("opens Home from a screen above the tabs for a verse reminder", async () => {
+  const phone = await deliverReminder("verse");
+  await press("Settings");
+  await press(/^Reminders/);
+
+  await perform(() => phone.reminderScheduler.tapDisplayed());
+
+  expect(screen.getByText("Good afternoon")).toBeVisible();
+});
+
+it("opens the prayer list from a cold start for a prayer reminder", async () => {
+  const phone = await deliverReminder("prayer");
+  screen.unmount();
+
+  phone.reminderScheduler.tapDisplayed();
+  await launchApp(phone);
+
+  expect(screen.getByRole("heading", { name: "Prayer" })).toBeVisible();
+});
+
+it("requests the thought of a push from a cold start", async () => {
+  const phone = await createTestPhone();
+  const getThought = jest.fn(() => ({ status: "not_found" }));
+  phone.backend.setHandler("getThought", getThought);
+
+  phone.pushChannel.emitMessage({ thoughtId: "pushed-thought" });
+  await launchApp(phone);
+
+  expect(getThought).toHaveBeenCalledWith({ id: "pushed-thought" });
+});
