@@ -1,8 +1,9 @@
+import { ENTRY_SENTENCES } from "dev/sampleData/sampleTexts";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
 
 const openSimulator = setUpBrowser();
 
-it("restores the journal from an export after all local data was deleted", async () => {
+it("restores the apps and the journal from an export after all local data was deleted", async () => {
   const { page, showsText, tap, tapInPanel } = await openSimulator();
   await tapInPanel("Load a few weeks");
   await tap("Settings", "tab");
@@ -22,4 +23,6 @@ it("restores the journal from an export after all local data was deleted", async
   await tap("Back");
 
   expect(await showsText("3 apps")).toBe(true);
+  await tap("Journal", "tab");
+  expect(await showsText(new RegExp(ENTRY_SENTENCES.join("|")))).toBe(true);
 });
