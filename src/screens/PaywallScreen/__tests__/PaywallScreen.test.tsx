@@ -83,6 +83,17 @@ describe("plans", () => {
   });
 });
 
+it.each([
+  ["Terms", /^Terms/],
+  ["Privacy", /^Privacy/],
+])("opens the page behind the %s link", async (linkName, expectedHeading) => {
+  await renderPaywall();
+
+  await press(linkName);
+
+  expect(screen.getByRole("heading", { name: expectedHeading })).toBeVisible();
+});
+
 describe("a purchase", () => {
   it("goes back with premium", async () => {
     await renderPaywall();
