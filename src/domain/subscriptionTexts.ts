@@ -14,11 +14,11 @@ export interface SubscriptionSummary {
 const LAPSE_SUMMARIES: Record<LapseReason, SubscriptionSummary> = {
   expired: {
     title: "Premium has ended",
-    message: "Your saved thoughts open again whenever you come back.",
+    message: "Your saved thoughts will open again if you resubscribe.",
   },
   refunded: {
     title: "Premium was refunded",
-    message: "Your saved thoughts open again whenever you come back.",
+    message: "Your saved thoughts will open again if you resubscribe.",
   },
   suspended: {
     title: "Premium is on hold",
