@@ -26,7 +26,6 @@ async function readAccountBodies(accountEmail) {
   const device = await createEmulatorDevice(createSignedOutClient());
   await device.signIn(accountEmail);
   await device.sync();
-  device.stop();
   return device.getStatus() === "idle" ? device.getBodies() : device.loggedErrors;
 }
 

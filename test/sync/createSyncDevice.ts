@@ -31,7 +31,8 @@ function createState(_name, initialState) {
  */
 export async function createSyncDevice(clients) {
   const appLifecycle = createFakeAppLifecycle();
-  const clock = createFakeClock(createState, "UTC");
+  // Without ticks, because the minute timer would keep the Node process from exiting.
+  const clock = { ...createFakeClock(createState, "UTC"), addTickListener: () => () => undefined };
   const identifiers = createFakeIdentifiers(createState, randomUUID);
   const networkStatus = createFakeNetworkStatus(createState);
   const loggedErrors = [];
