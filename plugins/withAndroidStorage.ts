@@ -57,6 +57,8 @@ const withBackupAttributes: ConfigPlugin = (config) =>
     const application = AndroidConfig.Manifest.getMainApplicationOrThrow(modConfig.modResults);
     application.$["android:fullBackupContent"] = "@xml/backup_rules";
     application.$["android:dataExtractionRules"] = "@xml/data_extraction_rules";
+    // By default Android skips an app with a foreground service, and the gate's is always running.
+    application.$["android:backupInForeground"] = "true";
     return modConfig;
   });
 

@@ -90,6 +90,12 @@ describe("the generated Android app", () => {
     },
   );
 
+  it("permits a backup while the gate's foreground service runs", () => {
+    const application = Manifest.getMainApplicationOrThrow(appManifest);
+
+    expect(application.$["android:backupInForeground"]).toBe("true");
+  });
+
   it("raises AsyncStorage's size limit", () => {
     expect(getGradleProperty("AsyncStorage_db_size_in_MB")).toBe("512");
   });
