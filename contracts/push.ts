@@ -1,6 +1,7 @@
 import * as v from "valibot";
 
 import { idSchema, timeOfDaySchema, weekdayMaskSchema } from "contracts/fields";
+import { parseFixedOffsetMs } from "contracts/timeZones";
 
 /** The Android notification channel of thought pushes. The app creates it before it registers. */
 export const THOUGHT_CHANNEL_ID = "thoughts";
@@ -15,6 +16,9 @@ export const thoughtPushDataSchema = v.object({ thoughtId: idSchema });
 export type ThoughtPushData = v.InferOutput<typeof thoughtPushDataSchema>;
 
 function isKnownTimeZone(timeZone: string): boolean {
+  if (parseFixedOffsetMs(timeZone) !== undefined) {
+    return true;
+  }
   try {
     new Intl.DateTimeFormat("en-US", { timeZone });
     return true;

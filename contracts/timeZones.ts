@@ -72,8 +72,22 @@ function computeOffsetPeriod(formatter: Intl.DateTimeFormat, periodIndex: number
   return { initialOffsetMs, finalOffsetMs, transitionAt: upperBound };
 }
 
+/** Parses a zone such as `GMT+08:00`, which a phone without a named zone reports and Intl rejects. */
+export function parseFixedOffsetMs(timeZone: string): number | undefined {
+  const match = /^GMT([+-])([01]?\d):?([0-5]\d)?$/.exec(timeZone);
+  if (!match) {
+    return undefined;
+  }
+  const [, sign, hours, minutes = "0"] = match;
+  return (sign === "+" ? 1 : -1) * (Number(hours) * HOUR_MS + Number(minutes) * MINUTE_MS);
+}
+
 /** Throws a RangeError if `timeZone` is unknown. Cached, because Intl calls are slow on Hermes. */
 export function getUtcOffsetMs(instant: number, timeZone: string): number {
+  const fixedOffsetMs = parseFixedOffsetMs(timeZone);
+  if (fixedOffsetMs !== undefined) {
+    return fixedOffsetMs;
+  }
   const { formatter, periodsByIndex } = getZoneCache(timeZone);
   const periodIndex = Math.floor(instant / PERIOD_MS);
   let period = periodsByIndex.get(periodIndex);

@@ -27,6 +27,14 @@ describe("getUtcOffsetMs", () => {
     expect(getUtcOffsetMs(transitionAt, NEW_YORK)).toBe(-4 * HOUR_MS);
   });
 
+  it.each([
+    ["GMT+1", 1],
+    ["GMT+08:00", 8],
+    ["GMT-0330", -3.5],
+  ])("reads the fixed offset of %s", (timeZone, expectedHours) => {
+    expect(getUtcOffsetMs(0, timeZone)).toBe(expectedHours * HOUR_MS);
+  });
+
   it("throws for an unknown time zone", () => {
     expect(() => getUtcOffsetMs(0, "Mars/Olympus")).toThrow(RangeError);
   });
