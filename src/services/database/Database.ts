@@ -8,7 +8,7 @@ import { createJsonStorage } from "src/services/database/jsonStorage";
 import { createRowStore } from "src/services/database/rowStore";
 import { DOCUMENT_PREFIX, FORMAT_VERSION_KEY, KEY_PREFIX } from "src/services/database/storageKeys";
 import type { DatabaseObserver, TableStore } from "src/services/database/TableStore";
-import { createTaskQueue } from "src/services/database/taskQueue";
+import { createTaskQueue, type EnqueueTask } from "src/services/database/taskQueue";
 import { createThoughtCache, type ThoughtCache } from "src/services/database/thoughtCache";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
@@ -24,7 +24,7 @@ export class NewerFormatError extends Error {
 }
 
 export interface Database {
-  /** Call first. Rejects with NewerFormatError, and writes nothing, if a later release wrote the data. */
+  /** Call first. If a later release wrote the data, it and all later calls reject with NewerFormatError. */
   open(): Promise<void>;
   tables: { [Table in TableName]: TableStore<Row<Table>> };
   /** The same object as `tables.gateEvents`, with its additional queries. */
@@ -41,7 +41,10 @@ export function createDatabase(
   observer: DatabaseObserver,
 ): Database {
   const jsonStorage = createJsonStorage(storage, clock, observer.onInvalidValue);
-  const enqueueTask = createTaskQueue();
+  const taskQueue = createTaskQueue();
+  let newerFormatError: NewerFormatError | undefined;
+  const enqueueTask: EnqueueTask = (task) =>
+    taskQueue(() => (newerFormatError ? Promise.reject(newerFormatError) : task()));
   const context = { jsonStorage, enqueueTask, observer };
   const gateEvents = createGateEventStore(context);
 
@@ -55,7 +58,8 @@ export function createDatabase(
         if (formatVersion === undefined) {
           await jsonStorage.writeValues([[FORMAT_VERSION_KEY, STORAGE_FORMAT_VERSION]]);
         } else if (formatVersion > STORAGE_FORMAT_VERSION) {
-          throw new NewerFormatError(formatVersion);
+          newerFormatError = new NewerFormatError(formatVersion);
+          throw newerFormatError;
         }
       }),
     tables: {

@@ -39,6 +39,15 @@ describe("the format version", () => {
     await expect(database.open()).rejects.toThrow(NewerFormatError);
     expect(storage.writtenEntries).toEqual([]);
   });
+
+  it("refuses a write to data from a newer release", async () => {
+    const { database, storage, writeRows } = setUpDatabase();
+    storage.values.set("doorpost:formatVersion", "2");
+    await expect(database.open()).rejects.toThrow(NewerFormatError);
+
+    await expect(writeRows("guardedApps", [buildGuardedApp()])).rejects.toThrow(NewerFormatError);
+    expect(storage.writtenEntries).toEqual([]);
+  });
 });
 
 describe("rows", () => {
