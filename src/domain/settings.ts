@@ -25,3 +25,15 @@ export const settingsSchema = v.object({
 export type Settings = v.InferOutput<typeof settingsSchema>;
 
 export const DEFAULT_SETTINGS: Settings = v.parse(settingsSchema, {});
+
+/** Returns the valid fields of stored settings that failed validation, and defaults for the rest. */
+export function recoverSettings(storedFields: Record<string, unknown>): Settings {
+  const validEntries = Object.entries(settingsSchema.entries)
+    .filter(([name, schema]) => name in storedFields && v.is(schema, storedFields[name]))
+    .map(([name]) => [name, storedFields[name]] as const);
+  // The end of onboarding is the first write of the settings.
+  return v.parse(settingsSchema, {
+    hasCompletedOnboarding: true,
+    ...Object.fromEntries(validEntries),
+  });
+}
