@@ -7,20 +7,27 @@ import { ErrorBoundary } from "src/components/ErrorBoundary/ErrorBoundary";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { RootNavigator } from "src/navigation/RootNavigator";
 import { selectOpenGate } from "src/redux/gate/gateSlice";
-import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import { firstFrameRendered, type LaunchStatus } from "src/redux/launch/launchSlice";
 import { AccountChoiceBoundary } from "src/screens/AccountChoiceScreen/AccountChoiceBoundary";
 import { GateScreen } from "src/screens/GateScreen/GateScreen";
+import { LaunchErrorScreen } from "src/screens/LaunchErrorScreen/LaunchErrorScreen";
 import { useAppTheme } from "src/style/themes";
 
+interface Props {
+  launchStatus: Exclude<LaunchStatus, "loading">;
+}
+
 /** The Gate is a layer above the navigator, so the screen below it keeps its state. */
-export function AppContent(): ReactElement {
+export function AppContent({ launchStatus }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const theme = useAppTheme();
   const gate = useAppSelector(selectOpenGate);
 
   useEffect(() => {
-    dispatch(firstFrameRendered());
-  }, [dispatch]);
+    if (launchStatus === "ready") {
+      dispatch(firstFrameRendered());
+    }
+  }, [dispatch, launchStatus]);
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
@@ -28,9 +35,13 @@ export function AppContent(): ReactElement {
         {/* A second boundary keeps the Gate working if a screen throws. */}
         <ErrorBoundary>
           <PortalProvider>
-            <AccountChoiceBoundary>
-              <RootNavigator />
-            </AccountChoiceBoundary>
+            {launchStatus === "ready" ? (
+              <AccountChoiceBoundary>
+                <RootNavigator />
+              </AccountChoiceBoundary>
+            ) : (
+              <LaunchErrorScreen status={launchStatus} />
+            )}
           </PortalProvider>
         </ErrorBoundary>
       </View>

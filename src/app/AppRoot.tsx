@@ -9,7 +9,6 @@ import { useAppSelector } from "src/hooks/store";
 import { usePreferredTheme } from "src/hooks/usePreferredTheme";
 import { useServices } from "src/hooks/useServices";
 import { selectClearCount, selectLaunchStatus } from "src/redux/launch/launchSlice";
-import { LaunchErrorScreen } from "src/screens/LaunchErrorScreen/LaunchErrorScreen";
 import { fontSources } from "src/style/fonts";
 
 /** Keeps the splash screen up until the fonts and the launch data are ready. */
@@ -35,7 +34,7 @@ export function AppRoot(): ReactElement | null {
       <StatusBar style={theme.dark ? "light" : "dark"} />
       {/* The key restarts the screens even if a relaunch ends before React has rendered. */}
       <ErrorBoundary key={clearCount}>
-        {launchStatus === "ready" ? <AppContent /> : <LaunchErrorScreen status={launchStatus} />}
+        <AppContent launchStatus={launchStatus} />
       </ErrorBoundary>
     </ThemeProvider>
   );

@@ -7,6 +7,7 @@ import { startGateListeners } from "src/redux/gate/gateListeners";
 import { startGuardListeners } from "src/redux/guard/guardListeners";
 import { startJournalListeners } from "src/redux/journal/journalListeners";
 import { startJournalLockListeners } from "src/redux/journalLock/journalLockListeners";
+import { startLaunchListeners } from "src/redux/launch/launchListeners";
 import { startLocalDataListeners } from "src/redux/localData/localDataListeners";
 import { startPrayerListeners } from "src/redux/prayer/prayerListeners";
 import { startPushListeners } from "src/redux/push/pushListeners";
@@ -30,6 +31,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startGuardListeners()),
     ...dispatch(startJournalListeners()),
     ...dispatch(startJournalLockListeners()),
+    ...dispatch(startLaunchListeners()),
     ...dispatch(startPushListeners()),
     ...dispatch(startReminderListeners()),
     ...dispatch(startPrayerListeners()),

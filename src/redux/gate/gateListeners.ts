@@ -26,7 +26,10 @@ export function startGateListeners(): AppThunk<Unsubscribe[]> {
       }),
     ),
     dispatch(
-      addAppListener({ matcher: isAfterChoice, effect: () => dispatch(importGateEvents()) }),
+      addAppListener({
+        predicate: (action, state) => selectIsLaunched(state) && isAfterChoice(action),
+        effect: () => dispatch(importGateEvents()),
+      }),
     ),
   ];
 }

@@ -6,6 +6,7 @@ import { selectHasPrayedToday } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { selectNow, selectTimeZone } from "src/redux/device/deviceSlice";
 import { type OpenGate, selectTodayGateStats } from "src/redux/gate/gateSlice";
 import { selectIsJournalLocked } from "src/redux/journalLock/journalLockSlice";
+import { selectIsLaunched } from "src/redux/launch/launchSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { selectSettings } from "src/redux/settings/settingsSlice";
@@ -36,6 +37,7 @@ export const selectGateWait = createSelector(
 
 export function selectIsDailyPrayerDue(state: RootState): boolean {
   return (
+    selectIsLaunched(state) &&
     selectSettings(state).isDailyPrayerRequired &&
     !selectHasPrayedToday(state) &&
     isFirstGateOfDay(selectTodayGateStats(state))

@@ -1,3 +1,5 @@
+import type { UnknownAction } from "@reduxjs/toolkit";
+
 import { loadLastPrayedDate } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { readClock } from "src/redux/device/deviceListeners";
 import { refreshPendingRequest } from "src/redux/gate/openGate";
@@ -13,6 +15,7 @@ import { LAUNCH_TABLES } from "src/services/database/rowStore";
 export function launchApp(): AppThunk {
   return async (dispatch, _getState, { database, identifiers, logger }) => {
     dispatch(readClock());
+    let resultAction: UnknownAction = launchSucceeded();
     try {
       await database.open();
       const [installationId] = await Promise.all([
@@ -26,11 +29,11 @@ export function launchApp(): AppThunk {
       dispatch(installationIdRead(installationId));
     } catch (error) {
       logger.logError(error);
-      dispatch(launchFailed(error instanceof NewerFormatError ? "newerFormat" : "failed"));
-      return;
+      resultAction = launchFailed(error instanceof NewerFormatError ? "newerFormat" : "failed");
     }
-    // Read before the first frame, so that Home never appears ahead of a pending Gate.
+    // Read before the first frame, so that Home never appears ahead of a pending Gate. Also read
+    // after a failure: the shields stay on, and only the Gate can open a guarded app.
     await dispatch(refreshPendingRequest()).catch((error: unknown) => logger.logError(error));
-    dispatch(launchSucceeded());
+    dispatch(resultAction);
   };
 }

@@ -8,6 +8,7 @@ import { useBackHandler } from "src/hooks/useBackHandler";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import type { OpenGate } from "src/redux/gate/gateSlice";
 import { type GateChoice, resolveGate } from "src/redux/gate/resolveGate";
+import { selectIsLaunched } from "src/redux/launch/launchSlice";
 import { selectDailyShortSession } from "src/redux/prayer/prayerSelectors";
 import { styles } from "src/screens/GateScreen/GateScreen.styles";
 
@@ -24,6 +25,7 @@ interface Props {
 export function GateButtons({ gate, waitSeconds, isVisible }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const isLaunched = useAppSelector(selectIsLaunched);
   const shortSession = useAppSelector(selectDailyShortSession);
   const buttonSize = useIsCompactHeight() ? "small" : "large";
   const [waitedSeconds, setWaitedSeconds] = useState(0);
@@ -56,7 +58,7 @@ export function GateButtons({ gate, waitSeconds, isVisible }: Props): ReactEleme
 
   return (
     <View style={styles.buttons}>
-      {!gate.isPractice && (
+      {isLaunched && !gate.isPractice && (
         <Button
           variant="text"
           size="small"
