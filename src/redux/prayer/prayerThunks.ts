@@ -1,6 +1,7 @@
 import { type RequestDraft, trimRequestDraft } from "src/domain/prayerRequests";
+import { getEditFields } from "src/domain/rowEdits";
 import { rowSlices } from "src/redux/rows/rowSlices";
-import { patchRows, saveRows } from "src/redux/rows/writeRows";
+import { saveRows } from "src/redux/rows/writeRows";
 import type { AppThunk } from "src/redux/storeTypes";
 
 /** Creates or edits a request. One that was deleted during the edit is created again. */
@@ -17,10 +18,23 @@ export function savePrayerRequest(id: string, draft: RequestDraft): AppThunk {
   };
 }
 
-/** Moves requests to the end of the queue. A failed write is logged and leaves them in front. */
+/**
+ * Moves requests to the end of the queue. A failed write is logged and leaves them in front.
+ * `updatedAt` advances by the minimum, so an edit or deletion on another device wins a sync conflict.
+ */
 export function markRequestsPrayed(requestIds: string[]): AppThunk {
-  return (dispatch, _getState, { clock, logger }) =>
-    dispatch(patchRows("prayerRequests", requestIds, { lastPrayedAt: clock.now() })).catch(
-      (error: unknown) => logger.logError(error),
-    );
+  return (_dispatch, _getState, { clock, database, logger }) =>
+    database.tables.prayerRequests
+      .update(
+        requestIds.map((id) => ({ id })),
+        (request) =>
+          request?.deleted === false
+            ? {
+                ...request,
+                ...getEditFields(request, request.updatedAt),
+                lastPrayedAt: clock.now(),
+              }
+            : request,
+      )
+      .catch((error: unknown) => logger.logError(error));
 }
