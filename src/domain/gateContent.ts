@@ -2,6 +2,7 @@ import gatePrayers from "content/gatePrayers.json";
 import type { Translation, Verse } from "contracts/content";
 import type { PrayerRequest } from "contracts/rows";
 import { getTimeOfDay } from "src/domain/localTime";
+import { getRequestQueue } from "src/domain/prayerRequests";
 import { listVerses } from "src/domain/verses";
 
 /** A longer verse does not fit above the Gate's buttons at its type size. */
@@ -58,16 +59,12 @@ export function chooseGatePrayer(seed: string, hour: number, previousPrayer?: st
   return selectItem(candidates, hashSeed(seed));
 }
 
-/** Chooses an active request for about one seed in three. */
+/** Returns the first request of the queue for about one seed in three. */
 export function choosePrayerRequest(
   seed: string,
   requests: PrayerRequest[],
 ): PrayerRequest | undefined {
-  const activeRequests = requests.filter(({ status }) => status === "active");
-  const hash = hashSeed(seed);
-  return activeRequests.length > 0 && hash % GATES_PER_PRAYER_REQUEST === 0
-    ? selectItem(activeRequests, hash / GATES_PER_PRAYER_REQUEST)
-    : undefined;
+  return hashSeed(seed) % GATES_PER_PRAYER_REQUEST === 0 ? getRequestQueue(requests)[0] : undefined;
 }
 
 /** The native shield shows one prayer for a whole day, so it never names a time of day. */

@@ -9,13 +9,14 @@ import { formatCitation } from "src/domain/verses";
 import { useAppSelector } from "src/hooks/store";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import { selectIsAppActive } from "src/redux/device/deviceSlice";
-import { selectGateRequestName, selectGateWait } from "src/redux/gate/gatePolicySelectors";
+import { selectGateWait } from "src/redux/gate/gatePolicySelectors";
 import type { OpenGate } from "src/redux/gate/gateSlice";
 import { BreathingArches } from "src/screens/GateScreen/BreathingArches";
 import { GateButtons } from "src/screens/GateScreen/GateButtons";
 import { GateError } from "src/screens/GateScreen/GateError";
 import { GateHeading } from "src/screens/GateScreen/GateHeading";
 import { styles } from "src/screens/GateScreen/GateScreen.styles";
+import { useGateRequestName } from "src/screens/GateScreen/useGateRequestName";
 
 /** A longer verse is set in smaller type, so that it fits above the buttons. */
 const MAX_DISPLAY_VERSE_LENGTH = 90;
@@ -32,7 +33,7 @@ export function GatePause({ gate }: { gate: OpenGate }): ReactElement {
   const isCompact = useIsCompactHeight();
   const isAppActive = useAppSelector(selectIsAppActive);
   const wait = useAppSelector((state) => selectGateWait(state, gate));
-  const requestName = useAppSelector((state) => selectGateRequestName(state, gate));
+  const requestName = useGateRequestName(gate);
   const isVerseLarge = !isCompact && gate.verse.text.length <= MAX_DISPLAY_VERSE_LENGTH;
 
   return (

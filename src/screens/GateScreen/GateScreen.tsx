@@ -15,18 +15,19 @@ import { sceneTheme } from "src/style/themes";
 function GateContent({ gate }: { gate: OpenGate }): ReactElement {
   const phase = useAppSelector(selectGatePhase);
   const isDailyPrayerDue = useAppSelector(selectIsDailyPrayerDue) && !gate.isPractice;
-  const [prayerStatus, setPrayerStatus] = useState<"notStarted" | "playing" | "ended">(
-    "notStarted",
+  // Decided at mount, so that a later import, sync or midnight does not replace the visible screen.
+  const [step, setStep] = useState<"invitation" | "prayer" | "pause">(
+    isDailyPrayerDue ? "invitation" : "pause",
   );
 
   if (phase.name === "closing") {
     return <GateClosing gate={gate} unlockSeconds={phase.unlockSeconds} />;
   }
-  if (prayerStatus === "playing") {
-    return <DailyPrayerPlayer onEnd={() => setPrayerStatus("ended")} />;
+  if (step === "prayer") {
+    return <DailyPrayerPlayer onEnd={() => setStep("pause")} />;
   }
-  return isDailyPrayerDue && prayerStatus === "notStarted" ? (
-    <DailyPrayerInvitation gate={gate} onBegin={() => setPrayerStatus("playing")} />
+  return step === "invitation" ? (
+    <DailyPrayerInvitation gate={gate} onBegin={() => setStep("prayer")} />
   ) : (
     <GatePause gate={gate} />
   );

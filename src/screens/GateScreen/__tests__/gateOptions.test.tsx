@@ -139,6 +139,21 @@ describe("prayer first", () => {
     expect(queryButton(/Continue to app/)).toBeOnTheScreen();
   });
 
+  it("keeps the invitation on screen while the shield's events are imported", async () => {
+    const phone = await renderApp({ settings, platform: "ios", guardedApps: [buildGuardedApp()] });
+    phone.storage.shouldFailWrite = (key) => key.includes("gateEvents:");
+    await openSampleApp(phone);
+    await perform(() => phone.gateGuard.pressShieldPutDown());
+    await openSampleApp(phone);
+    await perform(() => phone.gateGuard.pressShieldOpenGate());
+    phone.storage.shouldFailWrite = () => false;
+
+    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+
+    expect(queryButton("Pray for 2 minutes")).toBeOnTheScreen();
+  });
+
   it("cannot be skipped with Back", async () => {
     const phone = await renderGate({ settings });
     await perform(() => phone.appLifecycle.pressBack());
@@ -178,6 +193,40 @@ describe("pray for someone", () => {
 
     expect(gateCount).toBeGreaterThan(0);
     expect(gateCount).toBeLessThan(GATE_COUNT);
+  });
+
+  it("names every request in turn, the least recently prayed for first", async () => {
+    const names = ["Friend A", "Friend B", "Friend C"];
+    const phone = await renderApp({
+      settings: { showsPrayerRequestsAtGate: true },
+      guardedApps: [buildGuardedApp()],
+      prayerRequests: names.map((name, index) =>
+        buildPrayerRequest({
+          name,
+          id: `request-${names.length - index}`,
+          lastPrayedAt: index + 1,
+        }),
+      ),
+    });
+    const shownNames = [];
+
+    for (let index = 0; index < 2 * GATE_COUNT; index += 1) {
+      await advanceTimeBy(1000);
+      await openSampleApp(phone);
+      shownNames.push(...names.filter((name) => screen.queryByText(new RegExp(name))));
+      await press("Put phone down");
+    }
+
+    expect(shownNames.slice(0, 6)).toEqual([...names, ...names]);
+  });
+
+  it("does not mark a request as prayed for while the journal is locked", async () => {
+    const phone = await createPhone({ showsPrayerRequestsAtGate: true });
+    await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+
+    await countGatesWithRequest(phone);
+
+    expect(await phone.readStoredRows("prayerRequests")).toMatchObject([{ lastPrayedAt: null }]);
   });
 
   it("names no request by default", async () => {
