@@ -40,8 +40,11 @@ export function useImport(): ImportFlow {
   });
 
   const confirmImport = useAsyncAction(async (content: ExportContent) => {
-    await dispatch(importData(content));
-    setStep({ name: "finished" });
+    // The preview outlives the unlock if the app enters the background.
+    if (await dispatch(unlockJournal())) {
+      await dispatch(importData(content));
+      setStep({ name: "finished" });
+    }
   });
 
   return { step, chooseFile, confirmImport };

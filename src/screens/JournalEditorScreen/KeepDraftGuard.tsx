@@ -3,8 +3,10 @@ import { type ReactElement, useState } from "react";
 
 import { Banner } from "src/components/Banner/Banner";
 import { ConfirmSheet } from "src/components/ConfirmSheet/ConfirmSheet";
+import { useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";
+import { selectIsJournalLocked } from "src/redux/journalLock/journalLockSlice";
 
 interface Props {
   onKeep: () => Promise<void>;
@@ -16,7 +18,7 @@ export function KeepDraftGuard({ onKeep, onDiscard }: Props): ReactElement | nul
   const navigation = useNavigation();
   const { logger } = useServices();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
+  const isJournalLocked = useAppSelector(selectIsJournalLocked);
 
   function leaveEditor(action: NavigationAction): void {
     setBlockedAction(null);
@@ -31,6 +33,14 @@ export function KeepDraftGuard({ onKeep, onDiscard }: Props): ReactElement | nul
   const discard = useAsyncAction(async (action: NavigationAction) => {
     await onDiscard().catch((error: unknown) => logger.logError(error));
     leaveEditor(action);
+  });
+
+  usePreventRemove(true, ({ data }) => {
+    setBlockedAction(data.action);
+    // The lock hides the sheet, so it could not be answered.
+    if (isJournalLocked) {
+      keep.run(data.action);
+    }
   });
 
   return (

@@ -74,6 +74,18 @@ describe("the locked journal", () => {
     expect(screen.getByLabelText("Entry")).toHaveDisplayValue("Half a thought");
   });
 
+  it("leaves a locked editor on Back and keeps its text as a draft", async () => {
+    const phone = await openJournal(await createLockedPhone());
+    await press("New entry");
+    await typeText("Entry", "Half a thought");
+    await leaveAndReturn(phone);
+
+    await press("Back");
+
+    expect(screen.queryByLabelText("Entry", { includeHiddenElements: true })).toBeNull();
+    expect([...phone.storage.values.values()].join(",")).toContain("Half a thought");
+  });
+
   it("stays locked if the stored setting is corrupt", async () => {
     const phone = await createLockedPhone();
     phone.storage.values.set("doorpost:document:journalLock", "{");

@@ -1,14 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
+import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
+import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
 import { buildExport, encodeJson } from "test/exportFiles";
-import { press, renderApp } from "test/renderApp";
+import { launchApp, perform, press } from "test/renderApp";
+import { createTestPhone } from "test/testPhone";
 
 const ENTRIES = [buildJournalEntry({ id: "first" }), buildJournalEntry({ id: "second" })];
 const FILE = encodeJson(buildExport({ journalEntries: ENTRIES }));
 
-async function chooseFile(bytes, options?) {
-  const phone = await renderApp(options);
+async function chooseFileOnPhone(phone, bytes) {
+  await launchApp(phone);
   phone.files.pickedBytes = bytes;
   await press("Settings");
   await press(/^Your data/);
@@ -16,6 +19,23 @@ async function chooseFile(bytes, options?) {
   await press("Choose a file");
   return phone;
 }
+
+async function chooseFile(bytes, options?) {
+  return chooseFileOnPhone(await createTestPhone(options), bytes);
+}
+
+it("adds nothing if the journal has locked since the preview", async () => {
+  const phone = await createTestPhone();
+  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+  await chooseFileOnPhone(phone, FILE);
+  await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+  await perform(() => phone.appLifecycle.showApp(DOORPOST));
+  phone.systemUi.showPrompt.mockResolvedValue(false);
+
+  await press("Add to this phone");
+
+  expect(await phone.readStoredRows("journalEntries")).toEqual([]);
+});
 
 it("shows what it will add before it writes", async () => {
   const phone = await chooseFile(FILE);
