@@ -35,10 +35,13 @@ export function PeakHoursCard({ peakGateHours }: { peakGateHours: PeakGateHours 
       <Button
         variant="text"
         size="small"
-        icon={schedule ? "checkmark" : "moon-outline"}
-        title={schedule ? "These are quiet hours" : "Make these quiet hours"}
+        icon={schedule?.enabled ? "checkmark" : "moon-outline"}
+        title={schedule?.enabled ? "These are quiet hours" : "Make these quiet hours"}
         onPress={() =>
-          navigation.navigate("QuietHoursEditor", { schedule, prefill: { startTime, endTime } })
+          navigation.navigate("QuietHoursEditor", {
+            schedule: schedule && { ...schedule, enabled: true },
+            prefill: { startTime, endTime },
+          })
         }
         style={styles.link}
       />

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "contracts/timeZones";
-import { buildGateEvent, buildPrayerLog } from "test/builders";
+import { buildGateEvent, buildGateSchedule, buildPrayerLog } from "test/builders";
 import { press, renderApp } from "test/renderApp";
 
 const subtractDays = (dayCount) => Date.now() - dayCount * DAY_MS;
@@ -44,6 +44,18 @@ it("turns the peak hours into quiet hours", async () => {
   expect(await phone.readStoredRows("gateSchedules")).toMatchObject([
     { startTime: "12:00", endTime: "14:00" },
   ]);
+});
+
+it("enables a disabled schedule that has the peak hours", async () => {
+  const phone = await renderReview({
+    gateEvents: [1, 2, 3].map((dayCount) => buildGateEvent({ shownAt: subtractDays(dayCount) })),
+    gateSchedules: [buildGateSchedule({ startTime: "12:00", endTime: "14:00", enabled: false })],
+  });
+  await press("Make these quiet hours");
+
+  await press("Save");
+
+  expect(await phone.readStoredRows("gateSchedules")).toMatchObject([{ enabled: true }]);
 });
 
 it("shows an empty state without gates and prayers", async () => {
