@@ -23,8 +23,8 @@ async function publishContent(): Promise<void> {
   }
   const library = readLibrary(options["content-directory"]);
 
-  const emulatorHost = process.env.FIRESTORE_EMULATOR_HOST;
-  console.log(`Project: ${options.project}${emulatorHost ? ` (emulator at ${emulatorHost})` : ""}`);
+  const destination = process.env.FIRESTORE_EMULATOR_HOST ? "the emulator" : "Firestore";
+  console.log(`Project: ${options.project} (${destination})`);
   const firestore = getFirestore(initializeApp({ projectId: options.project }));
   const plan = await planPublication(firestore, library);
   for (const { action, document } of plan.filter((step) => step.action !== "unchanged")) {
