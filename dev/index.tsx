@@ -3,6 +3,7 @@ import { registerRootComponent } from "expo";
 import { createBrowserPhone } from "dev/browser/createBrowserPhone";
 import { loadSystemFont } from "dev/browser/loadSystemFont";
 import { styleTextInputs } from "dev/browser/styleTextInputs";
+import { simulateTextScale } from "dev/browser/textScale";
 import { Simulator } from "dev/simulator/Simulator";
 import { App } from "src/app/App";
 import { startApp } from "src/app/startApp";
@@ -11,6 +12,7 @@ const phone = createBrowserPhone(new URLSearchParams(location.search).get("phone
 const runtime = startApp(phone);
 loadSystemFont();
 styleTextInputs();
+simulateTextScale(phone.display);
 
 // For the screenshot script and the browser's console.
 Object.assign(globalThis, { phone });

@@ -10,13 +10,21 @@ import { createPersistedStateFactory } from "dev/browser/persistedState";
 import { connectToEmulators, emulatorFirebaseOptions } from "dev/connectToEmulators";
 import { createFakePhone, type FakePhone } from "dev/fakes/createFakePhone";
 import { fakeComponents } from "dev/fakes/fakeComponents";
+import type { ObservableState } from "dev/fakes/observableState";
+import type { PhoneSize } from "dev/simulator/phoneMetrics";
 import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
 import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
 import { consoleLogger } from "src/services/logger/consoleLogger";
 
+interface DisplayState {
+  size: PhoneSize;
+  textScale: number;
+}
+
 export interface BrowserPhone extends FakePhone {
   /** Each phone id has its own storage, operating system state and sign-in. */
   phoneId: string;
+  display: ObservableState<DisplayState>;
   /** For the panel's calls to the emulator's own callables. Airplane mode does not apply. */
   functions: Functions;
   systemUi: BrowserSystemUi;
@@ -28,6 +36,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
   const name = `doorpost-phone-${phoneId}`;
   const systemUi = createBrowserSystemUi();
   const storage = createBrowserStorage(name);
+  const createState = createPersistedStateFactory(name);
   const firebaseApp = initializeApp(emulatorFirebaseOptions, name);
   const auth = initializeAuth(firebaseApp, { persistence: browserLocalPersistence });
   const functions = getFunctions(firebaseApp);
@@ -38,7 +47,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
     backendClient: createFirebaseBackendClient(functions),
     components: fakeComponents,
     createIdToken: createEmulatorIdToken,
-    createState: createPersistedStateFactory(name),
+    createState,
     createUuid: () => crypto.randomUUID(),
     files: browserFiles,
     logger: consoleLogger,
@@ -50,6 +59,7 @@ export function createBrowserPhone(phoneId: string): BrowserPhone {
   return {
     ...phone,
     phoneId,
+    display: createState<DisplayState>("display", { size: "standard", textScale: 1 }),
     functions,
     systemUi,
     async resetPhone() {

@@ -35,7 +35,7 @@ export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Pro
     <View style={[styles.screen, { width: frame.width, height: frame.height }]}>
       <SafeAreaFrameContext value={frame}>
         <SafeAreaInsetsContext value={insets}>
-          <View aria-hidden={!isAppVisible} style={StyleSheet.absoluteFill}>
+          <View testID="app" aria-hidden={!isAppVisible} style={StyleSheet.absoluteFill}>
             {children}
           </View>
         </SafeAreaInsetsContext>

@@ -14,7 +14,8 @@ export const createStyles = ({ colors }: AppTheme) =>
       gap: spacing.xxl,
       backgroundColor: colors.border,
     },
-    phoneBody: { overflow: "hidden", borderRadius: 36, boxShadow: "0 12px 40px #00000040" },
+    phoneBody: { overflow: "hidden", boxShadow: "0 12px 40px #00000040" },
+    roundedCorners: { borderRadius: 36 },
     sidePanel: { width: 320, maxHeight: "96%", overflow: "hidden", borderRadius: radius.card },
     coveringPanel: { position: "absolute", inset: 0 },
     panelButton: {

@@ -7,6 +7,7 @@ import { SimulatorPanel } from "dev/simulator/panel/SimulatorPanel";
 import { getPhoneMetrics, isPhoneSizedWindow } from "dev/simulator/phoneMetrics";
 import { PhoneScreen } from "dev/simulator/PhoneScreen";
 import { createStyles } from "dev/simulator/Simulator.styles";
+import { useObservableState } from "dev/simulator/useObservableState";
 import { Icon } from "src/components/Icon/Icon";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { darkTheme, lightTheme } from "src/style/themes";
@@ -22,14 +23,18 @@ export function Simulator({ phone, children }: Props): ReactElement {
   const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
   const styles = createStyles(theme);
   const windowSize = useWindowDimensions();
+  const { size } = useObservableState(phone.display);
   const fillsWindow = isPhoneSizedWindow(windowSize);
   const [isPanelOpen, setIsPanelOpen] = useState(false);
 
   return (
     <ThemeProvider value={theme}>
       <View style={styles.desk}>
-        <View testID="phone" style={!fillsWindow && styles.phoneBody}>
-          <PhoneScreen phone={phone} metrics={getPhoneMetrics(windowSize, location.search)}>
+        <View
+          testID="phone"
+          style={!fillsWindow && [styles.phoneBody, size === "standard" && styles.roundedCorners]}
+        >
+          <PhoneScreen phone={phone} metrics={getPhoneMetrics(windowSize, size)}>
             {children}
           </PhoneScreen>
         </View>

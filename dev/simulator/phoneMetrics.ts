@@ -5,6 +5,8 @@ interface Size {
   height: number;
 }
 
+export type PhoneSize = "standard" | "small";
+
 const MIN_DESK_WIDTH = 760;
 const DESK_MARGIN = 16;
 
@@ -19,12 +21,11 @@ function buildMetrics(size: Size, topInset: number, bottomInset: number): Metric
   };
 }
 
-/** `?size=small` in `queryString` selects the smallest supported phone. */
-export function getPhoneMetrics(windowSize: Size, queryString: string): Metrics {
+export function getPhoneMetrics(windowSize: Size, phoneSize: PhoneSize): Metrics {
   if (isPhoneSizedWindow(windowSize)) {
     return buildMetrics(windowSize, 0, 0);
   }
-  if (new URLSearchParams(queryString).get("size") === "small") {
+  if (phoneSize === "small") {
     return buildMetrics({ width: 320, height: 568 }, 20, 0);
   }
   const height = Math.min(844, windowSize.height - 2 * DESK_MARGIN);

@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 import { ScrollView } from "react-native";
 
 import { AccountSection } from "dev/simulator/panel/AccountSection";
+import { DisplaySection } from "dev/simulator/panel/DisplaySection";
 import { LauncherSection } from "dev/simulator/panel/LauncherSection";
 import { NotificationsSection } from "dev/simulator/panel/NotificationsSection";
 import type { SectionProps } from "dev/simulator/panel/PanelControls";
@@ -27,6 +28,7 @@ export function SimulatorPanel({ phone }: SectionProps): ReactElement {
       <AccountSection phone={phone} />
       <PremiumSection phone={phone} />
       <NotificationsSection phone={phone} />
+      <DisplaySection phone={phone} />
       <PhoneSection phone={phone} />
       <SpeechSection phone={phone} />
     </ScrollView>

@@ -1,0 +1,30 @@
+import type { Flow } from "test/screenshots/Scene";
+import {
+  breakReads,
+  breakWrites,
+  loadSampleData,
+  restartApp,
+  scrollToText,
+  setTime,
+  toggleInPanel,
+} from "test/screenshots/steps";
+
+export const homeFlows: Flow[] = [
+  [
+    ["home-dawn", loadSampleData],
+    ["home-day", setTime("13:10")],
+    ["home-dusk", setTime("18:30")],
+    ["home-night", setTime("22:15")],
+    ["home-focus-sheet", /^Kind of prayer/],
+    ["home-end", "Dismiss", scrollToText("Latest saved thought")],
+    ["review", /Weekly review/],
+    ["review-end", scrollToText("Days prayed")],
+    ["home-permission-denied", "Back", toggleInPanel("Usage access"), scrollToText(/^Good/)],
+    ["home-save-error", toggleInPanel("Usage access"), breakWrites, /^Saved?$/],
+  ],
+  [
+    ["home-empty", "Skip"],
+    ["review-empty", /Weekly review/],
+    ["launch-error", breakReads(/document:/, "reject"), restartApp],
+  ],
+];
