@@ -27,6 +27,19 @@ export function createRowStore<Table extends TableName>(
     return storedValues.flatMap(({ value }) => (value ? [value] : []));
   }
 
+  /** multiSet is not atomic on iOS, and an unreported write would let the user edit a stale row. */
+  async function reportPartialWrite(
+    previousRows: Row<Table>[],
+    changedRows: Row<Table>[],
+  ): Promise<void> {
+    const previousTexts = new Set(previousRows.map((row) => JSON.stringify(row)));
+    const currentRows = await readRows(changedRows.map(({ id }) => id));
+    const rows = currentRows.filter((row) => !previousTexts.has(JSON.stringify(row)));
+    if (rows.length > 0) {
+      observer.onRowsChanged(table, { rows, removedIds: [] });
+    }
+  }
+
   return {
     async readAll(onBatch) {
       const ids = await enqueueTask(
@@ -47,7 +60,12 @@ export function createRowStore<Table extends TableName>(
           getNextRow,
         );
         await idIndex?.add(changedRows.map(({ id }) => id));
-        await jsonStorage.writeValues(changedRows.map((row) => [keyPrefix + row.id, row]));
+        try {
+          await jsonStorage.writeValues(changedRows.map((row) => [keyPrefix + row.id, row]));
+        } catch (error) {
+          await reportPartialWrite(storedRows, changedRows);
+          throw error;
+        }
         await jsonStorage.removeValues(removedIds.map((id) => keyPrefix + id));
         // Unchanged rows are reported too: an earlier write may have stored them and then rejected.
         observer.onRowsChanged(table, { rows, removedIds });

@@ -102,6 +102,18 @@ describe("a sync", () => {
     expect(otherDevice.getBodies()).toEqual(["A"]);
   });
 
+  it("shows the rows of a page that was only partly stored", async () => {
+    await device.saveEntry("a", "A");
+    await device.saveEntry("b", "B");
+    await device.sync();
+    const otherDevice = await server.createDevice("owner");
+    otherDevice.storage.shouldFailWrite = (key) => key.endsWith("journalEntries:b");
+
+    await otherDevice.sync();
+
+    expect(otherDevice.getBodies()).toEqual(["A"]);
+  });
+
   it("reports the last sync time after a restart without a network", async () => {
     await device.sync();
     const syncedAt = Date.now();
