@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from "react";
+import { memo, type ReactElement, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 
 import type { JournalEntry, JournalKind } from "contracts/rows";
@@ -26,6 +26,20 @@ const KIND_FILTERS: Option<JournalKind | undefined>[] = [
   { value: "answered_prayer", label: "Answered prayers" },
   { value: "prayer_note", label: "Prayer notes" },
 ];
+
+interface KindFilterProps {
+  kind: JournalKind | undefined;
+  onChange: (kind: JournalKind | undefined) => void;
+}
+
+const KindFilter = memo(function KindFilter({ kind, onChange }: KindFilterProps): ReactElement {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.filters}>
+      <ChipGroup label="Filter" options={KIND_FILTERS} value={kind} onChange={onChange} />
+    </View>
+  );
+});
 
 export function EntryList({ query }: { query: string }): ReactElement {
   const styles = useStyles(createStyles);
@@ -64,11 +78,7 @@ export function EntryList({ query }: { query: string }): ReactElement {
 
   return (
     <>
-      {(entries.length > 0 || kind !== undefined) && (
-        <View style={styles.filters}>
-          <ChipGroup label="Filter" options={KIND_FILTERS} value={kind} onChange={setKind} />
-        </View>
-      )}
+      {(entries.length > 0 || kind !== undefined) && <KindFilter kind={kind} onChange={setKind} />}
       <FlatList
         // A different search or filter starts at the top, with only the first rows mounted.
         key={`${kind ?? "all"} ${terms.join(" ")}`}

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from "react";
+import { memo, type ReactElement, useState } from "react";
 
 import { IconButton } from "src/components/IconButton/IconButton";
 import { JournalLoadState } from "src/components/JournalLoadState/JournalLoadState";
@@ -21,8 +21,28 @@ const SEGMENTS = [
   { value: "timeline", label: "Timeline" },
 ] as const;
 
-function JournalContent(): ReactElement {
+interface HeaderProps {
+  isSearchOpen: boolean;
+  onQueryChange: (query: string | null) => void;
+}
+
+const JournalHeader = memo(function JournalHeader(props: HeaderProps): ReactElement {
+  const { isSearchOpen, onQueryChange } = props;
   const openNewEntry = useNewEntry();
+  const actions = (
+    <>
+      {isSearchOpen ? (
+        <IconButton icon="close" label="Close search" onPress={() => onQueryChange(null)} />
+      ) : (
+        <IconButton icon="search" label="Search" onPress={() => onQueryChange("")} />
+      )}
+      <IconButton variant="filled" icon="add" label="New entry" onPress={openNewEntry} />
+    </>
+  );
+  return <ScreenHeader title="Journal" actions={actions} />;
+});
+
+function JournalContent(): ReactElement {
   const [segment, setSegment] = useState<"entries" | "timeline">("entries");
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
@@ -31,19 +51,9 @@ function JournalContent(): ReactElement {
     showsEntries ? selectEntriesLoadStatus : selectTimelineLoadStatus,
   );
 
-  const actions = (
-    <>
-      {query === null ? (
-        <IconButton icon="search" label="Search" onPress={() => setQuery("")} />
-      ) : (
-        <IconButton icon="close" label="Close search" onPress={() => setQuery(null)} />
-      )}
-      <IconButton variant="filled" icon="add" label="New entry" onPress={openNewEntry} />
-    </>
-  );
   const header = (
     <>
-      <ScreenHeader title="Journal" actions={actions} />
+      <JournalHeader isSearchOpen={query !== null} onQueryChange={setQuery} />
       {query === null ? (
         <SegmentedControl label="View" options={SEGMENTS} value={segment} onChange={setSegment} />
       ) : (
