@@ -51,9 +51,16 @@ export function searchEntries(entries: JournalEntry[], terms: string[]): Journal
   return matches;
 }
 
+/** Returns the approximate index of `term` in `body`, or 0 if it does not occur. */
+function findTermIndex(body: string, term: string): number {
+  const searchText = normalizeSearchText(body);
+  // Normalization splits each Hangul syllable into two or three code units; NFC joins them again.
+  return searchText.slice(0, Math.max(searchText.indexOf(term), 0)).normalize("NFC").length;
+}
+
 /** Returns a short part of `body` on one line, starting just before `term` if it occurs. */
 export function getExcerpt(body: string, term?: string): string {
-  const matchIndex = term === undefined ? 0 : normalizeSearchText(body).indexOf(term);
+  const matchIndex = term === undefined ? 0 : findTermIndex(body, term);
   const contextIndex = matchIndex - EXCERPT_CONTEXT_LENGTH;
   const startIndex =
     contextIndex > EXCERPT_CONTEXT_LENGTH

@@ -40,6 +40,12 @@ describe("getExcerpt", () => {
     expect(getExcerpt(`${"word ".repeat(200)}Café`, "cafe")).toMatch(/^…(word ){4,6}Café$/);
   });
 
+  it("finds the match in a script that normalization lengthens", () => {
+    const [term] = getSearchTerms("은혜");
+
+    expect(getExcerpt(`${"사랑 ".repeat(100)}은혜`, term)).toMatch(/^…(사랑 )+은혜$/);
+  });
+
   it("does not split a surrogate pair", () => {
     expect(getExcerpt(`a${"🙏".repeat(200)}`)).toMatch(/^a(🙏)+$/u);
   });
