@@ -1,6 +1,10 @@
+import { v5 as createNameBasedUuid } from "uuid";
+
 import type { JournalEntry } from "contracts/rows";
 import { hasSameKindAndDates, hasSameText, type JournalDraft } from "src/domain/journalDrafts";
 import { getEditFields } from "src/domain/rowEdits";
+
+const CONFLICT_COPY_NAMESPACE = "6f0d1c52-8a43-4b7e-9d35-2c91e7a4b608";
 
 /** Whether saving `draft` replaces a text in `storedEntry` that the editor never showed. */
 export function hasTextConflict(
@@ -15,8 +19,16 @@ export function hasTextConflict(
   );
 }
 
-export function createConflictCopy(entry: JournalEntry, id: string, now: number): JournalEntry {
-  return { ...entry, id, conflictOfId: entry.id, ...getEditFields(undefined, now) };
+/** The id derives from the text, so a repeated save or import finds the copy and adds no other. */
+export function createConflictCopy<Entry extends Pick<JournalEntry, "id" | "title" | "body">>(
+  entry: Entry,
+): Entry & { conflictOfId: string } {
+  const name = JSON.stringify([entry.id, entry.title, entry.body]);
+  return {
+    ...entry,
+    id: createNameBasedUuid(name, CONFLICT_COPY_NAMESPACE),
+    conflictOfId: entry.id,
+  };
 }
 
 /**

@@ -1,14 +1,12 @@
-import { v5 as createNameBasedUuid } from "uuid";
-
 import type { Row, TableName } from "contracts/rows";
 import {
   type ExportedRow,
   type ExportedSettings,
   type ExportedTables,
 } from "src/domain/dataExport/exportFormat";
+import { hasSameText } from "src/domain/journalDrafts";
+import { createConflictCopy } from "src/domain/journalMerge";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
-
-const IMPORT_COPY_NAMESPACE = "6f0d1c52-8a43-4b7e-9d35-2c91e7a4b608";
 
 /** The rows on the phone by id, soft-deleted ones included. */
 type StoredRows<Table extends TableName> = Map<string, Row<Table>>;
@@ -38,19 +36,13 @@ function planRows<Table extends TableName>(
 
 const planJournalEntries: PlanTable<"journalEntries"> = (fileEntries, storedEntries) => {
   const fileIds = new Set(fileEntries.map(({ id }) => id));
-  const copies = fileEntries.flatMap((entry) => {
-    const { id, title, body } = entry;
-    const storedEntry = storedEntries.get(id);
-    if (
-      storedEntry?.deleted !== false ||
-      (storedEntry.title === title && storedEntry.body === body)
-    ) {
-      return [];
-    }
-    // The id derives from the text, so a second import finds the copy and adds no other.
-    const copyId = createNameBasedUuid(JSON.stringify([id, title, body]), IMPORT_COPY_NAMESPACE);
-    return fileIds.has(copyId) ? [] : [{ ...entry, id: copyId, conflictOfId: id }];
-  });
+  const copies = fileEntries
+    .filter((entry) => {
+      const storedEntry = storedEntries.get(entry.id);
+      return storedEntry?.deleted === false && !hasSameText(storedEntry, entry);
+    })
+    .map((entry) => createConflictCopy(entry))
+    .filter(({ id }) => !fileIds.has(id));
   const plan = planRows<"journalEntries">(fileEntries, storedEntries);
   const { rows: newCopies } = planRows<"journalEntries">(copies, storedEntries);
   return { ...plan, rows: [...plan.rows, ...newCopies], copyCount: newCopies.length };

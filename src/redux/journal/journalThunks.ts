@@ -1,6 +1,7 @@
 import type { JournalEntry } from "contracts/rows";
 import type { JournalDraft } from "src/domain/journalDrafts";
 import { createConflictCopy, hasTextConflict, mergeDraft } from "src/domain/journalMerge";
+import { getEditFields } from "src/domain/rowEdits";
 import { loadJournalDrafts, removeJournalDraft } from "src/redux/journal/journalDraftsSlice";
 import { loadDeferredTables } from "src/redux/rows/loadRows";
 import { deleteRows } from "src/redux/rows/writeRows";
@@ -12,31 +13,34 @@ export function retryJournalLoad(): AppThunk {
   };
 }
 
+/** A copy that already exists stays as it is, because the user may have edited it. */
+function writeConflictCopy(entry: JournalEntry): AppThunk {
+  return (_dispatch, _getState, { clock, database }) =>
+    database.tables.journalEntries.update([createConflictCopy(entry)], (storedCopy, copy) =>
+      storedCopy?.deleted === false
+        ? storedCopy
+        : { ...copy, ...getEditFields(storedCopy, clock.now()) },
+    );
+}
+
 /**
  * Writes the entry of `draft`. A stored text that the editor never showed becomes a separate entry,
  * which is written first so that an interrupted write loses neither text.
  */
 export function writeJournalEntry(draft: JournalDraft): AppThunk {
-  return (_dispatch, _getState, { clock, database, identifiers }) => {
-    const now = clock.now();
+  return async (dispatch, _getState, { clock, database }) => {
     let conflictingEntry: JournalEntry | undefined;
-    const steps = [
-      { step: "detectConflict", id: draft.id },
-      { step: "writeCopy", id: identifiers.createUuid() },
-      { step: "writeEntry", id: draft.id },
-    ] as const;
-
-    return database.tables.journalEntries.update([...steps], (storedEntry, { step, id }) => {
-      switch (step) {
-        case "detectConflict":
-          conflictingEntry = hasTextConflict(draft, storedEntry) ? storedEntry : undefined;
-          return storedEntry;
-        case "writeCopy":
-          return conflictingEntry && createConflictCopy(conflictingEntry, id, now);
-        case "writeEntry":
-          return mergeDraft(draft, storedEntry, now);
-      }
+    await database.tables.journalEntries.update([draft], (storedEntry) => {
+      conflictingEntry = hasTextConflict(draft, storedEntry) ? storedEntry : undefined;
+      return conflictingEntry ?? mergeDraft(draft, storedEntry, clock.now());
     });
+    if (conflictingEntry) {
+      await dispatch(writeConflictCopy(conflictingEntry));
+      // Based on the copied text, the draft conflicts again only if a pull has replaced that text.
+      const { title, body } = conflictingEntry;
+      const baseValues = { ...draft.baseValues, title: title ?? "", body };
+      await dispatch(writeJournalEntry({ ...draft, baseValues }));
+    }
   };
 }
 

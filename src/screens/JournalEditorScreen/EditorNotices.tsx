@@ -20,7 +20,7 @@ function ConflictCopyNotice({ entryId }: { entryId: string }): ReactElement {
       message={
         removeLabel.hasFailed
           ? "The label couldn’t be removed. Please try again."
-          : "An entry was changed on two devices, so this version was kept separately."
+          : "One entry had two different texts, so this version was kept separately."
       }
       action={{ title: "Remove label", onPress: removeLabel.run }}
     />

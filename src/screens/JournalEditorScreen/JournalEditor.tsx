@@ -64,7 +64,7 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }):
       )}
       {draft.linkedThoughtId !== null && <LinkedThoughtRow thoughtId={draft.linkedThoughtId} />}
       <EntryTextFields editor={editor} />
-      {hasChanges(draft) && !editor.isClosing && (
+      {hasChanges(draft) && !editor.isClosed && (
         <KeepDraftGuard onKeep={editor.keepDraft} onDiscard={editor.discardDraft} />
       )}
     </Screen>

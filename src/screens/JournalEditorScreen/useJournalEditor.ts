@@ -30,6 +30,8 @@ export interface JournalEditorState {
   hasAutosaveFailed: boolean;
   /** Whether a save or deletion is running or has finished. */
   isClosing: boolean;
+  /** Whether a save or deletion has finished. */
+  isClosed: boolean;
   changeValues: (changes: Partial<JournalValues>) => void;
   /** Replaces the text on screen with that of `savedEntry`. */
   showEntry: (savedEntry: JournalEntry) => void;
@@ -91,6 +93,7 @@ export function useJournalEditor(initialDraft: JournalDraft): JournalEditorState
     hasAttemptedSave,
     hasAutosaveFailed: autosave.hasFailed,
     isClosing: save.isRunning || deleteEntry.isRunning || isSaved,
+    isClosed: isSaved,
     changeValues: (changes) => changeDraft({ ...draft, values: { ...draft.values, ...changes } }),
     showEntry: (savedEntry) => changeDraft(createEditDraft(savedEntry, timeZone)),
     save,

@@ -77,7 +77,7 @@ export const EntryCard = memo(function EntryCard(props: Props): ReactElement {
         <View style={styles.note}>
           <Icon name="copy-outline" color="accent" size={size.iconSm} />
           <AppText variant="label" color="accent" style={styles.noteText}>
-            Kept from another device
+            Kept as a second version
           </AppText>
         </View>
       )}

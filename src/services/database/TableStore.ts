@@ -19,7 +19,7 @@ export interface TableStore<TableRow> {
   /**
    * Reads, transforms and writes the row of each input with no other storage task in between.
    * `getNextRow` returns the row to store, `storedRow` to keep it, or undefined for no row.
-   * An id may repeat; rows with a key of their own are written in the order of their last input.
+   * For a repeated id, `storedRow` is the result of its previous input.
    */
   update<Input extends RowLocator>(
     inputs: Input[],

@@ -18,10 +18,7 @@ export function planRowUpdates<Table extends TableName, Input extends RowLocator
   const nextRowsById = new Map<string, Row<Table> | undefined>();
   for (const input of inputs) {
     const currentRows = nextRowsById.has(input.id) ? nextRowsById : storedRowsById;
-    const nextRow = getNextRow(currentRows.get(input.id), input);
-    // Deleting moves a repeated id to the end of the write order.
-    nextRowsById.delete(input.id);
-    nextRowsById.set(input.id, nextRow);
+    nextRowsById.set(input.id, getNextRow(currentRows.get(input.id), input));
   }
 
   const plan: RowUpdatePlan<Row<Table>> = { rows: [], changedRows: [], removedIds: [] };

@@ -60,7 +60,7 @@ it("marks the separate entry in the list", async () => {
   await saveOverPulledText();
 
   expect(screen.getByRole("button", { name: /Theirs/ })).toHaveTextContent(
-    /Kept from another device/,
+    /Kept as a second version/,
   );
 });
 
@@ -80,7 +80,7 @@ it("removes the mark on request", async () => {
   await press("Remove label");
   await press("Back");
 
-  expect(screen.queryByText("Kept from another device")).not.toBeOnTheScreen();
+  expect(screen.queryByText("Kept as a second version")).not.toBeOnTheScreen();
 });
 
 it("does not overwrite the pulled text if writing its copy fails", async () => {
@@ -92,6 +92,20 @@ it("does not overwrite the pulled text if writing its copy fails", async () => {
   await press("Save");
 
   expect(await phone.readStoredRows("journalEntries")).toMatchObject([{ body: "Theirs" }]);
+});
+
+it("keeps one copy of the pulled text after a failed save and Retry", async () => {
+  const { phone, entry, pullChange } = await openSyncedEntry();
+  await typeText("Entry", "Mine");
+  await pullChange({ body: "Theirs" });
+  phone.storage.shouldFailWrite = (key) => key.endsWith(`journalEntries:${entry.id}`);
+  await press("Save");
+  phone.storage.shouldFailWrite = () => false;
+
+  await press("Retry");
+
+  const entries = await phone.readStoredRows("journalEntries");
+  expect(entries.map(({ body }) => body)).toEqual(["Mine", "Theirs"]);
 });
 
 it("keeps a text that was pulled after the draft was stored", async () => {

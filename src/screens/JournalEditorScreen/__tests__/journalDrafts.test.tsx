@@ -130,6 +130,34 @@ it("stays in the editor when Keep draft fails", async () => {
   expect(getEditorBody()).toBe("Half a thought");
 });
 
+it("asks before leaving while a save is still running", async () => {
+  const phone = await renderJournal();
+  await startEntry("Half a thought");
+  phone.storage.multiSet = () => new Promise(() => undefined);
+  await press("Save");
+
+  await press("Back");
+
+  expect(screen.getByText("Finish this later?")).toBeOnTheScreen();
+});
+
+it("changes nothing when the editor is left before its entry has loaded", async () => {
+  const phone = await editStoredEntry();
+  // The Timeline needs no drafts, so it can open the editor while they have not loaded.
+  phone.storage.shouldFailRead = (key) => key.includes("journalDraft");
+  await restartApp(phone);
+  await openJournalTab();
+  await press("Timeline", "tab");
+  const storedValues = new Map(phone.storage.values);
+  await press(/Saved words/);
+  expect(screen.queryByLabelText("Entry")).not.toBeOnTheScreen();
+
+  await press("Back");
+  await waitForAutosave();
+
+  expect(phone.storage.values).toEqual(storedValues);
+});
+
 it("creates no second entry from a draft that outlived its save", async () => {
   const phone = await renderJournal();
   await startEntry("Saved once");
