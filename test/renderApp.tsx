@@ -24,20 +24,30 @@ export async function perform(action: () => unknown) {
 }
 
 /** Unmounting it stops the listeners, as the end of the process would. */
-function AppProcess({ runtime }) {
+function AppProcess({ runtime, activityId }) {
   useEffect(() => runtime.stopListeners, [runtime]);
-  return <App runtime={runtime} />;
+  return <App key={activityId} runtime={runtime} />;
 }
 
 /** Starts the whole app on `phone`: the real navigator, store and database. */
 export async function launchApp(phone: TestPhone) {
-  render(
-    <SafeAreaProvider initialMetrics={METRICS}>
-      <AppProcess runtime={startApp(phone)} />
-    </SafeAreaProvider>,
-  );
-  await advanceTimeBy(0);
-  await advanceTimeBy(0);
+  const runtime = startApp(phone);
+  let activityCount = 0;
+
+  /** Android can replace the React tree while the JavaScript runtime and the store live on. */
+  async function createActivity(renderTree) {
+    activityCount += 1;
+    renderTree(
+      <SafeAreaProvider initialMetrics={METRICS}>
+        <AppProcess runtime={runtime} activityId={activityCount} />
+      </SafeAreaProvider>,
+    );
+    await advanceTimeBy(0);
+    await advanceTimeBy(0);
+  }
+
+  await createActivity(render);
+  return { recreateActivity: () => createActivity(screen.rerender) };
 }
 
 export async function renderApp(options?: TestPhoneOptions) {

@@ -6,6 +6,28 @@ import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import { deletedAccountFound } from "src/redux/sync/syncSlice";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
+/**
+ * The first frame repeats with the same URL after local data is cleared, and with another URL when
+ * a link starts a new Android activity in this process, which delivers no URL event.
+ */
+function startInitialUrlListener(): AppThunk<Unsubscribe> {
+  return (dispatch, _getState, { links }) => {
+    let previousUrl: string | null = null;
+    return dispatch(
+      addAppListener({
+        actionCreator: firstFrameRendered,
+        async effect() {
+          const url = await links.getInitialUrl();
+          if (url !== null && url !== previousUrl) {
+            previousUrl = url;
+            await dispatch(receiveInitialUrl(url));
+          }
+        },
+      }),
+    );
+  };
+}
+
 export function startAccountListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch, _getState, { links, logger }) => [
     links.addUrlListener((url) => {
@@ -17,16 +39,7 @@ export function startAccountListeners(): AppThunk<Unsubscribe[]> {
         effect: () => dispatch(loadLinkRequest()),
       }),
     ),
-    dispatch(
-      addAppListener({
-        actionCreator: firstFrameRendered,
-        effect(_action, listener) {
-          // The action repeats after local data is cleared, while the launch URL stays the same.
-          listener.unsubscribe();
-          return dispatch(receiveInitialUrl());
-        },
-      }),
-    ),
+    dispatch(startInitialUrlListener()),
     dispatch(
       addAppListener({
         actionCreator: deletedAccountFound,

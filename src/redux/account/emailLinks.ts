@@ -74,12 +74,8 @@ export function receiveUrl(url: string): AppThunk {
   };
 }
 
-export function receiveInitialUrl(): AppThunk {
-  return async (dispatch, _getState, { database, links }) => {
-    const url = await links.getInitialUrl();
-    if (url === null) {
-      return;
-    }
+export function receiveInitialUrl(url: string): AppThunk {
+  return async (dispatch, _getState, { database }) => {
     // Android repeats the launch URL when it restores the app from the list of recent apps.
     const { value: usedLink } = await database.documents.read(USED_LINK_DOCUMENT);
     if (url !== usedLink) {
