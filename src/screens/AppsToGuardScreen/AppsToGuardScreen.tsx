@@ -5,6 +5,7 @@ import { Button } from "src/components/Button/Button";
 import { DiscardChangesGuard } from "src/components/DiscardChangesGuard/DiscardChangesGuard";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import { getMissingPermissions } from "src/domain/guardState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";
@@ -21,7 +22,9 @@ import { MAX_SYSTEM_PICKER_APP_COUNT } from "src/services/gateGuard/GateGuard";
 export function AppsToGuardScreen({ navigation }: RootScreenProps<"AppsToGuard">): ReactElement {
   const dispatch = useAppDispatch();
   const { gateGuard, haptics } = useServices();
-  const usesSystemPicker = useAppSelector(selectGateStatus)?.selectionMode === "systemPicker";
+  const status = useAppSelector(selectGateStatus);
+  const usesSystemPicker = status?.selectionMode === "systemPicker";
+  const hasPermissions = status !== null && getMissingPermissions(status).length === 0;
   const form = useGuardedAppsForm();
   const installedApps = useInstalledApps();
   const { isSaved, markSaved } = useLeaveAfterSave();
@@ -60,7 +63,7 @@ export function AppsToGuardScreen({ navigation }: RootScreenProps<"AppsToGuard">
           message="Your changes couldn’t be saved. They’re still here, so try again."
         />
       )}
-      {(form.drafts.length > 0 || form.hasChanges) && (
+      {((hasPermissions && form.drafts.length > 0) || form.hasChanges) && (
         <Button
           title={save.hasFailed ? "Retry" : "Save"}
           disabled={!form.isValid || excessAppCount > 0}

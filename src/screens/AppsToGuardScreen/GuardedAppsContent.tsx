@@ -38,12 +38,28 @@ export function GuardedAppsContent({ form, installedApps, onChooseApps }: Props)
     );
   }
 
+  const appRows = form.drafts.map((draft) => (
+    <GuardedAppRow
+      key={draft.platformToken}
+      draft={draft}
+      timing={draft.timing ?? form.defaultTiming}
+      iconUri={installedApps.find((app) => app.platformToken === draft.platformToken)?.iconUri}
+      onChange={form.updateDraft}
+      onRemove={() => form.removeDraft(draft)}
+    />
+  ));
+
   const missingPermission = status.permissions.find(({ state }) => state !== "granted");
   if (missingPermission) {
-    return <PermissionRequest {...missingPermission} />;
+    return (
+      <>
+        <PermissionRequest {...missingPermission} />
+        {appRows.length > 0 && <ListSection title="Not guarded until then">{appRows}</ListSection>}
+      </>
+    );
   }
 
-  if (form.drafts.length === 0) {
+  if (form.drafts.length === 0 && form.isValid) {
     return (
       <EmptyState
         icon="apps"
@@ -58,18 +74,7 @@ export function GuardedAppsContent({ form, installedApps, onChooseApps }: Props)
     <>
       <GuardStatusBanner form={form} onChooseApps={onChooseApps} />
       <ListSection>
-        {form.drafts.map((draft) => (
-          <GuardedAppRow
-            key={draft.platformToken}
-            draft={draft}
-            timing={draft.timing ?? form.defaultTiming}
-            iconUri={
-              installedApps.find((app) => app.platformToken === draft.platformToken)?.iconUri
-            }
-            onChange={form.updateDraft}
-            onRemove={() => form.removeDraft(draft)}
-          />
-        ))}
+        {appRows}
         <ListRow variant="action" icon="add" title="Choose apps" onPress={onChooseApps} />
       </ListSection>
       <ListSection title="For new apps">

@@ -183,6 +183,40 @@ it("continues after a denied permission is granted in the system settings", asyn
   expect(screen.getByRole("heading", { name: "Which apps pull at you?" })).toBeOnTheScreen();
 });
 
+describe("while a permission is missing", () => {
+  async function renderWithoutPermission() {
+    const phone = await renderApp({ guardedApps: [buildGuardedApp()], permissions: "denied" });
+    await press("Fix it");
+    return phone;
+  }
+
+  it("lets the user remove a saved app", async () => {
+    const phone = await renderWithoutPermission();
+    await press(/Instagram/);
+    await press("Remove app");
+
+    await press("Save");
+
+    expect(await phone.readStoredRows("guardedApps")).toMatchObject([{ deleted: true }]);
+  });
+
+  it("offers no Save before a change", async () => {
+    await renderWithoutPermission();
+
+    expect(screen.queryByRole("button", { name: "Save" })).toBeNull();
+  });
+});
+
+it("keeps the error of an invalid default visible after the last app is removed", async () => {
+  await renderWithInstagram();
+  await typeText("Stay open for", "61");
+
+  await press(/Instagram/);
+  await press("Remove app");
+
+  expect(screen.getByRole("alert")).toHaveTextContent("Choose 1 to 60 minutes.");
+});
+
 it("records nothing for a practice gate", async () => {
   const phone = await renderWithInstagram();
   await press("Try it");
