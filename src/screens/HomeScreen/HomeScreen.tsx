@@ -14,11 +14,11 @@ export function HomeScreen(): ReactElement {
     <Screen>
       <HomeHeader />
       <GuardNotice />
+      <StorageNotices />
       <DailyVerse />
       <GateStatsCard />
       <PrayNow />
       <LatestSavedThought />
-      <StorageNotices />
     </Screen>
   );
 }
