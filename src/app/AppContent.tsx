@@ -5,6 +5,7 @@ import { StyleSheet, View } from "react-native";
 
 import { ErrorBoundary } from "src/components/ErrorBoundary/ErrorBoundary";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { IsBelowGateContext } from "src/hooks/useBackHandler";
 import { RootNavigator } from "src/navigation/RootNavigator";
 import { selectOpenGate } from "src/redux/gate/gateSlice";
 import { firstFrameRendered, type LaunchStatus } from "src/redux/launch/launchSlice";
@@ -34,15 +35,17 @@ export function AppContent({ launchStatus }: Props): ReactElement {
       <View aria-hidden={gate !== null} collapsable={false} style={StyleSheet.absoluteFill}>
         {/* A second boundary keeps the Gate working if a screen throws. */}
         <ErrorBoundary>
-          <PortalProvider>
-            {launchStatus === "ready" ? (
-              <AccountChoiceBoundary>
-                <RootNavigator />
-              </AccountChoiceBoundary>
-            ) : (
-              <LaunchErrorScreen status={launchStatus} />
-            )}
-          </PortalProvider>
+          <IsBelowGateContext value={gate !== null}>
+            <PortalProvider>
+              {launchStatus === "ready" ? (
+                <AccountChoiceBoundary>
+                  <RootNavigator />
+                </AccountChoiceBoundary>
+              ) : (
+                <LaunchErrorScreen status={launchStatus} />
+              )}
+            </PortalProvider>
+          </IsBelowGateContext>
         </ErrorBoundary>
       </View>
       {gate && <GateScreen key={gate.requestId} gate={gate} />}

@@ -33,12 +33,7 @@ interface Props {
   onFinish: (result: PrayerResult) => void;
 }
 
-function BackHandler({ onBack }: { onBack: () => void }): null {
-  useBackHandler(onBack);
-  return null;
-}
-
-/** Plays `session` full screen from the moment it mounts. It uses no navigation. */
+/** Plays `session` full screen from the moment it mounts. It does not navigate. */
 export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): ReactElement {
   const { haptics } = useServices();
   const [session] = useState(props.session);
@@ -79,6 +74,8 @@ export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): 
     }
   }
 
+  useBackHandler(endSession);
+
   const position = `Step ${stepIndex + 1} of ${session.steps.length}`;
 
   return (
@@ -86,7 +83,6 @@ export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): 
       focus={session.focus}
       header={<PlayerHeader session={session} onEnd={endSession} />}
     >
-      {!isCovered && <BackHandler onBack={endSession} />}
       <PlayerStep
         key={stepIndex}
         step={getStep(session.steps, stepIndex)}

@@ -1,4 +1,5 @@
 import { Portal } from "@gorhom/portal";
+import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactElement, type ReactNode, use, useEffect } from "react";
 import { Keyboard } from "react-native";
 
@@ -16,11 +17,12 @@ export interface SheetProps {
 export const AreSheetsHiddenContext = createContext(false);
 
 /**
- * A bottom sheet that is open while it is mounted. It is not a Modal, because a Modal has its own
- * window and would cover the Gate.
+ * A bottom sheet that is open while it is mounted and its screen is focused. It is not a Modal,
+ * because a Modal has its own window and would cover the Gate.
  */
 export function Sheet(props: SheetProps): ReactElement | null {
-  return use(AreSheetsHiddenContext) ? null : <VisibleSheet {...props} />;
+  const isFocused = useIsFocused();
+  return use(AreSheetsHiddenContext) || !isFocused ? null : <VisibleSheet {...props} />;
 }
 
 function VisibleSheet(props: SheetProps): ReactElement {

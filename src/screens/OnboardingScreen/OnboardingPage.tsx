@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { useSafeAreaFrame } from "react-native-safe-area-context";
@@ -44,7 +43,6 @@ function BackHandler({ onBack }: Pick<Props, "onBack">): null {
 export function OnboardingPage(props: Props): ReactElement {
   const { pageIndex, onBack, onDecline } = props;
   const styles = useStyles(createStyles);
-  const isFocused = useIsFocused();
   const isCompact = useIsCompactHeight();
   const heightShare = (onDecline ? 0.2 : 0.28) - (isCompact ? 0.08 : 0);
   const illustrationWidth = Math.round(useSafeAreaFrame().height * heightShare);
@@ -83,7 +81,7 @@ export function OnboardingPage(props: Props): ReactElement {
         </>
       }
     >
-      {pageIndex > 0 && isFocused && <BackHandler onBack={onBack} />}
+      {pageIndex > 0 && <BackHandler onBack={onBack} />}
       <FadeIn key={props.title} durationMs={300} style={styles.page}>
         <ArchLandscape timeOfDay={props.timeOfDay} icon={props.icon} width={illustrationWidth} />
         <AppText
