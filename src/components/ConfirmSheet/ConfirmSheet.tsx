@@ -27,9 +27,11 @@ interface Props {
 export function ConfirmSheet(props: Props): ReactElement {
   const { title, message, choices, cancelTitle = "Cancel", onCancel, children } = props;
   const styles = useStyles(createStyles);
+  // Closing the sheet would not stop a deletion that has started, and would hide its failure.
+  const isDeleting = choices.some(({ variant, isLoading }) => variant === "danger" && isLoading);
 
   return (
-    <Sheet title={title} onDismiss={onCancel}>
+    <Sheet title={title} onDismiss={isDeleting ? () => undefined : onCancel}>
       <AppText color="textSecondary">{message}</AppText>
       {children}
       <View style={styles.choices}>
@@ -40,7 +42,7 @@ export function ConfirmSheet(props: Props): ReactElement {
             {...choice}
           />
         ))}
-        <Button variant="quiet" title={cancelTitle} onPress={onCancel} />
+        <Button variant="quiet" title={cancelTitle} disabled={isDeleting} onPress={onCancel} />
       </View>
     </Sheet>
   );

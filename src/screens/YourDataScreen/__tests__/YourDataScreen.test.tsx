@@ -114,6 +114,15 @@ describe("delete all", () => {
     expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
   });
 
+  it("disables Cancel while the deletion is running", async () => {
+    const phone = await openYourData();
+    phone.storage.multiRemove = () => new Promise(() => undefined);
+
+    await deleteEverything();
+
+    expect(screen.getByRole("button", { name: "Cancel" })).toBeDisabled();
+  });
+
   it("removes the rows and returns to onboarding", async () => {
     const phone = await openYourData();
 
