@@ -8,6 +8,7 @@ export function buildExport(rowsByTable = {}, overrides = {}) {
     version: EXPORT_VERSION,
     exportedAt: "2026-12-24T17:00:00.000Z",
     settings: {},
+    drafts: [],
     tables: Object.fromEntries(
       TABLE_NAMES.map((table) => [
         table,

@@ -8,6 +8,7 @@ import {
   type SyncFields,
   type TableName,
 } from "contracts/rows";
+import { journalDraftSchema } from "src/domain/journalDrafts";
 import { settingsSchema } from "src/domain/settings";
 
 export const EXPORT_FORMAT = "doorpost-export";
@@ -60,6 +61,7 @@ export const exportContentSchema = v.object({
     syncEntries.updatedAt,
   ),
   settings: exportedSettingsSchema,
+  drafts: v.array(journalDraftSchema),
   tables: tablesSchema,
   unreadableValues: v.array(v.object({ key: v.string(), text: v.string() })),
 });

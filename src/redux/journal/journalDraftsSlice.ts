@@ -36,12 +36,16 @@ function getDraftDocument(id: string): DocumentDefinition<JournalDraft> {
   return { name: DRAFT_NAME_PREFIX + id, schema: journalDraftSchema };
 }
 
+export function readJournalDrafts(): AppThunk<Promise<JournalDraft[]>> {
+  return (_dispatch, _getState, { database }) =>
+    database.documents.readAll(DRAFT_NAME_PREFIX, journalDraftSchema);
+}
+
 /** A failure sets the load status. */
 export function loadJournalDrafts(): AppThunk {
-  return async (dispatch, _getState, { database, logger }) => {
+  return async (dispatch, _getState, { logger }) => {
     try {
-      const drafts = await database.documents.readAll(DRAFT_NAME_PREFIX, journalDraftSchema);
-      dispatch(draftsLoaded(drafts));
+      dispatch(draftsLoaded(await dispatch(readJournalDrafts())));
     } catch (error) {
       logger.logError(error);
       dispatch(draftsLoadFailed());

@@ -9,6 +9,7 @@ import {
 } from "src/domain/dataExport/exportFormat";
 import { selectToday } from "src/redux/device/deviceSlice";
 import { importGateEvents } from "src/redux/gate/importGateEvents";
+import { readJournalDrafts } from "src/redux/journal/journalDraftsSlice";
 import { selectSettings } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { TableStore } from "src/services/database/TableStore";
@@ -26,15 +27,17 @@ async function serializeTable(store: Pick<TableStore<Row>, "readAll">): Promise<
   return chunks;
 }
 
-/** Offers a file with every row that is not deleted. A failed read rejects and offers nothing. */
+/** Offers a file with every draft and undeleted row. A failed read rejects and offers nothing. */
 export function exportData(): AppThunk<Promise<{ hasUnreadableValues: boolean }>> {
   return async (dispatch, getState, { clock, database, files, storage }) => {
     await dispatch(importGateEvents());
     const settings = v.parse(exportedSettingsSchema, selectSettings(getState()));
+    const drafts = await dispatch(readJournalDrafts());
     const chunks = [
       `{\n"format": "${EXPORT_FORMAT}",\n"version": ${EXPORT_VERSION},\n`,
       `"exportedAt": "${new Date(clock.now()).toISOString()}",\n`,
-      `"settings": ${JSON.stringify(settings)},\n"tables": {`,
+      `"settings": ${JSON.stringify(settings)},\n`,
+      `"drafts": ${JSON.stringify(drafts)},\n"tables": {`,
     ];
     for (const [index, table] of TABLE_NAMES.entries()) {
       const rowChunks = await serializeTable(database.tables[table]);

@@ -6,8 +6,11 @@ import {
 } from "src/domain/dataExport/exportFormat";
 import { type ParsedExport, parseExport } from "src/domain/dataExport/parseExport";
 import { planSettings, type TablePlan, tablePlanners } from "src/domain/dataExport/planImport";
+import { hasSameText, type JournalDraft } from "src/domain/journalDrafts";
 import { getEditFields } from "src/domain/rowEdits";
+import { readJournalDrafts, storeJournalDraft } from "src/redux/journal/journalDraftsSlice";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
+import { rowSlices } from "src/redux/rows/rowSlices";
 import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectLastSyncedAt } from "src/redux/sync/syncSlice";
@@ -19,6 +22,7 @@ const ROWS_PER_WRITE = 500;
 export interface ImportPreview {
   /** Only the tables that gain rows. */
   additions: { table: TableName; rowCount: number }[];
+  draftCount: number;
   settingCount: number;
   restoredCount: number;
   copyCount: number;
@@ -58,15 +62,30 @@ function planTable<Table extends TableName>(
   };
 }
 
+/** Omits a draft if the phone has one of the same entry, or has saved another text for it since. */
+function planDrafts(fileDrafts: JournalDraft[]): AppThunk<Promise<JournalDraft[]>> {
+  return async (dispatch, getState) => {
+    const storedDrafts = await dispatch(readJournalDrafts());
+    const storedIds = new Set(storedDrafts.map(({ id }) => id));
+    return fileDrafts.filter(({ id, baseValues }) => {
+      const entry = rowSlices.journalEntries.selectById(getState(), id);
+      return !storedIds.has(id) && (!entry || hasSameText(entry, baseValues));
+    });
+  };
+}
+
 /** Counts what `importData` would add, and writes nothing. */
 export function previewImport({
+  drafts,
   settings,
   tables,
 }: ExportContent): AppThunk<Promise<ImportPreview>> {
   return async (dispatch, getState) => {
     const installationId = selectInstallationId(getState());
+    const newDrafts = await dispatch(planDrafts(drafts));
     const preview: ImportPreview = {
       additions: [],
+      draftCount: newDrafts.length,
       settingCount: Object.keys(planSettings(settings, selectSettings(getState()))).length,
       restoredCount: 0,
       copyCount: 0,
@@ -115,8 +134,12 @@ function importTable<Table extends TableName>(table: Table, tables: ExportedTabl
 }
 
 /** Only adds. If it rejects, some rows may have been added, and repeating it adds the rest. */
-export function importData({ settings, tables }: ExportContent): AppThunk {
+export function importData({ drafts, settings, tables }: ExportContent): AppThunk {
   return async (dispatch, getState) => {
+    // Drafts come first, so that `planDrafts` compares them with the phone's own entries.
+    for (const draft of await dispatch(planDrafts(drafts))) {
+      await dispatch(storeJournalDraft(draft));
+    }
     for (const table of TABLE_NAMES) {
       await dispatch(importTable(table, tables));
     }

@@ -20,7 +20,7 @@ interface Props {
 export function ImportSummary({ content, preview }: Props): ReactElement {
   const timeZone = useAppSelector(selectTimeZone);
   const exportDate = formatDate(getLocalDate(content.exportedAt, timeZone), "MMMM D, YYYY");
-  const { additions, copyCount, restoredCount, settingCount } = preview;
+  const { additions, copyCount, draftCount, restoredCount, settingCount } = preview;
 
   return (
     <>
@@ -49,6 +49,7 @@ export function ImportSummary({ content, preview }: Props): ReactElement {
         {additions.map(({ table, rowCount }) => (
           <ListRow key={table} title={TABLE_LABELS[table]} value={formatInteger(rowCount)} />
         ))}
+        {draftCount > 0 && <ListRow title="Drafts" value={formatInteger(draftCount)} />}
         {settingCount > 0 && <ListRow title="Settings" value={formatInteger(settingCount)} />}
       </ListSection>
     </>

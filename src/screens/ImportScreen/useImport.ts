@@ -32,7 +32,7 @@ export function useImport(): ImportFlow {
     if (parsedExport?.isValid) {
       const { content } = parsedExport;
       const preview = await dispatch(previewImport(content));
-      const hasAdditions = preview.additions.length > 0 || preview.settingCount > 0;
+      const hasAdditions = preview.additions.length + preview.draftCount + preview.settingCount > 0;
       setStep(hasAdditions ? { name: "preview", content, preview } : { name: "upToDate" });
     } else if (parsedExport) {
       setStep({ name: "rejected", message: describeImportProblem(parsedExport.problem) });
