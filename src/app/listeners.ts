@@ -17,6 +17,7 @@ import { startSettingsListeners } from "src/redux/settings/settingsListeners";
 import type { AppDispatch } from "src/redux/storeTypes";
 import { startSyncListeners } from "src/redux/sync/syncListeners";
 import { startThoughtListeners } from "src/redux/thoughts/thoughtListeners";
+import { startUnlockWindowsListeners } from "src/redux/unlockWindows/unlockWindowsListeners";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 /** Starts all work that follows an event rather than a tap. */
@@ -40,6 +41,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startSettingsListeners()),
     ...dispatch(startThoughtListeners()),
     ...dispatch(startSyncListeners()),
+    ...dispatch(startUnlockWindowsListeners()),
   ];
   return () => {
     for (const unsubscribe of subscriptions) {

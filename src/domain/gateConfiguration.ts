@@ -1,8 +1,11 @@
 import type { Translation } from "contracts/content";
-import type { GuardedApp } from "contracts/rows";
 import { getShieldPrayer } from "src/domain/gateContent";
 import { formatCitation, listVerses } from "src/domain/verses";
-import type { GateConfiguration, ShieldLabels } from "src/services/gateGuard/GateGuard";
+import type {
+  GateConfiguration,
+  ShieldedApp,
+  ShieldLabels,
+} from "src/services/gateGuard/GateGuard";
 
 const SHIELD_LABELS: ShieldLabels = {
   putDownButton: "Put phone down",
@@ -15,11 +18,11 @@ const SHIELD_LABELS: ShieldLabels = {
 };
 
 export function buildGateConfiguration(
-  enabledApps: GuardedApp[],
+  apps: ShieldedApp[],
   translation: Translation,
 ): GateConfiguration {
   return {
-    apps: enabledApps.map(({ id, platformToken }) => ({ guardedAppId: id, platformToken })),
+    apps,
     shieldTexts: listVerses(translation).map((verse) => ({
       verseId: verse.id,
       verseText: verse.text,

@@ -17,6 +17,7 @@ import { rowsReducer } from "src/redux/rows/rowSlices";
 import { settingsReducer } from "src/redux/settings/settingsSlice";
 import { syncReducer } from "src/redux/sync/syncSlice";
 import { thoughtsReducer } from "src/redux/thoughts/thoughtsSlice";
+import { unlockWindowsReducer } from "src/redux/unlockWindows/unlockWindowsSlice";
 
 const combinedReducer = combineReducers({
   account: accountReducer,
@@ -36,6 +37,7 @@ const combinedReducer = combineReducers({
   settings: settingsReducer,
   sync: syncReducer,
   thoughts: thoughtsReducer,
+  unlockWindows: unlockWindowsReducer,
 });
 
 export type RootState = ReturnType<typeof combinedReducer>;

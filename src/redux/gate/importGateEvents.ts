@@ -1,4 +1,5 @@
 import { getEditFields } from "src/domain/rowEdits";
+import { getAppRowId } from "src/domain/unlockWindows";
 import { gateEventImportFinished } from "src/redux/gate/gateSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 
@@ -10,7 +11,7 @@ export function importGateEvents(): AppThunk {
       if (queuedEvents.length > 0) {
         const inputs = queuedEvents.map((event) => ({
           id: event.requestId,
-          guardedAppId: event.guardedAppId,
+          guardedAppId: getAppRowId(event.guardedAppId),
           verseId: event.verseId,
           shownAt: event.requestedAt,
           outcome: event.outcome,

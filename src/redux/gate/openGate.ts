@@ -1,5 +1,6 @@
 import { chooseGatePrayer, chooseGateVerse, choosePrayerRequest } from "src/domain/gateContent";
 import type { GateTiming } from "src/domain/gateTiming";
+import { getAppRowId } from "src/domain/unlockWindows";
 import { readClock } from "src/redux/device/deviceListeners";
 import { selectLocalHour } from "src/redux/device/deviceSlice";
 import {
@@ -36,7 +37,7 @@ function openRequestedGate({ requestId, guardedAppId }: GateRequest): AppThunk<v
   return (dispatch, getState) => {
     dispatch(readClock());
     const state = getState();
-    const app = rowSlices.guardedApps.selectById(state, guardedAppId);
+    const app = rowSlices.guardedApps.selectById(state, getAppRowId(guardedAppId));
     dispatch(
       gateOpened({
         ...chooseGateContent(state, requestId),

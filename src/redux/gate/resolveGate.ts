@@ -8,6 +8,7 @@ import {
   selectOpenGate,
 } from "src/redux/gate/gateSlice";
 import type { AppThunk } from "src/redux/storeTypes";
+import { windowGranted } from "src/redux/unlockWindows/unlockWindowsSlice";
 import type { GateResolution } from "src/services/gateGuard/GateGuard";
 
 export type GateChoice = "continue" | "putDown" | "prayInstead" | "dismiss";
@@ -30,9 +31,10 @@ export function resolveGate(choice: GateChoice, waitedSeconds: number): AppThunk
 
     dispatch(gatePhaseChanged({ name: "resolving" }));
     dispatch(readClock());
+    const now = clock.now();
     const unlockSeconds =
       choice === "continue"
-        ? getUnlockSeconds(gate.timing.unlockWindowMin, selectQuietPeriods(getState()), clock.now())
+        ? getUnlockSeconds(gate.timing.unlockWindowMin, selectQuietPeriods(getState()), now)
         : 0;
 
     if (!gate.isPractice) {
@@ -53,6 +55,9 @@ export function resolveGate(choice: GateChoice, waitedSeconds: number): AppThunk
       }
     }
 
+    if (gate.app && unlockSeconds > 0) {
+      dispatch(windowGranted({ appId: gate.app.id, grantedAt: now, unlockSeconds }));
+    }
     if (isCurrentGate()) {
       const hasClosingScreen =
         (choice === "continue" || choice === "putDown") && appLifecycle.getState() !== "background";

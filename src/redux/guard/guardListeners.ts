@@ -5,6 +5,7 @@ import { firstFrameRendered, selectIsLaunched } from "src/redux/launch/launchSli
 import type { RootState } from "src/redux/rootReducer";
 import { selectTranslation } from "src/redux/settings/settingsSlice";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
+import { windowsRevoked } from "src/redux/unlockWindows/unlockWindowsSlice";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 function hasConfigurationChanged(state: RootState, previousState: RootState): boolean {
@@ -23,6 +24,7 @@ export function startGuardListeners(): AppThunk<Unsubscribe[]> {
           selectIsLaunched(state) &&
           (firstFrameRendered.match(action) ||
             isForegroundAction(action) ||
+            windowsRevoked.match(action) ||
             hasConfigurationChanged(state, previousState)),
         effect: () => dispatch(configureGuard()),
       }),

@@ -1,6 +1,7 @@
 import { buildGateConfiguration } from "src/domain/gateConfiguration";
 import type { GateTiming } from "src/domain/gateTiming";
 import type { GuardedAppDraft } from "src/domain/guardedAppDrafts";
+import { getNativeAppId } from "src/domain/unlockWindows";
 import {
   guardConfigured,
   guardFailed,
@@ -12,17 +13,20 @@ import { selectInstallationId } from "src/redux/launch/launchSlice";
 import { deleteRows, saveRows } from "src/redux/rows/writeRows";
 import { selectTranslation, updateSettings } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
+import { selectUnlockWindows } from "src/redux/unlockWindows/unlockWindowsSlice";
 import type { GatePermission } from "src/services/gateGuard/GateGuard";
 
 /** Sends the current apps and texts to the native guard. A failure shows in the guard state. */
 export function configureGuard(): AppThunk {
   return async (dispatch, getState, { gateGuard, logger }) => {
     const state = getState();
+    const apps = selectEnabledApps(state).map(({ id, platformToken }) => ({
+      guardedAppId: getNativeAppId(id, selectUnlockWindows(state)),
+      platformToken,
+    }));
     try {
       await gateGuard
-        .applyConfiguration(
-          buildGateConfiguration(selectEnabledApps(state), selectTranslation(state)),
-        )
+        .applyConfiguration(buildGateConfiguration(apps, selectTranslation(state)))
         .finally(async () => dispatch(guardStatusRead(await gateGuard.getStatus())));
       dispatch(guardConfigured());
     } catch (error) {

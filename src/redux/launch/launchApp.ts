@@ -8,6 +8,7 @@ import { installationIdRead, launchFailed, launchSucceeded } from "src/redux/lau
 import { loadRecentGateEvents, loadTable } from "src/redux/rows/loadRows";
 import { loadSettings } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
+import { loadUnlockWindows } from "src/redux/unlockWindows/unlockWindowsSlice";
 import { NewerFormatError } from "src/services/database/Database";
 import { LAUNCH_TABLES } from "src/services/database/rowStore";
 
@@ -23,6 +24,7 @@ export function launchApp(): AppThunk {
         dispatch(loadSettings()),
         dispatch(loadJournalLock()),
         dispatch(loadLastPrayedDate()),
+        dispatch(loadUnlockWindows()),
         dispatch(loadRecentGateEvents()),
         ...LAUNCH_TABLES.map((table) => dispatch(loadTable(table))),
       ]);

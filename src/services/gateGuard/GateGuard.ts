@@ -32,6 +32,7 @@ export interface InstalledApp {
 }
 
 export interface ShieldedApp {
+  /** Opaque to the guard, which keys requests, events and windows by it. See `getNativeAppId`. */
   guardedAppId: string;
   platformToken: string;
 }

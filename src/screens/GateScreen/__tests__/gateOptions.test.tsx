@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
-import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
+import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import {
   buildGateEvent,
@@ -238,6 +238,22 @@ describe("pray for someone", () => {
     await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
 
     expect(await countGatesWithRequest(phone)).toBe(0);
+  });
+
+  it("covers the request of an unlocked journal in the app switcher", async () => {
+    const phone = await createPhone({ showsPrayerRequestsAtGate: true });
+    await launchApp(phone);
+    await press("Settings");
+    await press("Journal lock", "switch");
+    const { id: guardedAppId } = (await phone.readStoredRows("guardedApps"))[0];
+    // `hashSeed("c")` is a multiple of 3, so this gate names a request.
+    const pendingRequest = { requestId: "c", guardedAppId, requestedAt: Date.now() };
+    await perform(() => phone.gateGuard.state.set({ pendingRequest }));
+    expect(screen.getByText(/My neighbor/)).toBeOnTheScreen();
+
+    await perform(() => phone.appLifecycle.showApp(APP_SWITCHER));
+
+    expect(screen.queryByText(/My neighbor/)).toBeNull();
   });
 
   it("sends no request to the native shield", async () => {
