@@ -40,7 +40,7 @@ export function Simulator({ phone, children }: Props): ReactElement {
         </View>
         {(isPanelOpen || !fillsWindow) && (
           <View testID="panel" style={fillsWindow ? styles.coveringPanel : styles.sidePanel}>
-            <SimulatorPanel phone={phone} />
+            <SimulatorPanel phone={phone} onOpenApp={() => setIsPanelOpen(false)} />
           </View>
         )}
         {fillsWindow && (

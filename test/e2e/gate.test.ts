@@ -80,3 +80,13 @@ it("leads from the iOS shield through the Gate to the closing screen", async () 
 
   expect(await simulator.showsText("Open for 10 minutes")).toBe(true);
 });
+
+it("shows the app that the panel opens in a phone-sized window", async () => {
+  const simulator = await openPhone({ viewport: { width: 390, height: 760 } });
+  await simulator.page.getByRole("button", { name: "Open simulator panel" }).click();
+
+  await simulator.tapInPanel("Instagram");
+
+  expect(await simulator.panel.count()).toBe(0);
+  expect(await simulator.showsText("Instagram is open")).toBe(true);
+});

@@ -12,7 +12,14 @@ const DESTINATIONS = [
   { label: "App switcher", platformToken: APP_SWITCHER },
 ];
 
-export function LauncherSection({ phone: { appLifecycle } }: SectionProps): ReactElement {
+export interface LauncherProps extends SectionProps {
+  onOpenApp: () => void;
+}
+
+export function LauncherSection({
+  phone: { appLifecycle },
+  onOpenApp,
+}: LauncherProps): ReactElement {
   const { foregroundApp } = useObservableState(appLifecycle.state);
   return (
     <PanelSection title="Open">
@@ -21,7 +28,10 @@ export function LauncherSection({ phone: { appLifecycle } }: SectionProps): Reac
           key={label}
           title={label}
           isSelected={platformToken === foregroundApp}
-          onPress={() => appLifecycle.showApp(platformToken)}
+          onPress={() => {
+            appLifecycle.showApp(platformToken);
+            onOpenApp();
+          }}
         />
       ))}
       <PanelButton title="Press Back" onPress={() => appLifecycle.pressBack()} />

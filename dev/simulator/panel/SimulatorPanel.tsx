@@ -3,9 +3,8 @@ import { ScrollView } from "react-native";
 
 import { AccountSection } from "dev/simulator/panel/AccountSection";
 import { DisplaySection } from "dev/simulator/panel/DisplaySection";
-import { LauncherSection } from "dev/simulator/panel/LauncherSection";
+import { type LauncherProps, LauncherSection } from "dev/simulator/panel/LauncherSection";
 import { NotificationsSection } from "dev/simulator/panel/NotificationsSection";
-import type { SectionProps } from "dev/simulator/panel/PanelControls";
 import { PermissionsSection } from "dev/simulator/panel/PermissionsSection";
 import { PhoneSection } from "dev/simulator/panel/PhoneSection";
 import { PremiumSection } from "dev/simulator/panel/PremiumSection";
@@ -16,12 +15,12 @@ import { TimeSection } from "dev/simulator/panel/TimeSection";
 import { AppText } from "src/components/AppText/AppText";
 import { useStyles } from "src/hooks/useStyles";
 
-export function SimulatorPanel({ phone }: SectionProps): ReactElement {
+export function SimulatorPanel({ phone, onOpenApp }: LauncherProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
     <ScrollView style={styles.panel} contentContainerStyle={styles.content}>
       <AppText variant="sectionTitle">Simulated phone {phone.phoneId}</AppText>
-      <LauncherSection phone={phone} />
+      <LauncherSection phone={phone} onOpenApp={onOpenApp} />
       <TimeSection phone={phone} />
       <PermissionsSection phone={phone} />
       <SampleDataSection phone={phone} />
