@@ -1,10 +1,12 @@
-import { isAnyOf } from "@reduxjs/toolkit";
+import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 
+import { hasBody } from "src/domain/thoughts";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
 import {
   selectHasPremium,
   selectIsEntitlementLoaded,
 } from "src/redux/entitlement/entitlementSlice";
+import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
 import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -50,6 +52,18 @@ const removePremiumBodiesOnLapse = addAppListener({
   effect: (_action, { dispatch }) => void dispatch(premiumBodiesRemoved()),
 });
 
+function isLockedResponse(action: UnknownAction): boolean {
+  return rangeReceived.match(action)
+    ? action.payload.thoughts.some((thought) => !hasBody(thought))
+    : thoughtReceived.match(action) && !hasBody(action.payload);
+}
+
+/** The cached entitlement is stale: it was refunded, or another user submitted its purchase. */
+const refreshEntitlementOnLockedResponse = addAppListener({
+  predicate: (action, state) => isLockedResponse(action) && selectHasPremium(state),
+  effect: (_action, { dispatch }) => dispatch(refreshEntitlement()),
+});
+
 /** Fetches thoughts that were saved on another device, or whose body a lapse removed. */
 const fetchSavedThoughtsOnChange = addAppListener({
   predicate: (action, state, previousState) =>
@@ -78,6 +92,7 @@ export function startThoughtListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch) => [
     dispatch(loadCacheAfterFirstFrame),
     dispatch(removePremiumBodiesOnLapse),
+    dispatch(refreshEntitlementOnLockedResponse),
     dispatch(writeCacheOnChange),
     dispatch(fetchSavedThoughtsOnChange),
   ];

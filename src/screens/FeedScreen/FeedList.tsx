@@ -6,7 +6,6 @@ import { screenContentStyle } from "src/components/Screen/Screen.styles";
 import type { ListedThought } from "src/domain/thoughts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
-import { useOpenThought } from "src/hooks/useOpenThought";
 import { selectIsOnline, selectToday } from "src/redux/device/deviceSlice";
 import { loadNextPage, refreshFeed } from "src/redux/thoughts/feedThunks";
 import {
@@ -19,10 +18,9 @@ import { FeedFooter } from "src/screens/FeedScreen/FeedFooter";
 import { ThoughtCard } from "src/screens/FeedScreen/ThoughtCard";
 import { useAppTheme } from "src/style/themes";
 
-export function FeedList(): ReactElement {
+export function FeedList({ onOpen }: { onOpen: (thoughtId: string) => void }): ReactElement {
   const { colors } = useAppTheme();
   const dispatch = useAppDispatch();
-  const openThought = useOpenThought();
   const thoughts = useAppSelector(selectFeedThoughts);
   const status = useAppSelector(selectFeedStatus);
   const isOnline = useAppSelector(selectIsOnline);
@@ -58,7 +56,7 @@ export function FeedList(): ReactElement {
     <FlatList
       aria-label="Latest thoughts"
       data={thoughts}
-      renderItem={({ item }) => <ThoughtCard summary={item} onOpen={openThought} />}
+      renderItem={({ item }) => <ThoughtCard summary={item} onOpen={onOpen} />}
       contentContainerStyle={screenContentStyle}
       windowSize={7}
       onViewableItemsChanged={trackVisibleThoughts}

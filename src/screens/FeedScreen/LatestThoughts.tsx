@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { ChipGroup } from "src/components/ChipGroup/ChipGroup";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useOpenThought } from "src/hooks/useOpenThought";
 import { useStyles } from "src/hooks/useStyles";
 import { selectFeedType, selectIsLibraryLoaded } from "src/redux/thoughts/thoughtSelectors";
 import { filterChanged } from "src/redux/thoughts/thoughtsSlice";
@@ -18,6 +19,8 @@ export function LatestThoughts(): ReactElement {
   const dispatch = useAppDispatch();
   const type = useAppSelector(selectFeedType);
   const isLoaded = useAppSelector(selectIsLibraryLoaded);
+  // Not in FeedList, which unmounts while a signed-out purchase changes the uid.
+  const openThought = useOpenThought();
 
   return (
     <>
@@ -30,7 +33,11 @@ export function LatestThoughts(): ReactElement {
         />
       </View>
       {/* The key makes each filter start at the top and request its own first page. */}
-      {isLoaded ? <FeedList key={type} /> : <LoadingState message="Loading thoughts…" />}
+      {isLoaded ? (
+        <FeedList key={type} onOpen={openThought} />
+      ) : (
+        <LoadingState message="Loading thoughts…" />
+      )}
     </>
   );
 }

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
+import { NO_ENTITLEMENT } from "contracts/entitlement";
 import { buildSavedThought, buildThought } from "test/builders";
-import { activatePremium, lapsePremium } from "test/premium";
+import { activatePremium, buildEntitlement, lapsePremium } from "test/premium";
 import { perform, press, restartApp } from "test/renderApp";
 import {
   delayNextResponse,
@@ -10,6 +11,7 @@ import {
   openFeed,
   openSaved,
   pullToRefresh,
+  renderAppWithThoughts,
   renderFeed,
 } from "test/thoughtLibrary";
 
@@ -39,6 +41,23 @@ describe("without premium", () => {
     expect(screen.getByLabelText("Morning").props.srcDoc).toContain(THOUGHT.body);
   });
 
+  it("opens the locked thought after a purchase that follows a sign-out", async () => {
+    const { phone } = await renderFeed([THOUGHT]);
+    phone.backend.setHandler("getEntitlement", () => NO_ENTITLEMENT);
+    await perform(() => phone.auth.signIn({ provider: "google", idToken: "user@example.com" }));
+    await perform(() => phone.auth.signOut());
+    let resolveVerification;
+    const verification = new Promise((resolve) => (resolveVerification = resolve));
+    phone.backend.setHandler("verifyPurchase", () => verification);
+    phone.backend.setHandler("getEntitlement", () => verification);
+    await press(LOCKED_CARD);
+
+    await press(/^Subscribe for/);
+    await perform(() => resolveVerification(buildEntitlement()));
+
+    expect(screen.getByLabelText("Morning").props.srcDoc).toContain(THOUGHT.body);
+  });
+
   it("stays in the feed if premium is granted after the Paywall was closed", async () => {
     const { phone } = await renderFeed([THOUGHT]);
     await press(LOCKED_CARD);
@@ -59,6 +78,26 @@ describe("with premium", () => {
     await openFeed();
 
     expect(screen.getByText(THOUGHT.body)).toBeVisible();
+  });
+
+  it("learns of a refund from a page that locks a thought", async () => {
+    const { phone } = await renderSubscriberFeed();
+    const refund = buildEntitlement({ premium: false, lapseReason: "refunded" });
+    phone.backend.setHandler("getEntitlement", () => refund);
+
+    await pullToRefresh();
+
+    expect(screen.getByRole("button", { name: LOCKED_CARD })).toBeVisible();
+  });
+
+  it("learns of a refund from a pushed thought that is locked", async () => {
+    const { phone } = await renderAppWithThoughts([THOUGHT], { tier: "premium" });
+    const refund = buildEntitlement({ premium: false, lapseReason: "refunded" });
+    phone.backend.setHandler("getEntitlement", () => refund);
+
+    await perform(() => phone.pushChannel.emitMessage({ thoughtId: THOUGHT.id }));
+
+    expect(screen.getByText("This thought is in the full library")).toBeVisible();
   });
 
   it("discards a response that was requested for the previous uid", async () => {
