@@ -37,21 +37,20 @@ function selectThoughtReminders(state: RootState): ThoughtReminder[] {
     .map(({ time, days }) => ({ time, days }));
 }
 
-function forgetRegistration(cache: RegistrationCache): AppThunk {
+/** Keeps `registeredUid` stored until `sendRequest` succeeds, so that a later launch can retry. */
+function removeRegistration(
+  cache: RegistrationCache,
+  registeredUid: string,
+  sendRequest: () => Promise<unknown>,
+): AppThunk {
   return async (_dispatch, _getState, { database }) => {
-    cache.uid = null;
+    // Clearing local data removes the document.
+    await database.documents.write(REGISTERED_UID_DOCUMENT, registeredUid);
+    // The server may apply a request whose response is lost.
     cache.requestJson = undefined;
+    await sendRequest();
+    cache.uid = null;
     await database.documents.remove(REGISTERED_UID_DOCUMENT);
-  };
-}
-
-/** The app can no longer call the server as `previousUid`, so it invalidates the token instead. */
-function invalidateToken(cache: RegistrationCache, previousUid: string): AppThunk {
-  return async (dispatch, _getState, { database, pushChannel }) => {
-    // Restores the document after local data was cleared, so that a later launch can retry.
-    await database.documents.write(REGISTERED_UID_DOCUMENT, previousUid);
-    await limitToTimeout(pushChannel.unregister(), TOKEN_TIMEOUT_MS);
-    await dispatch(forgetRegistration(cache));
   };
 }
 
@@ -86,14 +85,17 @@ function unregisterInstallation(): AppThunk<Promise<null>> {
 
 /** Brings the server's registration in line with the state. Run one call at a time. */
 export function updateRegistration(cache: RegistrationCache): AppThunk {
-  return async (dispatch, getState, { database }) => {
+  return async (dispatch, getState, { database, pushChannel }) => {
     if (cache.uid === undefined) {
       const { value } = await database.documents.read(REGISTERED_UID_DOCUMENT);
       cache.uid = value ?? null;
     }
     const uid = selectAuthUser(getState())?.uid;
     if (cache.uid !== null && cache.uid !== uid) {
-      await dispatch(invalidateToken(cache, cache.uid));
+      // The app can no longer call the server as `cache.uid`, so it invalidates the token instead.
+      const invalidateToken = (): Promise<void> =>
+        limitToTimeout(pushChannel.unregister(), TOKEN_TIMEOUT_MS);
+      await dispatch(removeRegistration(cache, cache.uid, invalidateToken));
     }
     if (uid === undefined || !selectAreRemindersLoaded(getState())) {
       return;
@@ -105,8 +107,7 @@ export function updateRegistration(cache: RegistrationCache): AppThunk {
         await dispatch(registerInstallation(cache, uid));
       }
     } else if (isRegistered) {
-      await dispatch(unregisterInstallation());
-      await dispatch(forgetRegistration(cache));
+      await dispatch(removeRegistration(cache, uid, () => dispatch(unregisterInstallation())));
     }
   };
 }

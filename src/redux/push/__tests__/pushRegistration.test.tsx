@@ -4,9 +4,12 @@ import { ALL_WEEKDAYS } from "contracts/fields";
 import { registerInstallationRequestSchema } from "contracts/push";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { signOut } from "src/redux/account/signOut";
+import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import { clearLocalData } from "src/redux/localData/clearLocalData";
 import { SIGN_OUT_TIMEOUT_MS, TOKEN_TIMEOUT_MS } from "src/redux/push/pushRegistration";
 import { registrationRequested, selectHasRegistrationFailed } from "src/redux/push/pushSlice";
 import { patchRows } from "src/redux/rows/writeRows";
+import { BackendError } from "src/services/backend/BackendClient";
 import { buildReminder, TEST_INSTALLATION_ID } from "test/builders";
 import { launchHeadlessApp, runAndSettle } from "test/headlessApp";
 import { cacheEntitlement } from "test/premium";
@@ -16,13 +19,16 @@ async function createPhone() {
   const phone = await createTestPhone({
     reminders: [buildReminder({ id: "thought", type: "thought" })],
   });
-  const server = { registration: null, registrationCount: 0 };
+  const server = { registration: null, registrationCount: 0, isReachable: true };
   phone.backend.setHandler("registerInstallation", (request) => {
     server.registration = v.parse(registerInstallationRequestSchema, request);
     server.registrationCount += 1;
     return null;
   });
   phone.backend.setHandler("unregisterInstallation", () => {
+    if (!server.isReachable) {
+      throw new BackendError("unreachable");
+    }
     server.registration = null;
     return null;
   });
@@ -102,6 +108,32 @@ it("unregisters when the last thought reminder is turned off", async () => {
   const { server, store } = await launchSubscriber();
 
   await runAndSettle(() => store.dispatch(patchRows("reminders", ["thought"], { enabled: false })));
+
+  expect(server.registration).toBeNull();
+});
+
+it("registers again after an unregistration whose response was lost", async () => {
+  const { phone, server, store } = await launchSubscriber();
+  phone.backend.setHandler("unregisterInstallation", () => {
+    server.registration = null;
+    throw new BackendError("timeout");
+  });
+  await runAndSettle(() => store.dispatch(patchRows("reminders", ["thought"], { enabled: false })));
+
+  await runAndSettle(() => store.dispatch(patchRows("reminders", ["thought"], { enabled: true })));
+
+  expect(server.registration).not.toBeNull();
+});
+
+it("unregisters at the next launch if it failed after local data was cleared", async () => {
+  const { phone, server, store, stopListeners } = await launchSubscriber();
+  server.isReachable = false;
+  await runAndSettle(() => store.dispatch(clearLocalData()));
+  await runAndSettle(() => store.dispatch(firstFrameRendered()));
+  stopListeners();
+
+  server.isReachable = true;
+  await launchHeadlessApp(phone);
 
   expect(server.registration).toBeNull();
 });
