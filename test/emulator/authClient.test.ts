@@ -99,6 +99,18 @@ describe("sessions", () => {
     expect(await authClient.signInAnonymously()).toEqual(user);
   });
 
+  it("does not replace a sign-in that is still pending with an anonymous one", async () => {
+    const authClient = createAuthClient();
+
+    const [user, concurrentUser] = await Promise.all([
+      authClient.signIn(buildCredential("google")),
+      authClient.signInAnonymously(),
+    ]);
+
+    expect(concurrentUser).toEqual(user);
+    expect(await authClient.getCurrentUser()).toEqual(user);
+  });
+
   it("notifies a listener of the restored state, a sign-in and a sign-out", async () => {
     const authClient = createAuthClient();
     const listener = jest.fn();

@@ -25,6 +25,7 @@ import {
   type SignInCredential,
   type SignInProvider,
 } from "src/services/auth/AuthClient";
+import { createTaskQueue } from "src/services/database/taskQueue";
 
 const PROVIDERS_BY_FIREBASE_ID: Record<string, SignInProvider> = {
   "apple.com": "apple",
@@ -87,6 +88,9 @@ export function createFirebaseAuthClient(
   auth: Auth,
   emailLinkSettings: Omit<ActionCodeSettings, "handleCodeInApp">,
 ): AuthClient {
+  // The SDK keeps the sign-in that finishes last, so an anonymous one could replace an account.
+  const enqueueSignIn = createTaskQueue();
+
   async function getRestoredUser(): Promise<User | null> {
     await auth.authStateReady();
     return auth.currentUser;
@@ -111,22 +115,24 @@ export function createFirebaseAuthClient(
         return false;
       }
     },
-    async signIn(credential) {
-      const { user } = await translateErrors(() =>
-        credential.provider === "email"
-          ? signInWithEmailLink(auth, credential.email, credential.link)
-          : signInWithCredential(auth, toFirebaseCredential(credential)),
-      );
-      return toAuthUser(user);
-    },
-    async signInAnonymously() {
-      const currentUser = await getRestoredUser();
-      if (currentUser) {
-        return toAuthUser(currentUser);
-      }
-      const { user } = await translateErrors(() => signInAnonymously(auth));
-      return toAuthUser(user);
-    },
+    signIn: (credential) =>
+      enqueueSignIn(async () => {
+        const { user } = await translateErrors(() =>
+          credential.provider === "email"
+            ? signInWithEmailLink(auth, credential.email, credential.link)
+            : signInWithCredential(auth, toFirebaseCredential(credential)),
+        );
+        return toAuthUser(user);
+      }),
+    signInAnonymously: () =>
+      enqueueSignIn(async () => {
+        const currentUser = await getRestoredUser();
+        if (currentUser) {
+          return toAuthUser(currentUser);
+        }
+        const { user } = await translateErrors(() => signInAnonymously(auth));
+        return toAuthUser(user);
+      }),
     async reauthenticate(credential) {
       const user = await getRestoredUser();
       if (!user) {
