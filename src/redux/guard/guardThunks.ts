@@ -65,13 +65,25 @@ export function saveGuardedApps(
     const removedIds = savedApps
       .map(({ id }) => id)
       .filter((savedId) => !inputs.some(({ id }) => id === savedId));
+    const changedInputs = inputs.filter(
+      ({ id, enabled, waitSeconds, unlockWindowMin }) =>
+        !savedApps.some(
+          (app) =>
+            app.id === id &&
+            app.enabled === enabled &&
+            app.waitSeconds === waitSeconds &&
+            app.unlockWindowMin === unlockWindowMin,
+        ),
+    );
 
     await dispatch(updateSettings({ defaultGateTiming }));
     // Delete first, so that the number of shielded apps never exceeds the iOS limit in between.
     await dispatch(deleteRows("guardedApps", removedIds));
-    for (const input of inputs) {
+    for (const input of changedInputs) {
       // One write per row: after a partly failed batch, the state would lack rows that storage has.
       await dispatch(saveRows("guardedApps", [input]));
     }
+    // Choosing the same apps again changes no row, but clears the status's `hasInvalidTokens`.
+    await dispatch(configureGuard());
   };
 }

@@ -96,6 +96,19 @@ describe("on iOS", () => {
     expect(getShieldedTokens(phone)).toEqual([INSTAGRAM]);
   });
 
+  it("reports a working gate after the same apps are chosen again", async () => {
+    const phone = await createTestPhone({ platform: "ios", guardedApps: [buildGuardedApp()] });
+    phone.gateGuard.state.set({ hasInvalidTokens: true });
+    phone.systemUi.pickApps.mockResolvedValue([INSTAGRAM]);
+    await launchApp(phone);
+    await press("Choose your apps again");
+    await press("Choose your apps again");
+
+    await press("Save");
+
+    expect(screen.getByRole("button", { name: "1 app guarded" })).toBeOnTheScreen();
+  });
+
   it("refuses more than 50 apps", async () => {
     const phone = await renderWithoutApps({ platform: "ios" });
     phone.components.AppTokenLabel = () => null;
@@ -164,6 +177,19 @@ it("keeps the selection after a failed write, and saves it on Retry", async () =
   await press("Retry");
 
   expect(await phone.readStoredRows("guardedApps")).toHaveLength(1);
+});
+
+it("writes only the row of the app that changed", async () => {
+  const guardedApps = [buildGuardedApp(), buildGuardedApp({ label: "News" })];
+  const phone = await renderApp({ guardedApps });
+  await press("2 apps guarded");
+  await press("Guard News", "switch");
+  phone.storage.writtenEntries = [];
+
+  await press("Save");
+
+  const rowEntries = phone.storage.writtenEntries.filter(([key]) => key.includes(":row:"));
+  expect(rowEntries).toHaveLength(1);
 });
 
 it("asks before unsaved changes are discarded", async () => {
