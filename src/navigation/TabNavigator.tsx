@@ -1,3 +1,4 @@
+import { AppText } from "src/components/AppText/AppText";
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -11,8 +12,6 @@ import { JournalScreen } from "src/screens/JournalScreen/JournalScreen";
 import { PrayerScreen } from "src/screens/PrayerScreen/PrayerScreen";
 import { SettingsScreen } from "src/screens/SettingsScreen/SettingsScreen";
 import { size } from "src/style/layout";
-import { useAppTheme } from "src/style/themes";
-import { typography } from "src/style/typography";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
@@ -25,7 +24,6 @@ const TAB_ICONS: Record<keyof TabParamList, { active: IconName; inactive: IconNa
 };
 
 export function TabNavigator(): ReactElement {
-  const { colors } = useAppTheme();
   const insets = useSafeAreaInsets();
   useNotificationNavigation();
 
@@ -34,10 +32,16 @@ export function TabNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         headerShown: false,
         tabBarAccessibilityLabel: route.name,
-        tabBarActiveTintColor: colors.accent,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarAllowFontScaling: false,
-        tabBarLabelStyle: typography.tab,
+        tabBarLabelPosition: "below-icon",
+        tabBarLabel: ({ focused }) => (
+          <AppText
+            variant="tab"
+            color={focused ? "accent" : "textSecondary"}
+            allowFontScaling={false}
+          >
+            {route.name}
+          </AppText>
+        ),
         tabBarStyle: { height: size.button + insets.bottom },
         tabBarIcon: ({ focused }) => (
           <Icon

@@ -8,6 +8,7 @@ export const fontFamily = {
 
 export const typography = {
   screenTitle: { fontFamily: fontFamily.serifMedium, fontSize: 32, lineHeight: 38 },
+  compactTitle: { fontFamily: fontFamily.serifMedium, fontSize: 24, lineHeight: 30 },
   /** The Gate's verse and a prayer step. */
   display: { fontFamily: fontFamily.serif, fontSize: 29, lineHeight: 37 },
   verse: { fontFamily: fontFamily.serif, fontSize: 23, lineHeight: 30 },
@@ -22,6 +23,7 @@ export const typography = {
   bodyStrong: { fontSize: 16, lineHeight: 23, fontWeight: "600" },
   secondary: { fontSize: 14, lineHeight: 20 },
   label: { fontSize: 14, lineHeight: 20, fontWeight: "600" },
+  badge: { fontSize: 12, lineHeight: 16, fontWeight: "600" },
   caption: {
     fontSize: 12,
     lineHeight: 16,

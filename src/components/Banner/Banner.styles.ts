@@ -16,7 +16,9 @@ export const createStyles = ({ colors }: AppTheme) =>
       borderRadius: radius.md,
       backgroundColor: colors.accentSoft,
     },
+    errorBanner: { backgroundColor: colors.dangerSoft },
     content: { flexDirection: "row", flexShrink: 1, gap: spacing.sm, paddingBottom: spacing.sm },
+    shortContent: { flexBasis: "55%", flexGrow: 1 },
     message: { flexShrink: 1 },
-    action: { marginLeft: "auto", marginRight: -spacing.md, marginTop: -spacing.sm },
+    action: { flexShrink: 1, marginLeft: "auto", marginRight: -spacing.md, marginTop: -spacing.sm },
   });

@@ -1,3 +1,4 @@
+import { useFontScale } from "src/hooks/useFontScale";
 import { type ReactElement, useEffect } from "react";
 import { AccessibilityInfo, View } from "react-native";
 
@@ -16,6 +17,9 @@ const TONES: Record<Tone, { icon: IconName; color: ColorName }> = {
   error: { icon: "alert-circle", color: "danger" },
 };
 
+/** At the default text size, a message up to this length wraps beside its action. */
+const MAX_SHORT_MESSAGE_LENGTH = 60;
+
 export interface ActionProps {
   title: string;
   onPress: () => void;
@@ -30,6 +34,7 @@ interface Props {
 
 export function Banner({ message, tone = "info", icon, action }: Props): ReactElement {
   const styles = useStyles(createStyles);
+  const isShort = message.length * useFontScale() ** 2 <= MAX_SHORT_MESSAGE_LENGTH;
 
   useEffect(() => {
     if (tone === "error") {
@@ -38,8 +43,8 @@ export function Banner({ message, tone = "info", icon, action }: Props): ReactEl
   }, [message, tone]);
 
   return (
-    <View style={styles.banner}>
-      <View style={styles.content}>
+    <View style={[styles.banner, tone === "error" && styles.errorBanner]}>
+      <View style={[styles.content, isShort && styles.shortContent]}>
         <Icon name={icon ?? TONES[tone].icon} color={TONES[tone].color} />
         <AppText
           role={tone === "error" ? "alert" : undefined}

@@ -5,6 +5,6 @@ import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    choices: { gap: spacing.sm, marginTop: spacing.md },
+    choices: { gap: spacing.sm, marginTop: spacing.sm },
     dangerChoice: { borderWidth: size.border, borderColor: colors.danger },
   });

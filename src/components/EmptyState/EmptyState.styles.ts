@@ -11,6 +11,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
-  title: { marginTop: spacing.md },
+  message: { alignSelf: "stretch" },
+  title: { alignSelf: "stretch", marginTop: spacing.md },
   action: { marginTop: spacing.md, paddingHorizontal: spacing.xxl },
 });

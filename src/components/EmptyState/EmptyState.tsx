@@ -29,7 +29,7 @@ export function EmptyState({ icon, title, message, action }: Props): ReactElemen
         {title}
       </AppText>
       {message && (
-        <AppText color="textSecondary" align="center">
+        <AppText color="textSecondary" align="center" style={styles.message}>
           {message}
         </AppText>
       )}

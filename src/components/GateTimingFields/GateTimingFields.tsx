@@ -1,3 +1,4 @@
+import { ListDivider } from "src/components/ListSection/ListDivider";
 import type { ReactElement } from "react";
 
 import { UNLOCK_WINDOW_MIN_RANGE, WAIT_SECONDS_RANGE } from "contracts/rows";
@@ -21,6 +22,7 @@ export function GateTimingFields({ timing, onChange }: Props): ReactElement {
         error={errors.waitSeconds}
         onChange={(waitSeconds) => onChange({ ...timing, waitSeconds })}
       />
+      <ListDivider />
       <Stepper
         label="Stay open for"
         unit="min"

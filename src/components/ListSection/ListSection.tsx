@@ -1,3 +1,4 @@
+import { ListDivider } from "src/components/ListSection/ListDivider";
 import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
@@ -27,7 +28,7 @@ export function ListSection({ title, footnote, children }: Props): ReactElement 
       <Card style={styles.card}>
         {rows.map((row, index) => (
           <Fragment key={row.key}>
-            {index > 0 && <View style={styles.divider} />}
+            {index > 0 && <ListDivider />}
             {row}
           </Fragment>
         ))}

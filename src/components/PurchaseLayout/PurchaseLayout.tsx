@@ -1,7 +1,6 @@
+import { useFontScale } from "src/hooks/useFontScale";
 import type { ReactElement, ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
 
-import { styles } from "src/components/PurchaseLayout/PurchaseLayout.styles";
 import { Screen } from "src/components/Screen/Screen";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 
@@ -15,13 +14,12 @@ interface Props {
 
 /** A Screen whose footer scrolls with the content where it would cover the prices and terms. */
 export function PurchaseLayout({ header, footer, children }: Props): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const isFooterFixed = !useIsCompactHeight() && fontScale <= MAX_FIXED_FOOTER_FONT_SCALE;
 
   return (
-    <Screen header={header} footer={isFooterFixed && footer}>
+    <Screen header={header} footer={footer} footerPosition={isFooterFixed ? "fixed" : "inline"}>
       {children}
-      {!isFooterFixed && <View style={styles.scrollingFooter}>{footer}</View>}
     </Screen>
   );
 }

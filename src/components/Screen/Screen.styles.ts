@@ -18,6 +18,15 @@ export const createStyles = ({ colors }: AppTheme) =>
     fill: { flex: 1 },
     header: { gap: spacing.sm, paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
     content: screenContentStyle,
+    bottomFade: {
+      position: "absolute",
+      left: 0,
+      right: 0,
+      bottom: 0,
+      height: spacing.lg,
+      pointerEvents: "none",
+    },
+    inlineFooter: { gap: spacing.sm, marginTop: "auto", paddingTop: spacing.sm },
     footer: {
       gap: spacing.sm,
       paddingHorizontal: spacing.xl,

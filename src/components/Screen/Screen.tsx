@@ -1,26 +1,41 @@
+import { useFontScale } from "src/hooks/useFontScale";
+import { BottomFade } from "src/components/Screen/BottomFade";
 import { TabBarLayoutContext } from "@react-navigation/bottom-tabs";
 import { type ReactElement, type ReactNode, use } from "react";
 import { KeyboardAvoidingView, ScrollView, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { createStyles } from "src/components/Screen/Screen.styles";
 import { useStyles } from "src/hooks/useStyles";
+
+/** Below this ratio of window height to font scale, a fixed footer would crowd out the content. */
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
 
 interface Props {
   /** Stays above the content; usually a ScreenHeader. */
   header?: ReactNode;
   /** Stays below the content and above the keyboard; usually the screen's filled button. */
   footer?: ReactNode;
+  /** `inline` scrolls the footer with the content, as very large text does in any case. */
+  footerPosition?: "fixed" | "inline";
   /** `scroll` wraps the children in a ScrollView with the screen margin. `fill` suits a list. */
   layout?: "scroll" | "fill";
   children: ReactNode;
 }
 
 /** Keeps a screen clear of the status bar, the home indicator and the keyboard. */
-export function Screen({ header, footer, layout = "scroll", children }: Props): ReactElement {
+export function Screen({
+  header,
+  footer,
+  footerPosition = "fixed",
+  layout = "scroll",
+  children,
+}: Props): ReactElement {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
+  const isCrowded = useSafeAreaFrame().height / useFontScale() < MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const isFooterInline = layout === "scroll" && (footerPosition === "inline" || isCrowded);
 
   return (
     <View
@@ -32,14 +47,18 @@ export function Screen({ header, footer, layout = "scroll", children }: Props): 
       {/* Android needs the padding too: an edge-to-edge window is not resized by the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         {header && <View style={styles.header}>{header}</View>}
-        {layout === "scroll" ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        <View style={styles.fill}>
+          {layout === "scroll" ? (
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+              {children}
+              {footer && isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {!isAboveTabBar && <BottomFade />}
+        </View>
+        {footer && !isFooterInline && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>
   );

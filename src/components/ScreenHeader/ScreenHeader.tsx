@@ -1,3 +1,4 @@
+import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -7,15 +8,20 @@ import { styles } from "src/components/ScreenHeader/ScreenHeader.styles";
 
 interface Props {
   title?: string;
-  /** Adds a row with a Back button above the title. */
+  /** Adds a Back button above the title, or before it on a short screen. */
   onBack?: () => void;
   /** Buttons at the end of the top row. */
   actions?: ReactNode;
 }
 
 export function ScreenHeader({ title, onBack, actions }: Props): ReactElement {
+  const isBesideBack = useIsCompactHeight() && onBack !== undefined;
   const heading = title && (
-    <AppText role="heading" variant="screenTitle" style={styles.title}>
+    <AppText
+      role="heading"
+      variant={isBesideBack ? "compactTitle" : "screenTitle"}
+      style={styles.title}
+    >
       {title}
     </AppText>
   );
@@ -34,9 +40,10 @@ export function ScreenHeader({ title, onBack, actions }: Props): ReactElement {
         ) : (
           heading
         )}
+        {isBesideBack && heading}
         <View style={styles.actions}>{actions}</View>
       </View>
-      {onBack && heading}
+      {onBack && !isBesideBack && heading}
     </View>
   );
 }

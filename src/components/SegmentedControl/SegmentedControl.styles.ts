@@ -3,13 +3,17 @@ import { StyleSheet } from "react-native";
 import { radius, size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
-export const createStyles = ({ colors }: AppTheme) =>
+export const createStyles = ({ colors, dark }: AppTheme) =>
   StyleSheet.create({
-    control: { flexDirection: "row", borderRadius: radius.md, backgroundColor: colors.accentSoft },
+    // Segments have equal widths, and wrap when large text needs more.
+    control: {
+      flexDirection: "row",
+      flexWrap: "wrap",
+      borderRadius: radius.md,
+      backgroundColor: dark ? colors.card : colors.accentSoft,
+    },
     target: {
       flexGrow: 1,
-      flexShrink: 1,
-      flexBasis: 0,
       minHeight: size.touchTarget,
       padding: spacing.xs,
     },
@@ -19,5 +23,5 @@ export const createStyles = ({ colors }: AppTheme) =>
       padding: spacing.xs,
       borderRadius: radius.sm,
     },
-    selectedSegment: { backgroundColor: colors.card },
+    selectedSegment: { backgroundColor: dark ? colors.border : colors.card },
   });

@@ -9,6 +9,7 @@ import { useStyles } from "src/hooks/useStyles";
 
 export function SegmentedControl<Value>(props: SelectionProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
+  const minWidth = `${Math.floor(100 / props.options.length)}%` as const;
   return (
     <View role="tablist" aria-label={props.label} style={styles.control}>
       {props.options.map(({ value, label }) => {
@@ -19,7 +20,7 @@ export function SegmentedControl<Value>(props: SelectionProps<Value>): ReactElem
             role="tab"
             aria-selected={isSelected}
             onPress={() => props.onChange(value)}
-            style={styles.target}
+            style={[styles.target, { minWidth }]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText variant="label" color={isSelected ? "text" : "textSecondary"} align="center">

@@ -14,7 +14,7 @@ export const createStyles = ({ colors }: AppTheme) =>
       backgroundColor: colors.card,
     },
     content: {
-      gap: spacing.sm,
+      gap: spacing.md,
       padding: spacing.xl,
       paddingTop: spacing.xxl,
       paddingBottom: spacing.md,

@@ -23,7 +23,7 @@ export function SheetPanel({ title, onDismiss, children }: SheetProps): ReactEle
         style={[styles.panel, { paddingBottom: insets.bottom }]}
       >
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="verse">
+          <AppText role="heading" variant="compactTitle">
             {title}
           </AppText>
           {children}

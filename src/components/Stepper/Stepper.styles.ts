@@ -13,7 +13,7 @@ export const createStyles = ({ colors }: AppTheme) =>
       alignItems: "center",
       justifyContent: "space-between",
     },
-    label: { flexShrink: 1 },
+    label: { flexGrow: 1, flexShrink: 1 },
     controls: {
       flexDirection: "row",
       alignItems: "center",

@@ -1,3 +1,4 @@
+import { useFontScale } from "src/hooks/useFontScale";
 import type { ReactElement } from "react";
 import { TextInput, View } from "react-native";
 
@@ -8,6 +9,8 @@ import { createStyles } from "src/components/Stepper/Stepper.styles";
 import { useStyles } from "src/hooks/useStyles";
 
 const MAX_DIGIT_COUNT = 3;
+/** With less room than this at the default text size, the controls move below the label. */
+const MIN_LABEL_WIDTH = 90;
 
 interface Props {
   label: string;
@@ -22,6 +25,7 @@ interface Props {
 
 export function Stepper({ label, unit, value, range, error, onChange }: Props): ReactElement {
   const styles = useStyles(createStyles);
+  const flexBasis = MIN_LABEL_WIDTH * useFontScale();
 
   function stepBy(step: number): void {
     onChange(Math.min(Math.max((value || 0) + step, range.minimum), range.maximum));
@@ -36,7 +40,7 @@ export function Stepper({ label, unit, value, range, error, onChange }: Props): 
   return (
     <View style={styles.field}>
       <View style={styles.row}>
-        <AppText style={styles.label}>{label}</AppText>
+        <AppText style={[styles.label, { flexBasis }]}>{label}</AppText>
         <View style={styles.controls}>
           <IconButton
             icon="remove-circle-outline"

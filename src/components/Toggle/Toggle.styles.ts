@@ -1,6 +1,5 @@
 import { StyleSheet } from "react-native";
 
-import { lightColors } from "src/style/colors";
 import { opacity, radius, size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
@@ -13,15 +12,18 @@ export const createStyles = ({ colors }: AppTheme) =>
     disabled: { opacity: opacity.disabled },
     track: {
       width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
-      padding: spacing.xxs,
+      padding: spacing.xxs - size.border,
+      borderWidth: size.border,
+      borderColor: colors.controlBorder,
       borderRadius: radius.pill,
-      backgroundColor: colors.controlBorder,
+      backgroundColor: colors.background,
     },
-    trackOn: { backgroundColor: colors.success },
+    trackOn: { borderColor: colors.success, backgroundColor: colors.success },
     thumb: {
       width: THUMB_SIZE,
       height: THUMB_SIZE,
       borderRadius: radius.pill,
-      backgroundColor: lightColors.card,
+      backgroundColor: colors.controlBorder,
     },
+    thumbOn: { backgroundColor: colors.card },
   });

@@ -7,6 +7,7 @@ import { useReduceMotion } from "src/hooks/useReduceMotion";
 import { useStyles } from "src/hooks/useStyles";
 
 const SLIDE_DURATION_MS = 140;
+const OFF_THUMB_SCALE = 0.7;
 
 interface Props {
   label: string;
@@ -20,6 +21,11 @@ export function Toggle({ label, isOn, onChange, disabled = false }: Props): Reac
   const duration = useReduceMotion() ? 0 : SLIDE_DURATION_MS;
   const thumbOffset = isOn ? THUMB_TRAVEL : 0;
   const [translateX] = useState(() => new Animated.Value(thumbOffset));
+
+  const scale = translateX.interpolate({
+    inputRange: [0, THUMB_TRAVEL],
+    outputRange: [OFF_THUMB_SCALE, 1],
+  });
 
   useEffect(() => {
     Animated.timing(translateX, { toValue: thumbOffset, duration, useNativeDriver: true }).start();
@@ -35,7 +41,9 @@ export function Toggle({ label, isOn, onChange, disabled = false }: Props): Reac
       style={[styles.target, disabled && styles.disabled]}
     >
       <View style={[styles.track, isOn && styles.trackOn]}>
-        <Animated.View style={[styles.thumb, { transform: [{ translateX }] }]} />
+        <Animated.View
+          style={[styles.thumb, isOn && styles.thumbOn, { transform: [{ translateX }, { scale }] }]}
+        />
       </View>
     </Touchable>
   );

@@ -5,6 +5,8 @@ import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
+    field: { gap: spacing.sm },
+    label: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
     week: {
       flexDirection: "row",
       alignSelf: "center",

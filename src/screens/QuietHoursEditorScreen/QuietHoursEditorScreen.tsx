@@ -7,7 +7,6 @@ import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { DateTimeRow } from "src/components/DateTimeRow/DateTimeRow";
 import { DiscardChangesGuard } from "src/components/DiscardChangesGuard/DiscardChangesGuard";
-import { FieldError } from "src/components/FieldError/FieldError";
 import { ListSection } from "src/components/ListSection/ListSection";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
@@ -92,11 +91,12 @@ export function QuietHoursEditorScreen({
           onChange={(endTime) => setRow({ ...row, endTime })}
         />
       </ListSection>
-      <AppText role="heading" variant="sectionTitle">
-        Starting on
-      </AppText>
-      <WeekdayPicker weekdayMask={row.days} onChange={(days) => setRow({ ...row, days })} />
-      <FieldError message={errors.days} />
+      <WeekdayPicker
+        label="Starting on"
+        error={errors.days}
+        weekdayMask={row.days}
+        onChange={(days) => setRow({ ...row, days })}
+      />
       {schedule && (
         <Button variant="danger" title="Remove these quiet hours" onPress={remove.run} />
       )}

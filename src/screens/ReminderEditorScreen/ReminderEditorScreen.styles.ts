@@ -5,5 +5,4 @@ import { spacing } from "src/style/layout";
 export const styles = StyleSheet.create({
   preview: { flexDirection: "row", alignItems: "center", gap: spacing.md },
   previewTexts: { flex: 1, gap: spacing.xxs },
-  daysTitle: { marginTop: spacing.sm, marginHorizontal: spacing.xs },
 });

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from "react";
 
-import { AppText } from "src/components/AppText/AppText";
 import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { ConfirmSheet } from "src/components/ConfirmSheet/ConfirmSheet";
@@ -24,7 +23,6 @@ import { useServices } from "src/hooks/useServices";
 import type { RootScreenProps } from "src/navigation/routes";
 import { saveReminder } from "src/redux/reminders/reminderThunks";
 import { deleteRows } from "src/redux/rows/writeRows";
-import { styles } from "src/screens/ReminderEditorScreen/ReminderEditorScreen.styles";
 import { ReminderPreview } from "src/screens/ReminderEditorScreen/ReminderPreview";
 import { useReminderForm } from "src/screens/ReminderEditorScreen/useReminderForm";
 
@@ -124,11 +122,12 @@ export function ReminderEditorScreen({
           }
         />
       </ListSection>
-      <AppText role="heading" variant="caption" color="textSecondary" style={styles.daysTitle}>
-        Days
-      </AppText>
-      <WeekdayPicker weekdayMask={draft.days} onChange={(days) => updateDraft({ days })} />
-      <FieldError message={errors.days} />
+      <WeekdayPicker
+        label="Days"
+        error={errors.days}
+        weekdayMask={draft.days}
+        onChange={(days) => updateDraft({ days })}
+      />
       {isConfirmingDelete && (
         <ConfirmSheet
           title="Delete this reminder?"

@@ -35,11 +35,14 @@ describe.each([
   ["lightColors", lightColors],
   ["darkColors", darkColors],
 ])("%s", (_name, colors) => {
-  it.each(["background", "card", "accentSoft"])("has 4.5:1 for text on %s", (surface) => {
-    expect(getMinContrast(listTextColors(colors), colors[surface])).toBeGreaterThan(
-      MIN_TEXT_CONTRAST,
-    );
-  });
+  it.each(["background", "card", "accentSoft", "dangerSoft"])(
+    "has 4.5:1 for text on %s",
+    (surface) => {
+      expect(getMinContrast(listTextColors(colors), colors[surface])).toBeGreaterThan(
+        MIN_TEXT_CONTRAST,
+      );
+    },
+  );
 
   it("has 4.5:1 for onPrimary on primary", () => {
     expect(getMinContrast([colors.onPrimary], colors.primary)).toBeGreaterThan(MIN_TEXT_CONTRAST);
