@@ -3,9 +3,11 @@ import { readFileSync } from "node:fs";
 import { initializeTestEnvironment } from "@firebase/rules-unit-testing";
 import { setLogLevel } from "firebase/firestore";
 
+import { TABLE_NAMES } from "contracts/rows";
+
 const DOCUMENT_PATHS = [
   "users/owner",
-  "users/owner/rows/journalEntries_entry",
+  ...TABLE_NAMES.map((table) => `users/owner/rows/${table}_id`),
   "users/owner/installations/phone",
   "users/owner/pushHistory/thoughts",
   "entitlements/owner",

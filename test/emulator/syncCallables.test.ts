@@ -1,5 +1,6 @@
 import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
 import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { buildGateSchedule, buildPrayerRequest } from "test/builders";
 import { firestore } from "test/emulator/support/admin";
 import {
   createAnonymousClient,
@@ -63,6 +64,36 @@ describe("a deleted user's unexpired token", () => {
 
     await expect(response).rejects.toHaveProperty("code", "account-deleted");
     expect(await firestore.doc(`users/${client.uid}`).listCollections()).toEqual([]);
+  });
+});
+
+describe.each([
+  ["prayerRequests", buildPrayerRequest({ id: "row" })],
+  ["gateSchedules", buildGateSchedule({ id: "row" })],
+])("a row of %s", (table, row) => {
+  async function createOwner() {
+    const owner = await createSignedInClient();
+    await push(owner, [{ table, row, unconfirmedEdits: [] }]);
+    return owner;
+  }
+
+  it("is not returned to another user", async () => {
+    await createOwner();
+    const otherUser = await createSignedInClient();
+
+    const { rows } = await otherUser.call("syncPull", PULL_REQUEST);
+
+    expect(rows).toEqual([]);
+  });
+
+  it("is unchanged after another user deletes the same id", async () => {
+    const owner = await createOwner();
+    const deletedRow = { ...row, deleted: true, serverVersion: 1, updatedAt: row.updatedAt + 1 };
+
+    await push(await createSignedInClient(), [{ table, row: deletedRow, unconfirmedEdits: [] }]);
+
+    const { rows } = await owner.call("syncPull", PULL_REQUEST);
+    expect(rows).toEqual([{ table, id: "row", row: { ...row, dirty: false, serverVersion: 1 } }]);
   });
 });
 
