@@ -1,5 +1,9 @@
 import { guardApps } from "test/e2e/support/gateSteps";
+import { addRequest } from "test/e2e/support/prayerSteps";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+
+/** One gate in three names a request, so this many gates name none with a probability of 1e-7. */
+const MAX_GATE_COUNT = 40;
 
 const openPhone = setUpBrowser();
 
@@ -34,6 +38,26 @@ it("leads the first gate with a prayer", async () => {
   await simulator.tap("Pray for 2 minutes");
 
   expect(await simulator.showsText(/Step 1 of/)).toBe(true);
+});
+
+it("names a prayer request at the gate", async () => {
+  const simulator = await turnOnOption("Pray for someone");
+  const { phone, tap, tapInPanel } = simulator;
+  await tap("Back");
+  await tap("Prayer", "tab");
+  await addRequest(simulator, "My sister");
+  await phone.getByRole("button", { name: /^My sister/ }).waitFor();
+  const prayer = phone.getByText(/I bring this to you now:\s+My sister/);
+
+  let isRequestShown = false;
+  for (let gateCount = 0; gateCount < MAX_GATE_COUNT && !isRequestShown; gateCount += 1) {
+    await tapInPanel("Instagram");
+    await phone.getByText("Before you open Instagram").waitFor();
+    isRequestShown = await prayer.isVisible();
+    await tap("Put phone down");
+  }
+
+  expect(isRequestShown).toBe(true);
 });
 
 it("explains a longer wait after a Continue", async () => {

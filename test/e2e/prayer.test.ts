@@ -1,3 +1,4 @@
+import { addRequest } from "test/e2e/support/prayerSteps";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
 
 const openSimulator = setUpBrowser();
@@ -7,13 +8,6 @@ async function openPrayerTab() {
   await simulator.tap("Skip");
   await simulator.tap("Prayer", "tab");
   return simulator;
-}
-
-async function addRequest({ phone, tap }, name) {
-  await tap(/^Prayer list/);
-  await tap("Add a person or need");
-  await phone.getByLabel("Person or need", { exact: true }).fill(name);
-  await tap("Save");
 }
 
 it("shows a finished session and its note in the Timeline (acceptance check 7)", async () => {
