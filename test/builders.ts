@@ -101,7 +101,7 @@ export function buildSavedThought(overrides = {}) {
 }
 
 export function buildSavedVerse(overrides = {}) {
-  return buildRow({ id: "Psalm.90.12", savedAt: Date.now() }, overrides);
+  return buildRow({ id: "Psalm.90.2", savedAt: Date.now() }, overrides);
 }
 
 const PUBLISHED_AT = Date.parse("2027-01-01T00:00:00Z");

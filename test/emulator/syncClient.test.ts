@@ -4,6 +4,7 @@ import { signOut } from "src/redux/account/signOut";
 import { detachFromDeletedAccount, mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
 import "test/emulator/support/admin";
 import { createSignedOutClient, createUniqueEmail } from "test/emulator/support/clients";
+import { waitUntil } from "test/emulator/support/waitUntil";
 import { createEmulatorDevice } from "test/sync/createEmulatorDevice";
 
 let email;
@@ -13,12 +14,6 @@ let tablet;
 async function syncInOrder(...devices) {
   for (const device of devices) {
     await device.sync();
-  }
-}
-
-async function waitUntil(isExpected) {
-  while (!isExpected()) {
-    await new Promise((resolve) => setTimeout(resolve, 50));
   }
 }
 

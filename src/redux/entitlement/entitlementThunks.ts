@@ -7,12 +7,9 @@ import {
   selectEntitlement,
   selectLastRefresh,
 } from "src/redux/entitlement/entitlementSlice";
-import {
-  fetchEntitlement,
-  type FetchResult,
-  logUnexpectedError,
-} from "src/redux/entitlement/fetchEntitlement";
+import { fetchEntitlement, type FetchResult } from "src/redux/entitlement/fetchEntitlement";
 import type { AppThunk, Dependencies } from "src/redux/storeTypes";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 import type { StoreTransaction } from "src/services/storeBilling/StoreBilling";
 
 export function loadEntitlement(): AppThunk {

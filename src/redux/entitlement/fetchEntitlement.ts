@@ -1,10 +1,9 @@
 import type { Entitlement } from "contracts/entitlement";
 import type { RefreshStatus } from "src/domain/entitlementRefresh";
 import type { Dependencies } from "src/redux/storeTypes";
-import { AuthError } from "src/services/auth/AuthClient";
 import { BackendError } from "src/services/backend/BackendClient";
-import type { Logger } from "src/services/logger/Logger";
-import { StoreBillingError, type StoreTransaction } from "src/services/storeBilling/StoreBilling";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
+import type { StoreTransaction } from "src/services/storeBilling/StoreBilling";
 
 export interface FetchResult {
   /** The user for whom the requests were sent. */
@@ -12,17 +11,6 @@ export interface FetchResult {
   /** Null if the server gave no answer. */
   entitlement: Entitlement | null;
   status: RefreshStatus;
-}
-
-/** Logs `error` unless it only means that the device is offline or has no usable store. */
-export function logUnexpectedError(logger: Logger, error: unknown): void {
-  const hasCode =
-    error instanceof AuthError ||
-    error instanceof BackendError ||
-    error instanceof StoreBillingError;
-  if (!hasCode || !["unreachable", "storeUnreachable", "notAllowed"].includes(error.code)) {
-    logger.logError(error);
-  }
 }
 
 async function verifyTransactions(

@@ -1,9 +1,9 @@
 import { hasPremium } from "contracts/entitlement";
 import type { ProductId } from "contracts/storeProducts";
 import { submitTransactions } from "src/redux/entitlement/entitlementThunks";
-import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { Logger } from "src/services/logger/Logger";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 import {
   StoreBillingError,
   type StoreBillingErrorCode,

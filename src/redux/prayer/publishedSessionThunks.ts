@@ -14,7 +14,8 @@ import {
   sessionRefreshChanged,
 } from "src/redux/prayer/publishedSessionsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
-import { type BackendClient, BackendError } from "src/services/backend/BackendClient";
+import type { BackendClient } from "src/services/backend/BackendClient";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 
 const REFRESH_INTERVAL_MS = 60 * MINUTE_MS;
 
@@ -63,9 +64,7 @@ export function refreshPublishedSessions(): AppThunk {
     };
     dispatch(sessionRefreshChanged({ ...refresh, status: "loading" }));
     const published = await fetchPublishedSessions(backendClient).catch((error: unknown) => {
-      if (!(error instanceof BackendError && error.code === "unreachable")) {
-        logger.logError(error);
-      }
+      logUnexpectedError(logger, error);
       return null;
     });
     if (selectLatestSessionRefresh(getState())?.id !== refresh.id) {

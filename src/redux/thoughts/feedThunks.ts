@@ -3,10 +3,10 @@ import { nanoid } from "@reduxjs/toolkit";
 import { compareThoughts, type ThoughtCursor } from "contracts/library";
 import type { ListedThought } from "src/domain/thoughts";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
-import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectAccessKey } from "src/redux/thoughts/thoughtSelectors";
 import { feedRequested, feedRequestFailed, rangeReceived } from "src/redux/thoughts/thoughtsSlice";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 
 /** Requests one page after `startCursor`, and further pages while `needsPageAfter` is true. */
 function loadRange(

@@ -7,7 +7,6 @@ import {
   selectIsEntitlementLoaded,
 } from "src/redux/entitlement/entitlementSlice";
 import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
-import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
@@ -28,6 +27,7 @@ import {
   loadThoughtCache,
   writeThoughtCache,
 } from "src/redux/thoughts/thoughtThunks";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 const loadCacheAfterFirstFrame = addAppListener({

@@ -3,9 +3,9 @@ import { useEffect, useReducer, useState } from "react";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
-import { logUnexpectedError } from "src/redux/entitlement/fetchEntitlement";
 import { selectAccessKey } from "src/redux/thoughts/thoughtSelectors";
 import { fetchThought } from "src/redux/thoughts/thoughtThunks";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 
 interface ThoughtRequest {
   /** Whether the latest request has settled. A success unmounts the caller. */

@@ -48,7 +48,7 @@ it("reports a failed save", async () => {
 it("orders thoughts and verses by savedAt, latest first", async () => {
   await renderFeed([THOUGHT], {
     savedThoughts: [buildSavedRow({ savedAt: 1 })],
-    savedVerses: [buildSavedVerse({ id: "Psalm.90.2", savedAt: 2 })],
+    savedVerses: [buildSavedVerse({ savedAt: 2 })],
   });
 
   await openSaved();
@@ -59,7 +59,7 @@ it("orders thoughts and verses by savedAt, latest first", async () => {
 it("filters by verses", async () => {
   await renderFeed([THOUGHT], {
     savedThoughts: [buildSavedRow()],
-    savedVerses: [buildSavedVerse({ id: "Psalm.90.2" })],
+    savedVerses: [buildSavedVerse()],
   });
   await openSaved();
 
