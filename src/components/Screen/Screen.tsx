@@ -49,7 +49,11 @@ export function Screen({
         {header && <View style={styles.header}>{header}</View>}
         <View style={styles.fill}>
           {layout === "scroll" ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              keyboardDismissMode="interactive"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
               {footer && isFooterInline && <View style={styles.inlineFooter}>{footer}</View>}
             </ScrollView>

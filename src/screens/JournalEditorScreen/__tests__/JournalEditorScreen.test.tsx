@@ -1,4 +1,5 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 
 import starterThoughts from "src/generated/starterThoughts.json";
 import { buildJournalEntry } from "test/builders";
@@ -29,6 +30,16 @@ async function saveAnsweredPrayer(prayedSince: string, answeredOn: string) {
   await press("Save");
   return phone;
 }
+
+it("lets a drag close the keyboard, which has no Done key in a multiline field", async () => {
+  await openNewEntry();
+
+  const scrollView = screen
+    .UNSAFE_getAllByType(ScrollView)
+    .find((view) => within(view).queryByLabelText("Entry"));
+
+  expect(scrollView.props.keyboardDismissMode).toBe("interactive");
+});
 
 describe("saving", () => {
   it("lists a new entry after Save", async () => {
