@@ -157,6 +157,7 @@ function createPlugins(environment: Environment, appId: string): Plugins {
     ],
     ...createGoogleSignInPlugins(environment.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID),
     "./plugins/withAndroidStorage.ts",
+    "./plugins/withOnDemandPushToken.ts",
     ["./plugins/withGateExtensions.ts", { appGroup: environment.APP_GROUP ?? `group.${appId}` }],
   ];
 }

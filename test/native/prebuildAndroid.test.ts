@@ -111,6 +111,12 @@ describe("the generated Android app", () => {
     expect(readAndroidFile("app/build.gradle")).toContain("com.google.gms.google-services");
   });
 
+  it("requests no FCM token at launch", () => {
+    expect(
+      Manifest.getMainApplicationMetaDataValue(appManifest, "firebase_messaging_auto_init_enabled"),
+    ).toBe("false");
+  });
+
   it("has a monochrome launcher icon", () => {
     expect(readAndroidFile("app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml")).toContain(
       "<monochrome",

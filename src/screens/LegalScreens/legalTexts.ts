@@ -33,7 +33,6 @@ export const PRIVACY_POLICY: LegalText = {
       heading: "Without an account",
       paragraphs: [
         "Doorpost asks its server for thoughts and prayer sessions, even when you’re signed out. The server runs on Google’s Firebase, which receives and may log your IP address, your kind of device and what was requested.",
-        "On Android, Google’s messaging service may also give this installation an identifier for notifications.",
       ],
     },
     {
@@ -48,7 +47,7 @@ export const PRIVACY_POLICY: LegalText = {
       heading: "If you subscribe",
       paragraphs: [
         "Apple or Google takes your payment, and Doorpost never sees your card. The server keeps the store’s purchase identifier, your plan and its status, and checks them with the store. If you’re signed out, they are kept under a random identifier.",
-        "For thought reminders, the server also keeps this phone’s notification token, platform and time zone, your reminder days and times, and which thoughts it has sent you. Apple or Google delivers them. Verse and prayer reminders come from the phone itself.",
+        "For thought reminders, the server also keeps this phone’s notification token, platform and time zone, your reminder days and times, and which thoughts it has sent you. Apple or Google delivers them, and gives this installation an identifier for that only once you turn one on. Verse and prayer reminders come from the phone itself.",
       ],
     },
     {
