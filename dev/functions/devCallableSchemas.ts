@@ -15,7 +15,7 @@ export const fakeSubscriptionSchema = v.strictObject({
 });
 export type FakeSubscription = v.InferOutput<typeof fakeSubscriptionSchema>;
 
-export const listFakePushesRequestSchema = v.strictObject({ token: v.string() });
+export const runThoughtRemindersRequestSchema = v.strictObject({ token: v.string() });
 
 export const fakePushSchema = v.object({
   platform: v.picklist(PUSH_PLATFORMS),

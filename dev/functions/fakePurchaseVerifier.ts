@@ -21,7 +21,8 @@ export async function saveFakeSubscription(subscription: FakeSubscription): Prom
   const { purchaseToken } = subscription;
   await getSubscriptionDocument(purchaseToken).set(subscription);
   const holders = await getEntitlementCollection().where("purchaseId", "==", purchaseToken).get();
-  await Promise.all(holders.docs.map(({ ref }) => ref.update({ nextCheckAt: 0 })));
+  // runThoughtReminders can leave checkedAt in the future, which would discard the new answer.
+  await Promise.all(holders.docs.map(({ ref }) => ref.update({ checkedAt: 0, nextCheckAt: 0 })));
 }
 
 /**

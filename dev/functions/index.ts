@@ -9,11 +9,7 @@ import { createListPrayerSessions } from "functions/src/listPrayerSessions";
 import { createListThoughts } from "functions/src/listThoughts";
 import { createVerifyPurchase } from "functions/src/verifyPurchase";
 
-export {
-  listFakePushes,
-  runThoughtReminders,
-  setFakeSubscription,
-} from "dev/functions/devCallables";
+export { runThoughtReminders, setFakeSubscription } from "dev/functions/devCallables";
 export { registerInstallation } from "functions/src/registerInstallation";
 export { syncPull } from "functions/src/syncPull";
 export { syncPush } from "functions/src/syncPush";

@@ -5,10 +5,10 @@ import { DOORPOST } from "dev/fakes/fakeAppLifecycle";
 import {
   PanelButton,
   PanelSection,
-  PanelSwitch,
   PanelText,
   type SectionProps,
 } from "dev/simulator/panel/PanelControls";
+import { ThoughtPushControls } from "dev/simulator/panel/ThoughtPushControls";
 import { useObservableState } from "dev/simulator/useObservableState";
 import { formatCount, formatDate } from "src/domain/formatting";
 import type { PlannedNotification } from "src/domain/reminderPlan";
@@ -25,9 +25,8 @@ function describeNotification(
 }
 
 export function NotificationsSection({ phone }: SectionProps): ReactElement {
-  const { appLifecycle, backendClient, clock, logger, pushChannel, reminderScheduler } = phone;
+  const { appLifecycle, clock, reminderScheduler } = phone;
   const { pending, displayed } = useObservableState(reminderScheduler.state);
-  const { isRegistered, isFailing } = useObservableState(pushChannel.state);
   const { timeZone } = useObservableState(clock.state);
 
   function deliverNext(): void {
@@ -44,19 +43,6 @@ export function NotificationsSection({ phone }: SectionProps): ReactElement {
   function tapAtColdStart(): void {
     reminderScheduler.state.set({ tapsAtLaunch: true });
     location.reload();
-  }
-
-  async function emitPush(): Promise<void> {
-    const page = await backendClient.call("listThoughts", {
-      cursor: null,
-      type: null,
-      pageSize: 1,
-    });
-    const [thought] = [...page.thoughts, ...page.lockedThoughts];
-    if (thought) {
-      appLifecycle.showApp(DOORPOST);
-      pushChannel.emitMessage({ thoughtId: thought.id });
-    }
   }
 
   return (
@@ -77,16 +63,7 @@ export function NotificationsSection({ phone }: SectionProps): ReactElement {
           <PanelButton title="Tap it from a cold start" onPress={tapAtColdStart} />
         </>
       )}
-      <PanelText>Push token: {isRegistered ? "registered" : "none"}</PanelText>
-      <PanelButton
-        title="Emit a thought push and tap it"
-        onPress={() => void emitPush().catch((error: unknown) => logger.logError(error))}
-      />
-      <PanelSwitch
-        label="Push registration fails"
-        isOn={isFailing}
-        onChange={(isOn) => pushChannel.state.set({ isFailing: isOn })}
-      />
+      <ThoughtPushControls phone={phone} />
     </PanelSection>
   );
 }
