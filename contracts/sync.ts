@@ -89,7 +89,7 @@ export type PushResult = v.InferOutput<typeof pushResultSchema>;
  * The SDK attaches the token of whoever is signed in when the request leaves. If that user is not
  * `expectedUid`, the server refuses the request. The value grants no access.
  */
-const expectedUidSchema = v.optional(v.string());
+const expectedUidSchema = v.string();
 
 export const syncPushSchemas = {
   request: v.strictObject({

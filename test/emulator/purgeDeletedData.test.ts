@@ -16,7 +16,7 @@ function pushInThePast(rows, ageMs) {
 }
 
 async function pullRowContents() {
-  const { rows } = await client.call("syncPull", { lastPulledAt: null });
+  const { rows } = await client.call("syncPull", { expectedUid: client.uid, lastPulledAt: null });
   return rows.map(({ row }) => row);
 }
 

@@ -12,23 +12,28 @@ import { buildPushedEntries, buildPushedEntry, buildPushRequest } from "test/syn
 const PULL_REQUEST = { lastPulledAt: null };
 const PUSH_REQUEST = buildPushRequest([buildPushedEntry()]);
 
-function push({ functions }, rows, installationId = undefined) {
-  const request = buildPushRequest(rows, installationId);
+function push({ functions, uid }, rows, installationId = undefined) {
+  const request = { ...buildPushRequest(rows, installationId), expectedUid: uid };
   return createFirebaseBackendClient(functions).call("syncPush", request);
 }
 
-async function pullBodies({ functions }) {
-  const { rows } = await createFirebaseBackendClient(functions).call("syncPull", PULL_REQUEST);
+function pull({ functions, uid }) {
+  const request = { ...PULL_REQUEST, expectedUid: uid };
+  return createFirebaseBackendClient(functions).call("syncPull", request);
+}
+
+async function pullBodies(client) {
+  const { rows } = await pull(client);
   return rows.map(({ row }) => row.body);
 }
 
 describe.each([
-  ["syncPush", PUSH_REQUEST],
-  ["syncPull", PULL_REQUEST],
-  ["deleteAccount", { appleAuthorizationCode: null }],
-])("%s", (name, request) => {
+  ["syncPush", (expectedUid) => ({ ...PUSH_REQUEST, expectedUid })],
+  ["syncPull", (expectedUid) => ({ ...PULL_REQUEST, expectedUid })],
+  ["deleteAccount", () => ({ appleAuthorizationCode: null })],
+])("%s", (name, buildRequest) => {
   it("refuses a call without a token", async () => {
-    const response = createSignedOutClient().call(name, request);
+    const response = createSignedOutClient().call(name, buildRequest("uid"));
 
     await expect(response).rejects.toHaveProperty("code", "functions/unauthenticated");
   });
@@ -36,7 +41,7 @@ describe.each([
   it("refuses an anonymous token", async () => {
     const client = await createAnonymousClient();
 
-    const response = client.call(name, request);
+    const response = client.call(name, buildRequest(client.uid));
 
     await expect(response).rejects.toHaveProperty("code", "functions/permission-denied");
   });
@@ -45,22 +50,41 @@ describe.each([
     const [client, owner] = [await createSignedInClient(), await createSignedInClient()];
     await push(owner, [buildPushedEntry({ body: "owner" })]);
 
-    const response = client.call(name, { ...request, uid: owner.uid });
+    const response = client.call(name, { ...buildRequest(client.uid), uid: owner.uid });
 
     await expect(response).rejects.toHaveProperty("code", "functions/invalid-argument");
     expect(await pullBodies(owner)).toEqual(["owner"]);
   });
 });
 
-describe("a deleted user's unexpired token", () => {
-  it.each([
-    ["syncPush", PUSH_REQUEST],
-    ["syncPull", PULL_REQUEST],
-  ])("is refused by %s, which writes nothing", async (name, request) => {
+describe.each([
+  ["syncPush", PUSH_REQUEST],
+  ["syncPull", PULL_REQUEST],
+])("the account check of %s", (name, request) => {
+  it("refuses a request without expectedUid", async () => {
+    const client = await createSignedInClient();
+
+    const response = client.call(name, request);
+
+    await expect(response).rejects.toHaveProperty("code", "functions/invalid-argument");
+  });
+
+  it("refuses another user's uid as expectedUid", async () => {
+    const [client, owner] = [await createSignedInClient(), await createSignedInClient()];
+
+    const response = client.call(name, { ...request, expectedUid: owner.uid });
+
+    await expect(response).rejects.toHaveProperty("code", "functions/permission-denied");
+  });
+
+  it("refuses a deleted user's unexpired token and writes nothing", async () => {
     const client = await createSignedInClient();
     await client.call("deleteAccount", { appleAuthorizationCode: null });
 
-    const response = createFirebaseBackendClient(client.functions).call(name, request);
+    const response = createFirebaseBackendClient(client.functions).call(name, {
+      ...request,
+      expectedUid: client.uid,
+    });
 
     await expect(response).rejects.toHaveProperty("code", "account-deleted");
     expect(await firestore.doc(`users/${client.uid}`).listCollections()).toEqual([]);
@@ -81,7 +105,7 @@ describe.each([
     await createOwner();
     const otherUser = await createSignedInClient();
 
-    const { rows } = await otherUser.call("syncPull", PULL_REQUEST);
+    const { rows } = await pull(otherUser);
 
     expect(rows).toEqual([]);
   });
@@ -92,7 +116,7 @@ describe.each([
 
     await push(await createSignedInClient(), [{ table, row: deletedRow, unconfirmedEdits: [] }]);
 
-    const { rows } = await owner.call("syncPull", PULL_REQUEST);
+    const { rows } = await pull(owner);
     expect(rows).toEqual([{ table, id: "row", row: { ...row, dirty: false, serverVersion: 1 } }]);
   });
 });
@@ -102,9 +126,9 @@ describe("pushing and pulling", () => {
     const phone = await createSignedInClient();
     const tablet = await createSignedInClient(phone.email);
     const { table, row } = buildPushedEntry();
-    await phone.call("syncPush", PUSH_REQUEST);
+    await push(phone, [buildPushedEntry()]);
 
-    const { rows } = await tablet.call("syncPull", PULL_REQUEST);
+    const { rows } = await pull(tablet);
 
     expect(rows).toEqual([{ table, id: row.id, row: { ...row, dirty: false, serverVersion: 1 } }]);
   });

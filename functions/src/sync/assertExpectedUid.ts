@@ -1,7 +1,7 @@
 import { HttpsError } from "firebase-functions/https";
 
-export function assertExpectedUid(expectedUid: string | undefined, callerUid: string): void {
-  if (expectedUid !== undefined && expectedUid !== callerUid) {
+export function assertExpectedUid(expectedUid: string, callerUid: string): void {
+  if (expectedUid !== callerUid) {
     throw new HttpsError("permission-denied", "The ID token does not belong to expectedUid");
   }
 }

@@ -22,10 +22,9 @@ describe("createDeviceFirebaseClients", () => {
     const { authClient, backendClient } = createDeviceFirebaseClients();
 
     expect(await authClient.getCurrentUser()).toBeNull();
-    await expect(backendClient.call("syncPull", { lastPulledAt: null })).rejects.toHaveProperty(
-      "code",
-      "unreachable",
-    );
+    await expect(
+      backendClient.call("syncPull", { expectedUid: "uid", lastPulledAt: null }),
+    ).rejects.toHaveProperty("code", "unreachable");
   });
 
   it("looks for the persisted session in AsyncStorage", async () => {
