@@ -1,14 +1,13 @@
 import type { Row, TableName } from "contracts/rows";
-import { createFakePhone } from "dev/fakes/createFakePhone";
 import { createFakeAuthClient } from "dev/fakes/fakeAuthClient";
 import { createFakeBackendClient } from "dev/fakes/fakeBackendClient";
 import { fakeComponents } from "dev/fakes/fakeComponents";
 import { createFakeFiles } from "dev/fakes/fakeFiles";
-import { createObservableState } from "dev/fakes/observableState";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
 import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsSlice";
 import { createDatabase } from "src/services/database/Database";
 import { TEST_INSTALLATION_ID } from "test/builders";
+import { createHeadlessPhone } from "test/headlessPhone";
 import { createMemoryStorage } from "test/memoryStorage";
 
 export type TestPhoneOptions = { [Table in TableName]?: Row<Table>[] } & {
@@ -44,15 +43,13 @@ export async function createTestPhone(options: TestPhoneOptions = {}) {
   };
   const auth = createFakeAuthClient();
   const backend = createFakeBackendClient();
-  const phone = createFakePhone({
+  const phone = createHeadlessPhone({
     ...testServices,
     authClient: auth,
     backendClient: backend,
     components: { ...fakeComponents },
     createIdToken: (email) => email,
-    createState: (_name, initialState) => createObservableState(initialState),
     createUuid,
-    timeZone: "America/New_York",
   });
   phone.identifiers.getInstallationId = async () => installationId;
   phone.notificationPermission.state.set({ permission: permissions });

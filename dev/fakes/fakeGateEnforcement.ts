@@ -13,6 +13,7 @@ import type {
   ShieldText,
 } from "src/services/gateGuard/GateGuard";
 import type { Identifiers } from "src/services/identifiers/Identifiers";
+import type { Unsubscribe } from "src/services/Unsubscribe";
 
 export type SimulatedPlatform = "android" | "ios";
 
@@ -71,6 +72,7 @@ export function createFakeGateEnforcement(dependencies: FakeGateDependencies): F
     queuedEvents: [],
   });
   let hiddenAt: number | null = null;
+  let removeTickListener: Unsubscribe | undefined;
 
   function hasPermissions(): boolean {
     const { platform, permissions } = state.get();
@@ -126,7 +128,12 @@ export function createFakeGateEnforcement(dependencies: FakeGateDependencies): F
   }
 
   appLifecycle.state.subscribe(enforceShield);
-  clock.addTickListener(enforceShield);
+  // Only a background state can time out. A permanent timer would keep a Node process alive.
+  appLifecycle.addStateListener((lifecycleState) => {
+    removeTickListener?.();
+    removeTickListener =
+      lifecycleState === "background" ? clock.addTickListener(enforceShield) : undefined;
+  });
 
   return {
     state,

@@ -1,11 +1,7 @@
 // Runs the app's store, listeners and Firebase adapters against the emulators, on a fake phone.
-import { randomUUID } from "node:crypto";
-
 import { MONTHLY_PRODUCT_ID } from "contracts/storeProducts";
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { createEmulatorIdToken } from "dev/authEmulator";
-import { createFakeStoreBilling } from "dev/fakes/fakeStoreBilling";
-import { createObservableState } from "dev/fakes/observableState";
 import { startApp } from "src/app/startApp";
 import {
   ENTITLEMENT_DOCUMENT,
@@ -25,6 +21,7 @@ import {
 import { fetchThought } from "src/redux/thoughts/thoughtThunks";
 import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
 import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createDatabase } from "src/services/database/Database";
 import { buildReminder } from "test/builders";
 import { firestore } from "test/emulator/support/admin";
 import {
@@ -35,15 +32,7 @@ import {
 } from "test/emulator/support/clients";
 import { buildPublishedThought, publishItems } from "test/emulator/support/premiumFixtures";
 import { waitUntil } from "test/emulator/support/waitUntil";
-import { createTestPhone } from "test/testPhone";
-
-// These import React Native, which plain Node cannot load.
-jest.mock("dev/fakes/FakeAppleSignInButton", () => ({}));
-jest.mock("dev/fakes/FakeAppTokenLabel", () => ({}));
-jest.mock("dev/fakes/FakeDateTimePicker", () => ({}));
-jest.mock("dev/fakes/FakeHtmlView", () => ({}));
-// The fake gate never removes its tick listener, whose timer would keep the process alive.
-jest.mock("src/services/clock/minuteTimer", () => ({ startMinuteTimer: () => jest.fn() }));
+import { createHeadlessPhone } from "test/headlessPhone";
 
 const thought = buildPublishedThought({ premium: true, body: "Text for subscribers only" });
 const runtimes = [];
@@ -57,22 +46,11 @@ afterEach(() => {
 
 async function createPhone(createClient = createSignedOutClient) {
   const client = await createClient();
-  const phone = await createTestPhone();
-  return {
-    ...phone,
+  const phone = createHeadlessPhone({
     authClient: createFirebaseAuthClient(client.auth, { url: "http://localhost" }),
     backendClient: createFirebaseBackendClient(client.functions),
-    // A purchase token must be new to the emulator, and the test phone's ids repeat across runs.
-    storeBilling: createFakeStoreBilling(
-      {
-        ...phone,
-        createState: (_name, state) => createObservableState(state),
-        createUuid: randomUUID,
-      },
-      phone.systemUi,
-    ),
-    client,
-  };
+  });
+  return { ...phone, client };
 }
 
 async function launchStore(phone) {
@@ -185,7 +163,8 @@ describe("a client that edits its cached entitlement", () => {
     const { getState } = await createSubscriber();
     const phone = await createPhone(createAnonymousClient);
     const cache = { uid: phone.client.uid, entitlement: selectEntitlement(getState()) };
-    await phone.database.documents.write(ENTITLEMENT_DOCUMENT, cache);
+    const database = createDatabase(phone.storage, phone.clock, {});
+    await database.documents.write(ENTITLEMENT_DOCUMENT, cache);
     return phone;
   }
 

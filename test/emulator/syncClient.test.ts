@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from "contracts/timeZones";
 import { purgeDeletedRows } from "functions/src/sync/purgeDeletedRows";
+import { deleteAccount } from "src/redux/account/deleteAccount";
 import { signOut } from "src/redux/account/signOut";
-import { detachFromDeletedAccount, mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
+import { mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
 import "test/emulator/support/admin";
 import { createSignedOutClient, createUniqueEmail } from "test/emulator/support/clients";
 import { waitUntil } from "test/emulator/support/waitUntil";
@@ -21,6 +22,7 @@ async function readAccountBodies(accountEmail) {
   const device = await createEmulatorDevice(createSignedOutClient());
   await device.signIn(accountEmail);
   await device.sync();
+  device.stop();
   return device.getStatus() === "idle" ? device.getBodies() : device.loggedErrors;
 }
 
@@ -162,10 +164,7 @@ describe("two devices that share an entry", () => {
   });
 
   it("upload everything to a new account after the account is deleted", async () => {
-    await phone.backendClient.call("deleteAccount", { appleAuthorizationCode: null });
-    await phone.dispatch(detachFromDeletedAccount());
-    await phone.sync();
-    await phone.dispatch(signOut());
+    await phone.dispatch(deleteAccount("keep"));
 
     await phone.signIn(email);
     await phone.sync();

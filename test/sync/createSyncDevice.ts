@@ -1,13 +1,3 @@
-import { randomUUID } from "node:crypto";
-
-import { applyAirplaneMode } from "dev/fakes/airplaneMode";
-import { createFakeAppLifecycle } from "dev/fakes/fakeAppLifecycle";
-import { createFakeBackgroundSync } from "dev/fakes/fakeBackgroundSync";
-import { createFakeClock } from "dev/fakes/fakeClock";
-import { createFakeGateGuard } from "dev/fakes/fakeGateGuard";
-import { createFakeIdentifiers } from "dev/fakes/fakeIdentifiers";
-import { createFakeNetworkStatus } from "dev/fakes/fakeNetworkStatus";
-import { createObservableState } from "dev/fakes/observableState";
 import { createAppStore } from "src/app/createAppStore";
 import { startAuthListeners } from "src/redux/auth/authListeners";
 import { startDeviceListeners } from "src/redux/device/deviceListeners";
@@ -19,40 +9,20 @@ import { startSyncListeners } from "src/redux/sync/syncListeners";
 import { selectPendingRowCount, selectSyncStatus } from "src/redux/sync/syncSlice";
 import { syncNow } from "src/redux/sync/syncThunks";
 import { buildJournalEntry } from "test/builders";
+import { createHeadlessPhone } from "test/headlessPhone";
 import { createMemoryStorage } from "test/memoryStorage";
-
-function createState(_name, initialState) {
-  return createObservableState(initialState);
-}
 
 /**
  * The app's real store and database in plain Node, without screens. It syncs only when a test calls
- * `sync`, until `startTriggers` is called.
+ * `sync`, until `startTriggers` is called. With real timers, the process exits only after `stop`.
  */
 export async function createSyncDevice(clients) {
-  const appLifecycle = createFakeAppLifecycle();
-  // Without ticks, because the minute timer would keep the Node process from exiting.
-  const clock = { ...createFakeClock(createState, "UTC"), addTickListener: () => () => undefined };
-  const identifiers = createFakeIdentifiers(createState, randomUUID);
-  const networkStatus = createFakeNetworkStatus(createState);
-  const loggedErrors = [];
-  const services = {
-    ...applyAirplaneMode(clients, networkStatus),
-    appLifecycle,
-    backgroundSync: createFakeBackgroundSync(),
-    clock,
-    gateGuard: createFakeGateGuard({ appLifecycle, clock, createState, identifiers }, {}),
-    identifiers,
-    logger: { logError: (error) => loggedErrors.push(error) },
-    networkStatus,
-    storage: createMemoryStorage(),
-  };
+  const phone = createHeadlessPhone(clients);
   let store;
   let subscriptions = [];
 
   const device = {
-    ...services,
-    loggedErrors,
+    ...phone,
     dispatch: (action) => store.dispatch(action),
     select: (selector) => selector(store.getState()),
     getStatus: () => device.select(selectSyncStatus),
@@ -67,7 +37,7 @@ export async function createSyncDevice(clients) {
       device.dispatch(saveRows("journalEntries", [buildJournalEntry({ id, body })])),
     editEntry: (id, body) => device.dispatch(patchRows("journalEntries", [id], { body })),
     deleteEntry: (id) => device.dispatch(deleteRows("journalEntries", [id])),
-    setOnline: (isOnline) => networkStatus.state.set({ isOnline }),
+    setOnline: (isOnline) => phone.networkStatus.state.set({ isOnline }),
     sync: () => device.dispatch(syncNow()),
     startTriggers: () => subscriptions.push(...device.dispatch(startSyncListeners())),
     stop() {
@@ -82,7 +52,7 @@ export async function createSyncDevice(clients) {
       const { values } = device.storage;
       device.storage.values = new Map(values);
       device.storage = Object.assign(createMemoryStorage(), { values });
-      store = createAppStore({ ...services, storage: device.storage });
+      store = createAppStore({ ...phone, storage: device.storage });
       subscriptions = [startAuthListeners, startDeviceListeners, ...additionalListeners].flatMap(
         (startListeners) => store.dispatch(startListeners()),
       );
