@@ -1,4 +1,4 @@
-import { PortalProvider } from "@gorhom/portal";
+import { SheetProvider } from "src/components/Sheet/SheetProvider";
 import { NavigationContainer } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
@@ -36,7 +36,7 @@ export function AppContent({ launchStatus }: Props): ReactElement {
         {/* A second boundary keeps the Gate working if a screen throws. */}
         <ErrorBoundary>
           <IsBelowGateContext value={gate !== null}>
-            <PortalProvider>
+            <SheetProvider>
               {launchStatus === "ready" ? (
                 <AccountChoiceBoundary>
                   <RootNavigator />
@@ -44,7 +44,7 @@ export function AppContent({ launchStatus }: Props): ReactElement {
               ) : (
                 <LaunchErrorScreen status={launchStatus} />
               )}
-            </PortalProvider>
+            </SheetProvider>
           </IsBelowGateContext>
         </ErrorBoundary>
       </View>

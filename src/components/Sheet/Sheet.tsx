@@ -1,3 +1,4 @@
+import { ChangeSheetCountContext } from "src/components/Sheet/SheetProvider";
 import { Portal } from "@gorhom/portal";
 import { useIsFocused } from "@react-navigation/native";
 import { createContext, type ReactElement, type ReactNode, use, useEffect } from "react";
@@ -26,8 +27,13 @@ export function Sheet(props: SheetProps): ReactElement | null {
 }
 
 function VisibleSheet(props: SheetProps): ReactElement {
+  const changeSheetCount = use(ChangeSheetCountContext);
   useBackHandler(props.onDismiss);
   useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+    changeSheetCount(1);
+    return () => changeSheetCount(-1);
+  }, [changeSheetCount]);
 
   return (
     <Portal>
