@@ -38,6 +38,15 @@ export interface SampleDataOptions {
 }
 
 const APP_LABELS = ["Instagram", "YouTube", "News"];
+/** Entries take these kinds in turn, so that any screenful shows all three. */
+const ENTRY_KINDS = [
+  "reflection",
+  "answered_prayer",
+  "prayer_note",
+  "reflection",
+  "prayer_note",
+  "reflection",
+] as const;
 const WEEKDAYS = 0b011_1110;
 const FIRST_WAKING_HOUR = 6;
 const LAST_WAKING_HOUR = 23;
@@ -64,18 +73,12 @@ function generateInstants(
 }
 
 function generateEntry(
+  index: number,
   createdAt: number,
   timeZone: string,
   random: SeededRandom,
 ): ContentByTable["journalEntries"] {
-  const kind = random.pickItem([
-    "reflection",
-    "reflection",
-    "reflection",
-    "prayer_note",
-    "prayer_note",
-    "answered_prayer",
-  ] as const);
+  const kind = ENTRY_KINDS[index % ENTRY_KINDS.length] ?? "reflection";
   const { title, opening } = random.pickItem(ENTRY_TEXTS[kind]);
   const sentences = Array.from({ length: random.getInteger(1, 6) }, () =>
     random.pickItem(ENTRY_SENTENCES),
@@ -123,7 +126,7 @@ export function generateSampleData(options: SampleDataOptions): SampleData {
 
   return {
     journalEntries: generateInstants(entryCount, options, random).map((instant, index) =>
-      createRow(`sample-entry-${index}`, instant, generateEntry(instant, timeZone, random)),
+      createRow(`sample-entry-${index}`, instant, generateEntry(index, instant, timeZone, random)),
     ),
     prayerLogs: generateInstants(logCount, options, random).map((instant, index) =>
       createRow(`sample-log-${index}`, instant, generateLog(instant, random)),

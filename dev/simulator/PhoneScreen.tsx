@@ -44,7 +44,10 @@ export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Pro
         {!isAppVisible && <OtherApp phone={phone} foregroundApp={foregroundApp} />}
         {insets.top > 0 && (
           <View aria-hidden style={[styles.statusBar, { height: insets.top }]}>
-            <AppText variant="label">{localTime.slice(11)}</AppText>
+            <AppText variant="bodyStrong" style={styles.statusTime}>
+              {localTime.slice(11).replace(/^0/, "")}
+            </AppText>
+            <Icon name="wifi" size={16} />
             <Icon name="battery-full" />
           </View>
         )}

@@ -39,11 +39,12 @@ export const createStyles = ({ colors }: AppTheme) =>
       right: 0,
       flexDirection: "row",
       alignItems: "center",
-      justifyContent: "space-between",
+      gap: spacing.xs,
       paddingHorizontal: spacing.xxl,
       pointerEvents: "none",
       mixBlendMode: "difference",
     },
+    statusTime: { flex: 1 },
     otherApp: {
       position: "absolute",
       inset: 0,

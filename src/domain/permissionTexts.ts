@@ -2,22 +2,25 @@ import type { GatePermission } from "src/services/gateGuard/GateGuard";
 
 interface PermissionText {
   title: string;
-  /** Google Play requires the usage-access explanation directly before the request. */
+  /** Google Play requires both usage-access texts directly before the request. */
   explanation: string;
+  privacyNote?: string;
   requestTitle: string;
 }
 
 export const PERMISSION_TEXTS: Record<GatePermission, PermissionText> = {
   screenTime: {
     title: "Let Doorpost stand at the door",
-    explanation:
-      "Screen Time access lets Doorpost pause the apps you choose. It never sees what you do in them, or even their names.",
+    explanation: "Screen Time access lets Doorpost pause the apps you choose.",
+    privacyNote: "It never sees what you do in them, or even their names.",
     requestTitle: "Allow Screen Time",
   },
   usageAccess: {
     title: "Let Doorpost stand at the door",
     explanation:
-      "Doorpost uses usage access to see which app is open, even while Doorpost is closed, so it can pause the ones you choose. It records only those apps and your choice at each gate, and they leave this phone only if you sign in to sync.",
+      "Doorpost uses usage access to see which app is open, even while Doorpost is closed, so it can pause the ones you choose.",
+    privacyNote:
+      "It records only those apps and your choice at each gate. They leave this phone only if you sign in to sync.",
     requestTitle: "Allow usage access",
   },
   overlay: {

@@ -43,7 +43,10 @@ export function findLayoutProblems(app: HTMLElement): string[] {
   }
 
   function hasSplitWord(element: HTMLElement) {
-    const textNodes = [...element.childNodes].filter((node) => node instanceof Text);
+    // An email address has no space to break at.
+    const textNodes = [...element.childNodes].filter(
+      (node) => node instanceof Text && !node.data.includes("@"),
+    );
     return textNodes.some((node) =>
       [...node.data.matchAll(/\b\p{L}{2,20}\b/gu)].some((word) => {
         const range = new Range();

@@ -2,7 +2,6 @@ import { StyleSheet } from "react-native";
 
 import { size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
-import { typography } from "src/style/typography";
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
@@ -15,7 +14,6 @@ export const createStyles = ({ colors }: AppTheme) =>
       paddingVertical: spacing.md,
     },
     rowTexts: { flex: 1 },
-    tokenTitle: { height: typography.body.lineHeight },
     details: { paddingBottom: spacing.xs },
     removeButton: { alignSelf: "flex-start", marginLeft: -spacing.md },
     pickerList: { flexGrow: 1, paddingHorizontal: spacing.xl },

@@ -1,3 +1,5 @@
+import { useFontScale } from "src/hooks/useFontScale";
+import { typography } from "src/style/typography";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
@@ -13,6 +15,9 @@ import { useServices } from "src/hooks/useServices";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/AppsToGuardScreen/AppsToGuardScreen.styles";
 import { useAppTheme } from "src/style/themes";
+
+/** The name shares its row with an icon and a switch. */
+const MAX_NAME_FONT_SCALE = 1.6;
 
 interface Props {
   draft: GuardedAppDraft;
@@ -36,6 +41,8 @@ export function GuardedAppRow(props: Props): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useAppTheme();
   const { AppTokenLabel } = useServices().components;
+  // The system draws this label at its own text size, and does not report a height.
+  const tokenTitleHeight = typography.body.lineHeight * useFontScale();
   const [isOpen, setIsOpen] = useState(false);
   const isExpanded = isOpen || (draft.timing !== null && !isValidGateTiming(timing));
 
@@ -55,12 +62,16 @@ export function GuardedAppRow(props: Props): ReactElement {
                 variant="title"
                 platformToken={draft.platformToken}
                 color={colors.text}
-                style={styles.tokenTitle}
+                style={{ height: tokenTitleHeight }}
               />
             ) : (
-              <AppText>{draft.label}</AppText>
+              <AppText maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>{draft.label}</AppText>
             )}
-            <AppText variant="secondary" color="textSecondary">
+            <AppText
+              variant="secondary"
+              color="textSecondary"
+              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+            >
               {getSummary(props)}
             </AppText>
           </View>

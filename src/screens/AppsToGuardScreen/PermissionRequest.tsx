@@ -13,7 +13,7 @@ import type { GatePermissionStatus } from "src/services/gateGuard/GateGuard";
 export function PermissionRequest({ permission, state }: GatePermissionStatus): ReactElement {
   const dispatch = useAppDispatch();
   const { gateGuard } = useServices();
-  const { title, explanation, requestTitle } = PERMISSION_TEXTS[permission];
+  const { title, explanation, privacyNote, requestTitle } = PERMISSION_TEXTS[permission];
   const request = useAsyncAction(() => dispatch(requestGatePermission(permission)));
   const openSettings = useAsyncAction(() => gateGuard.openPermissionSettings(permission));
   const isDenied = state === "denied";
@@ -21,6 +21,7 @@ export function PermissionRequest({ permission, state }: GatePermissionStatus): 
   return (
     <>
       <EmptyState icon="shield" title={title} message={explanation} />
+      {privacyNote && <Banner icon="lock-closed" message={privacyNote} />}
       {(request.hasFailed || openSettings.hasFailed) && (
         <Banner tone="error" message="That didn’t work. Please try again." />
       )}

@@ -27,7 +27,7 @@ export function EmptyFeed({ onRetry }: { onRetry: () => void }): ReactElement {
       icon="cloud-offline-outline"
       title="The library can’t be reached"
       message="Check your connection and try again."
-      action={{ title: "Retry", onPress: onRetry }}
+      action={{ title: "Try again", onPress: onRetry }}
     />
   ) : (
     <EmptyState

@@ -45,7 +45,7 @@ function EmptySavedItems({ filter, onBrowse }: Props & { filter: Filter }): Reac
         icon="alert-circle-outline"
         title="What you saved couldn’t be loaded"
         message="Nothing has been lost."
-        action={{ title: "Retry", onPress: () => void dispatch(loadDeferredTables()) }}
+        action={{ title: "Try again", onPress: () => void dispatch(loadDeferredTables()) }}
       />
     );
   }

@@ -36,7 +36,7 @@ export function GateStatsCard(): ReactElement {
             variant="secondary"
             color="textSecondary"
             align="center"
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={1.2}
           >
             {label}
           </AppText>

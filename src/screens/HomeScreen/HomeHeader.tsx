@@ -1,3 +1,4 @@
+import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -14,6 +15,9 @@ import { selectEnabledApps, selectGuardState } from "src/redux/guard/guardSlice"
 import { createStyles } from "src/screens/HomeScreen/HomeScreen.styles";
 import { size } from "src/style/layout";
 
+/** The longest greeting and the whole label of the chip fit side by side from this width. */
+const MIN_WIDE_SCREEN_WIDTH = 390;
+
 export function HomeHeader(): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
@@ -21,6 +25,8 @@ export function HomeHeader(): ReactElement {
   const hour = useAppSelector(selectLocalHour);
   const isGuarding = useAppSelector(selectGuardState) === "active";
   const appCount = formatCount(useAppSelector(selectEnabledApps).length, "app");
+  const guardLabel = `${appCount} guarded`;
+  const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH;
 
   return (
     <View style={styles.header}>
@@ -28,21 +34,21 @@ export function HomeHeader(): ReactElement {
         <AppText variant="caption" color="textSecondary">
           {formatDate(today, "dddd, MMMM D")}
         </AppText>
-        <AppText role="heading" variant="screenTitle">
+        <AppText role="heading" variant={isWide ? "screenTitle" : "compactTitle"}>
           {getGreeting(hour)}
         </AppText>
       </View>
       {isGuarding && (
         <Touchable
           accessibilityRole="button"
-          aria-label={`${appCount} guarded`}
+          aria-label={guardLabel}
           onPress={() => navigation.navigate("AppsToGuard")}
           style={styles.guardTarget}
         >
           <View style={styles.guardChip}>
             <Icon name="shield-checkmark" color="success" size={size.iconSm} />
-            <AppText variant="label" color="success">
-              {appCount}
+            <AppText variant="badge" color="success">
+              {isWide ? guardLabel : appCount}
             </AppText>
           </View>
         </Touchable>

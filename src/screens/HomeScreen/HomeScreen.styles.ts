@@ -18,7 +18,7 @@ export const createStyles = ({ colors }: AppTheme) =>
       flexDirection: "row",
       alignItems: "center",
       gap: spacing.xs,
-      paddingHorizontal: spacing.md,
+      paddingHorizontal: spacing.sm,
       paddingVertical: spacing.xs + spacing.xxs,
       borderRadius: radius.pill,
       borderWidth: size.border,

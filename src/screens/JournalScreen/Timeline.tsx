@@ -55,7 +55,7 @@ export function Timeline(): ReactElement {
         renderItem={({ item }) => <TimelineRow {...item} />}
         renderSectionHeader={({ section }) => (
           <View style={styles.monthHeader}>
-            <AppText role="heading" variant="sectionTitle">
+            <AppText role="heading" variant="sectionTitle" maxFontSizeMultiplier={1.5}>
               {formatDate(`${section.key}-01`, section.year === currentYear ? "MMMM" : "MMMM YYYY")}
             </AppText>
           </View>

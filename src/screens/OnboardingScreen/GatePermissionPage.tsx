@@ -39,7 +39,7 @@ export function GatePermissionPage({ onNext, ...pageProps }: Props): ReactElemen
     );
   }
 
-  const { title, explanation, requestTitle } = PERMISSION_TEXTS[permission];
+  const { title, explanation, privacyNote, requestTitle } = PERMISSION_TEXTS[permission];
   return (
     <OnboardingPage
       {...pageProps}
@@ -48,6 +48,7 @@ export function GatePermissionPage({ onNext, ...pageProps }: Props): ReactElemen
       icon="shield"
       title={title}
       message={explanation}
+      privacyNote={privacyNote}
       action={{ title: requestTitle, onPress: () => request.run(permission) }}
       onDecline={onNext}
     />

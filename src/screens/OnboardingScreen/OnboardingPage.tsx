@@ -30,6 +30,8 @@ interface Props extends PageProps {
   icon?: IconName;
   title: string;
   message: string;
+  /** On a short screen it replaces the illustration, so that it is visible above the action. */
+  privacyNote?: string;
   action: ActionProps;
   /** Adds "Not now" below the action. */
   onDecline?: () => void;
@@ -41,10 +43,10 @@ function BackHandler({ onBack }: Pick<Props, "onBack">): null {
 }
 
 export function OnboardingPage(props: Props): ReactElement {
-  const { pageIndex, onBack, onDecline } = props;
+  const { pageIndex, privacyNote, onBack, onDecline } = props;
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactHeight();
-  const heightShare = (onDecline ? 0.2 : 0.28) - (isCompact ? 0.08 : 0);
+  const heightShare = (onDecline ? 0.18 : 0.28) - (isCompact ? 0.05 : 0);
   const illustrationWidth = Math.round(useSafeAreaFrame().height * heightShare);
 
   return (
@@ -83,10 +85,12 @@ export function OnboardingPage(props: Props): ReactElement {
     >
       {pageIndex > 0 && <BackHandler onBack={onBack} />}
       <FadeIn key={props.title} durationMs={300} style={styles.page}>
-        <ArchLandscape timeOfDay={props.timeOfDay} icon={props.icon} width={illustrationWidth} />
+        {!(isCompact && privacyNote) && (
+          <ArchLandscape timeOfDay={props.timeOfDay} icon={props.icon} width={illustrationWidth} />
+        )}
         <AppText
           role="heading"
-          variant={isCompact ? "verse" : "screenTitle"}
+          variant={isCompact ? "compactTitle" : "screenTitle"}
           align="center"
           style={styles.title}
         >
@@ -96,6 +100,7 @@ export function OnboardingPage(props: Props): ReactElement {
           {props.message}
         </AppText>
       </FadeIn>
+      {privacyNote && <Banner icon="lock-closed" message={privacyNote} />}
     </Screen>
   );
 }

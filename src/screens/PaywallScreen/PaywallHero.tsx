@@ -16,7 +16,7 @@ export function PaywallHero(): ReactElement {
   return (
     <View style={styles.hero}>
       <View style={styles.heroTexts}>
-        <AppText role="heading" variant={isCompact ? "verse" : "screenTitle"}>
+        <AppText role="heading" variant={isCompact ? "compactTitle" : "screenTitle"}>
           Open the whole library
         </AppText>
         <AppText variant="secondary" color="textSecondary">

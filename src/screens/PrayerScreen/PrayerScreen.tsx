@@ -53,7 +53,7 @@ export function PrayerScreen(): ReactElement {
       {isOnline && hasRefreshFailed && (
         <Banner
           message="We couldn’t check for new sessions."
-          action={{ title: "Try again", onPress: () => void dispatch(refreshPublishedSessions()) }}
+          action={{ title: "Retry", onPress: () => void dispatch(refreshPublishedSessions()) }}
         />
       )}
     </Screen>

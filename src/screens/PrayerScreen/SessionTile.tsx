@@ -1,3 +1,5 @@
+import { getMaxFontScale } from "src/style/typography";
+import { useFontScale } from "src/hooks/useFontScale";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -12,8 +14,12 @@ import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import { createStyles } from "src/screens/PrayerScreen/PrayerScreen.styles";
 import { size } from "src/style/layout";
 
+/** At the default text size two tiles share a row; larger text gives each its own. */
+const MIN_TILE_WIDTH = 120;
+
 export function SessionTile({ session }: { session: ListedSession }): ReactElement {
   const styles = useStyles(createStyles);
+  const minWidth = MIN_TILE_WIDTH * Math.min(useFontScale(), getMaxFontScale("secondary"));
   const navigation = useNavigation();
   const hasPremium = useAppSelector(selectHasPremium);
   // A subscriber never sees the Paywall, even before the session's steps have been downloaded.
@@ -32,7 +38,7 @@ export function SessionTile({ session }: { session: ListedSession }): ReactEleme
       accessibilityRole="button"
       aria-label={`${session.title}, ${session.minutes} minutes${needsPremium ? ", Premium" : ""}`}
       onPress={openSession}
-      style={styles.tile}
+      style={[styles.tile, { minWidth }]}
     >
       <View style={styles.tileHeader}>
         <AppText variant="bodyStrong">{`${session.minutes} min`}</AppText>

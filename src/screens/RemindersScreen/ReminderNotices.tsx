@@ -84,7 +84,7 @@ export function ReminderNotices(): ReactElement {
         <Banner
           tone="error"
           message="Thought reminders are unavailable on this phone right now. Verse and prayer reminders still work."
-          action={{ title: "Try again", onPress: () => dispatch(registrationRequested()) }}
+          action={{ title: "Retry", onPress: () => dispatch(registrationRequested()) }}
         />
       )}
       {isPushUnavailable && !isOnline && (

@@ -31,7 +31,7 @@ export function RemindersScreen({ navigation }: RootScreenProps<"Reminders">): R
             icon="alert-circle"
             title="Your reminders couldn’t load"
             message="Nothing has been changed."
-            action={{ title: "Retry", onPress: () => void dispatch(loadDeferredTables()) }}
+            action={{ title: "Try again", onPress: () => void dispatch(loadDeferredTables()) }}
           />
         )}
       </Screen>

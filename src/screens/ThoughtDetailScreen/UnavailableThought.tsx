@@ -20,7 +20,7 @@ function RemoteThought({ thoughtId }: Props): ReactElement {
       icon="cloud-offline-outline"
       title="This thought couldn’t be loaded"
       message="Check your connection and try again."
-      action={{ title: "Retry", onPress: retry }}
+      action={{ title: "Try again", onPress: retry }}
     />
   ) : (
     <LoadingState message="Opening the thought…" />

@@ -1,6 +1,5 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
 
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
@@ -11,23 +10,13 @@ import { createStyles } from "src/screens/WeeklyReviewScreen/WeeklyReviewScreen.
 import type { ColorName } from "src/style/colors";
 import { useAppTheme } from "src/style/themes";
 
-const CHART_HEIGHT = 116;
-const BAR_WIDTH = 12;
-const BAR_GAP = 3;
+const MAX_BAR_HEIGHT = 112;
 
 /** In the order of the bars within a day, so that color is not the only cue. */
 const SERIES = [
   { key: "putDownCount", label: "Put down", color: "chartPrimary" },
   { key: "continuedCount", label: "Continued", color: "chartSecondary" },
 ] as const satisfies { key: keyof DayStats; label: string; color: ColorName }[];
-
-/** Returns a bar with an arched top. */
-function getBarPath(seriesIndex: number, heightShare: number): string {
-  const left = seriesIndex * (BAR_WIDTH + BAR_GAP);
-  const radius = BAR_WIDTH / 2;
-  const archY = CHART_HEIGHT - Math.max(heightShare * CHART_HEIGHT - radius, 0);
-  return `M${left} ${CHART_HEIGHT} V${archY} a${radius} ${radius} 0 0 1 ${BAR_WIDTH} 0 V${CHART_HEIGHT} Z`;
-}
 
 function DayColumn({ day, maxCount }: { day: DayStats; maxCount: number }): ReactElement {
   const styles = useStyles(createStyles);
@@ -41,20 +30,26 @@ function DayColumn({ day, maxCount }: { day: DayStats; maxCount: number }): Reac
       style={styles.day}
     >
       <View style={styles.bars}>
-        <Svg width={2 * BAR_WIDTH + BAR_GAP} height={CHART_HEIGHT}>
-          {SERIES.map(
-            ({ key, color }, index) =>
-              day[key] > 0 && (
-                <Path key={key} d={getBarPath(index, day[key] / maxCount)} fill={colors[color]} />
-              ),
-          )}
-        </Svg>
+        {SERIES.map(({ key, color }) => (
+          <View key={key} style={styles.barColumn}>
+            <AppText
+              variant="tab"
+              color={day[key] > 0 ? "text" : "textSecondary"}
+              allowFontScaling={false}
+            >
+              {day[key]}
+            </AppText>
+            <View
+              style={[
+                styles.bar,
+                { height: (day[key] / maxCount) * MAX_BAR_HEIGHT, backgroundColor: colors[color] },
+              ]}
+            />
+          </View>
+        ))}
       </View>
       <AppText variant="tab" color="textSecondary" maxFontSizeMultiplier={1.2}>
         {formatDate(day.date, "ddd")}
-      </AppText>
-      <AppText variant="tab" maxFontSizeMultiplier={1.2}>
-        {day.putDownCount}·{day.continuedCount}
       </AppText>
     </View>
   );
@@ -63,7 +58,7 @@ function DayColumn({ day, maxCount }: { day: DayStats; maxCount: number }): Reac
 export function GateChart({ week }: { week: WeekSummary }): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useAppTheme();
-  const maxCount = Math.max(...week.days.flatMap((day) => SERIES.map(({ key }) => day[key])));
+  const maxCount = Math.max(1, ...week.days.flatMap((day) => SERIES.map(({ key }) => day[key])));
 
   return (
     <Card style={styles.card}>

@@ -6,15 +6,19 @@ import type { AppTheme } from "src/style/themes";
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     card: { gap: spacing.xs },
-    days: { flexDirection: "row", marginTop: spacing.md },
+    days: { flexDirection: "row", alignItems: "flex-end", marginTop: spacing.md },
     day: { flex: 1, alignItems: "center", gap: spacing.xxs },
     bars: {
+      flexDirection: "row",
       alignSelf: "stretch",
-      alignItems: "center",
+      alignItems: "flex-end",
+      justifyContent: "center",
       marginBottom: spacing.xs,
       borderBottomWidth: size.border,
       borderBottomColor: colors.border,
     },
+    barColumn: { alignItems: "center", gap: spacing.xxs, minWidth: spacing.lg },
+    bar: { width: spacing.md, borderTopLeftRadius: spacing.sm, borderTopRightRadius: spacing.sm },
     legend: {
       flexDirection: "row",
       flexWrap: "wrap",

@@ -2,7 +2,7 @@ import { openAccount, openEmailLink, requestEmailLink } from "test/e2e/support/a
 import type { Flow } from "test/screenshots/Scene";
 import { fillField, restartWith, toggleInPanel, waitForText } from "test/screenshots/steps";
 
-const EMAIL = `a.rather.long.address.${Date.now()}@example.com`;
+const EMAIL = "a.rather.long.address.for.one.line@example.com";
 
 export const accountFlows: Flow[] = [
   [

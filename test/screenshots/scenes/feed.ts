@@ -13,7 +13,7 @@ export const feedFlows: Flow[] = [
   [
     ["feed", loadSampleData, tapTab("Feed"), waitForText("In the full library")],
     ["feed-stories", tapRole("radio", "Stories")],
-    ["thought", /^Bring my coat/, waitForText("Journal about this")],
+    ["thought", /^Rags for the ropes/, waitForText("Journal about this")],
     ["journal-editor-from-thought", "Journal about this"],
     ["feed-saved", "Back", "Back", tapTab("Saved")],
     ["feed-offline", tapTab("Latest"), toggleInPanel("Airplane mode")],

@@ -23,7 +23,7 @@ export const prayerFlows: Flow[] = [
     ["prayer-list", /^Prayer list/],
     ["prayer-list-sheet", /^My mother/],
     ["prayer-list-delete-sheet", "Delete"],
-    ["prayer-request-editor", "Cancel", "Add a person or need"],
+    ["prayer-request-editor", "Cancel", "Dismiss", "Add a person or need"],
     [
       "prayer-list-long-text",
       fillField("Person or need", LONG_TEXT.slice(0, 80)),

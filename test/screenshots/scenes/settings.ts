@@ -19,6 +19,7 @@ async function importOwnExport({ page, tap }: Simulator) {
   await tap("Delete all local data");
   await tap("Delete everything");
   await tap("Skip");
+  await tap("Back");
   await tap("Settings", "tab");
   await tap(/^Your data/);
   await tap(/^Import/);

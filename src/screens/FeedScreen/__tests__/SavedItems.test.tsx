@@ -86,7 +86,7 @@ it("shows a failed load as an error and recovers on Retry", async () => {
   await openSaved();
 
   phone.storage.shouldFailRead = () => false;
-  await press("Retry");
+  await press("Try again");
 
   expect(screen.getByText(THOUGHT.body)).toBeVisible();
 });

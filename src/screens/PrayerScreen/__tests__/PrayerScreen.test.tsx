@@ -96,7 +96,7 @@ describe("published sessions", () => {
     await press("Prayer");
 
     publishSessions(phone);
-    await press("Try again");
+    await press("Retry");
 
     expect(querySession("At Noon, 2 minutes")).toBeOnTheScreen();
   });

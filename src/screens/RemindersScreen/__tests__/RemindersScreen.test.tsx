@@ -146,14 +146,14 @@ describe("the list", () => {
     expect(screen.getByText("21:30")).toBeVisible();
   });
 
-  it("loads the reminders on Retry after a read error", async () => {
+  it("loads the reminders on Try again after a read error", async () => {
     const phone = await createTestPhone({ reminders: [buildReminder()] });
     phone.storage.shouldFailRead = (key) => key.includes("reminders");
     await launchApp(phone);
     await openReminders();
 
     phone.storage.shouldFailRead = () => false;
-    await press("Retry");
+    await press("Try again");
 
     expect(screen.getByRole("switch", { name: VERSE_SWITCH })).toBeChecked();
   });
@@ -228,7 +228,7 @@ describe("a thought reminder", () => {
     expect(screen.getByText("Unavailable")).toBeVisible();
 
     phone.backend.setHandler("registerInstallation", () => null);
-    await press("Try again");
+    await press("Retry");
 
     expect(screen.queryByText("Unavailable")).toBeNull();
   });

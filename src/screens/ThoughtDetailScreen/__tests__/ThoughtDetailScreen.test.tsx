@@ -127,7 +127,7 @@ describe("a thought that is not cached", () => {
     await goOnline(phone);
 
     server.isReachable = true;
-    await press("Retry");
+    await press("Try again");
 
     expect(getDocumentHtml()).toContain(THOUGHT.body);
   });
