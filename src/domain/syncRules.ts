@@ -1,9 +1,15 @@
-import type { SyncFields } from "contracts/rows";
+import type { ContentByTable, Row, SyncFields, TableName } from "contracts/rows";
 import { DELETED_ROW_RETENTION_MS } from "contracts/sync";
 import { MINUTE_MS } from "contracts/timeZones";
 
 const POLL_INTERVAL_MS = 30_000;
 const MAX_RETRY_DELAY_MS = 30 * MINUTE_MS;
+
+/** The row schemas require a non-empty `body` and `name`. */
+const REDACTED_FIELDS: { [Table in TableName]?: Partial<ContentByTable[Table]> } = {
+  journalEntries: { title: null, body: "-" },
+  prayerRequests: { name: "-", note: "" },
+};
 
 /** Returns the time until the next sync after `failureCount` consecutive failures. */
 export function getNextSyncDelayMs(failureCount: number): number {
@@ -13,6 +19,14 @@ export function getNextSyncDelayMs(failureCount: number): number {
 /** Whether `row` has no state from any account: it is dirty at version 0. */
 export function isUnsyncedRow({ dirty, serverVersion }: SyncFields): boolean {
   return dirty && serverVersion === 0;
+}
+
+/** Returns the row to push: a text that was deleted before the account received it is omitted. */
+export function redactUnsyncedDeletion<Table extends TableName>(
+  table: Table,
+  row: Row<Table>,
+): Row<Table> {
+  return row.deleted && isUnsyncedRow(row) ? { ...row, ...REDACTED_FIELDS[table] } : row;
 }
 
 export function isExpiredDeletion({ deleted, updatedAt }: SyncFields, now: number): boolean {

@@ -7,7 +7,11 @@ import {
   type PushResult,
   takeBatch,
 } from "contracts/sync";
-import { applyAcceptedPush, applySupersededPush } from "src/domain/syncRules";
+import {
+  applyAcceptedPush,
+  applySupersededPush,
+  redactUnsyncedDeletion,
+} from "src/domain/syncRules";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -75,7 +79,7 @@ function pushRows(session: SyncSession, rows: Pick<PushedRow, "table" | "row">[]
       const batch = takeBatch(
         rows.slice(pushedCount, pushedCount + MAX_BATCH_ROW_COUNT).map(({ table, row }) => ({
           table,
-          row,
+          row: redactUnsyncedDeletion(table, row),
           unconfirmedEdits: (editsByKey[getRowKey(table, row.id)] ?? []).filter(
             (updatedAt) => updatedAt !== row.updatedAt,
           ),

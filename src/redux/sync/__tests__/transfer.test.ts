@@ -2,7 +2,7 @@ import { TABLE_NAMES } from "contracts/rows";
 import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
 import { DAY_MS } from "contracts/timeZones";
 import { rowSlices } from "src/redux/rows/rowSlices";
-import { saveRows } from "src/redux/rows/writeRows";
+import { deleteRows, saveRows } from "src/redux/rows/writeRows";
 import { purgeDeletedRows } from "src/redux/sync/purgeDeletedRows";
 import { selectLastSyncedAt } from "src/redux/sync/syncSlice";
 import { countDirtyGateEvents } from "src/redux/sync/syncThunks";
@@ -221,5 +221,31 @@ describe("the local purge", () => {
     await device.deleteEntry("a");
 
     expect(await countStoredEntriesAfter(60)).toBe(1);
+  });
+});
+
+describe("a row that was deleted before it had synced", () => {
+  it.each([
+    ["journalEntries", builders.buildJournalEntry({ title: "private", body: "private" })],
+    ["prayerRequests", builders.buildPrayerRequest({ name: "private", note: "private" })],
+  ])("of %s is pushed without its text", async (table, row) => {
+    await device.dispatch(saveRows(table, [row]));
+    await device.dispatch(deleteRows(table, [row.id]));
+
+    await device.sync();
+
+    expect(server.getStore("owner").getRecords()).toMatchObject([{ row: { deleted: true } }]);
+    expect(JSON.stringify(device.backend.calls)).not.toContain("private");
+  });
+
+  it("stays deleted if the server stored a push whose response was lost", async () => {
+    await device.saveEntry("entry", "text");
+    device.backend.dropNextResponse("syncPush");
+    await device.sync();
+    await device.deleteEntry("entry");
+
+    await device.sync();
+
+    expect(server.getBodies("owner")).toEqual([]);
   });
 });
