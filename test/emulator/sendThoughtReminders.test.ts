@@ -184,6 +184,18 @@ describe("content", () => {
     expect(getSentIds().at(-1)).toBe("backdated");
   });
 
+  it("does not repeat a thought after the subscriber's uid changes", async () => {
+    const { token } = await register();
+    await runScheduler(DUE_AT);
+    const purchase = { store: "apple", purchaseId: "purchase", subscription: buildSubscription() };
+    await grantPurchase({ uid: "anonymous", isAnonymous: true }, purchase, DUE_AT + HOUR_MS);
+    await register({ uid: "anonymous", now: DUE_AT + HOUR_MS, token });
+
+    await runScheduler(DUE_AT + DAY_MS);
+
+    expect(getSentIds()).toEqual(["newer", "older"]);
+  });
+
   it("sends the same thought to two installations of a user", async () => {
     await register();
     await register({ installationId: "tablet" });

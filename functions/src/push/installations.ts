@@ -10,6 +10,7 @@ import { timestampSchema } from "contracts/fields";
 import { type InstallationRegistration, registerInstallationRequestSchema } from "contracts/push";
 import { runUserTransaction } from "functions/src/account/runUserTransaction";
 import { getUserDocument } from "functions/src/documents";
+import { inheritPushHistory } from "functions/src/push/inheritPushHistory";
 import { getNextOccurrence } from "functions/src/push/reminderSchedule";
 
 const COLLECTION_ID = "installations";
@@ -64,6 +65,9 @@ export function saveInstallation(
     );
     const previousSnapshot = ownSnapshots.docs.find(({ ref }) => ref.isEqual(document));
     const previous = v.parse(v.optional(installationSchema), previousSnapshot?.data());
+    if (!previous) {
+      await inheritPushHistory(transaction, uid);
+    }
 
     const obsoleteSnapshots = [
       ...ownSnapshots.docs

@@ -1,13 +1,15 @@
+import type { DocumentReference, Transaction } from "firebase-admin/firestore";
 import * as v from "valibot";
 
 import { thoughtSchema } from "contracts/content";
 import { idSchema, timestampSchema } from "contracts/fields";
+import { getUserDocument } from "functions/src/documents";
 
 export const thoughtSummarySchema = v.pick(thoughtSchema, ["id", "title"]);
 export type ThoughtSummary = v.InferOutput<typeof thoughtSummarySchema>;
 
 /** The document `users/{uid}/pushHistory/thoughts`. */
-export const pushHistorySchema = v.optional(
+const pushHistorySchema = v.optional(
   v.object({
     /** Least recently sent first. */
     sentThoughtIds: v.array(idSchema),
@@ -16,6 +18,15 @@ export const pushHistorySchema = v.optional(
   { sentThoughtIds: [], lastDueAt: null },
 );
 export type PushHistory = v.InferOutput<typeof pushHistorySchema>;
+
+export function getPushHistoryDocument(uid: string): DocumentReference {
+  return getUserDocument(uid).collection("pushHistory").doc("thoughts");
+}
+
+export async function readPushHistory(transaction: Transaction, uid: string): Promise<PushHistory> {
+  const snapshot = await transaction.get(getPushHistoryDocument(uid));
+  return v.parse(pushHistorySchema, snapshot.data());
+}
 
 export interface ThoughtSelection {
   thought: ThoughtSummary;

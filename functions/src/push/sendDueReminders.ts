@@ -8,7 +8,6 @@ import * as v from "valibot";
 import { HOUR_MS } from "contracts/timeZones";
 import { isAccountDeleted } from "functions/src/account/runUserTransaction";
 import { createLazyGetter } from "functions/src/createLazyGetter";
-import { getUserDocument } from "functions/src/documents";
 import { queryPublishedThoughts } from "functions/src/library/thoughts";
 import { processDueDocuments } from "functions/src/processDueDocuments";
 import { isPremiumUser } from "functions/src/purchases/loadEntitlement";
@@ -19,7 +18,8 @@ import {
   queryAllInstallations,
 } from "functions/src/push/installations";
 import {
-  pushHistorySchema,
+  getPushHistoryDocument,
+  readPushHistory,
   selectThought,
   type ThoughtSummary,
   thoughtSummarySchema,
@@ -59,8 +59,7 @@ function claimReminder(
     if (await isAccountDeleted(transaction, uid)) {
       return null;
     }
-    const historyDocument = getUserDocument(uid).collection("pushHistory").doc("thoughts");
-    const historySnapshot = await transaction.get(historyDocument);
+    const history = await readPushHistory(transaction, uid);
     transaction.update(document, {
       processedUntil: now,
       nextSendAt: getNextOccurrence(installation, now + 1),
@@ -70,12 +69,11 @@ function claimReminder(
     if (dueAt === null || dueAt > now) {
       return null;
     }
-    const history = v.parse(pushHistorySchema, historySnapshot.data());
     const selection = selectThought(library, history, dueAt);
     if (!selection) {
       return null;
     }
-    transaction.set(historyDocument, selection.history);
+    transaction.set(getPushHistoryDocument(uid), selection.history);
     const { id, title } = selection.thought;
     return {
       platform,
