@@ -20,6 +20,8 @@ interface Props {
   footerPosition?: "fixed" | "inline";
   /** `scroll` wraps the children in a ScrollView with the screen margin. `fill` suits a list. */
   layout?: "scroll" | "fill";
+  /** `plain` omits the fade, which would dim the line that the user is typing in a long text. */
+  bottomEdge?: "faded" | "plain";
   children: ReactNode;
 }
 
@@ -29,6 +31,7 @@ export function Screen({
   footer,
   footerPosition = "fixed",
   layout = "scroll",
+  bottomEdge = "faded",
   children,
 }: Props): ReactElement {
   const styles = useStyles(createStyles);
@@ -60,7 +63,7 @@ export function Screen({
           ) : (
             children
           )}
-          {!isAboveTabBar && <BottomFade />}
+          {bottomEdge === "faded" && !isAboveTabBar && <BottomFade />}
         </View>
         {footer && !isFooterInline && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>

@@ -41,6 +41,7 @@ export function JournalEditor({ initialDraft }: { initialDraft: JournalDraft }):
 
   return (
     <Screen
+      bottomEdge="plain"
       header={<ScreenHeader onBack={() => navigation.goBack()} actions={actions} />}
       footer={<EditorFooter editor={editor} />}
     >

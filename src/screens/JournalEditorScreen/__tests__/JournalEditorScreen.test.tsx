@@ -1,7 +1,9 @@
 import { screen, within } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 
+import { BottomFade } from "src/components/Screen/BottomFade";
 import starterThoughts from "src/generated/starterThoughts.json";
+import { JournalEditor } from "src/screens/JournalEditorScreen/JournalEditor";
 import { buildJournalEntry } from "test/builders";
 import { chooseKind, getEditorBody, renderJournal } from "test/journalSteps";
 import { pickDateTime, press, typeText } from "test/renderApp";
@@ -39,6 +41,12 @@ it("lets a drag close the keyboard, which has no Done key in a multiline field",
     .find((view) => within(view).queryByLabelText("Entry"));
 
   expect(scrollView.props.keyboardDismissMode).toBe("interactive");
+});
+
+it("draws no fade over the last visible line, where the caret is", async () => {
+  await openNewEntry();
+
+  expect(screen.UNSAFE_getByType(JournalEditor).findAllByType(BottomFade)).toHaveLength(0);
 });
 
 describe("saving", () => {
