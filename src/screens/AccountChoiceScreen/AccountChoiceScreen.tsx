@@ -14,11 +14,13 @@ import { useBackHandler } from "src/hooks/useBackHandler";
 import { type AccountChoice, applyAccountChoice } from "src/redux/account/accountChoice";
 import { signOut } from "src/redux/account/signOut";
 import { selectSignedInUser } from "src/redux/auth/authSlice";
+import { selectJournalDrafts } from "src/redux/journal/journalDraftsSlice";
 import { selectPendingRowCount } from "src/redux/sync/syncSlice";
 
 export function AccountChoiceScreen(): ReactElement {
   const email = useAppSelector((state) => selectSignedInUser(state)?.email);
   const pendingRowCount = useAppSelector(selectPendingRowCount);
+  const draftCount = useAppSelector(selectJournalDrafts).length;
   const action = useAccountAction<AccountChoice | "signOut">();
   const [isConfirmingErase, setIsConfirmingErase] = useState(false);
 
@@ -78,6 +80,12 @@ export function AccountChoiceScreen(): ReactElement {
             <Banner
               tone="error"
               message={`${formatCount(pendingRowCount, "change")} never synced and would be lost for good. To avoid that, sign in to the other account first.`}
+            />
+          )}
+          {draftCount > 0 && (
+            <Banner
+              tone="error"
+              message={`${formatCount(draftCount, "draft")} would be lost for good, because drafts stay only on this phone.`}
             />
           )}
         </ConfirmSheet>

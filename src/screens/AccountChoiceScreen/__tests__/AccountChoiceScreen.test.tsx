@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
+import { createEditDraft, journalDraftSchema } from "src/domain/journalDrafts";
 import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
 import { acceptSyncRequests, createSignedInPhone, lockJournal } from "test/accountScenarios";
 import { buildJournalEntry } from "test/builders";
@@ -80,4 +81,16 @@ it("signs out and keeps the rows if it is cancelled", async () => {
   expect(screen.queryByText(QUESTION)).toBeNull();
   expect(await phone.auth.getCurrentUser()).toBeNull();
   expect(await phone.readStoredRows("journalEntries")).toHaveLength(1);
+});
+
+it("warns of drafts, which never sync, before removing them", async () => {
+  const phone = await renderQuestion();
+  const draft = createEditDraft(buildJournalEntry(), "UTC");
+  const definition = { name: `journalDraft:${draft.id}`, schema: journalDraftSchema };
+  await phone.database.documents.write(definition, draft);
+  await restartApp(phone);
+
+  await press("Remove it from this phone");
+
+  expect(screen.getByText(/1 draft would be lost/)).toBeOnTheScreen();
 });
