@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import { entitlementSchema } from "contracts/entitlement";
-import { createTextSchema } from "contracts/fields";
+import { createTextSchema, idSchema } from "contracts/fields";
 import {
   getThoughtRequestSchema,
   getThoughtResponseSchema,
@@ -26,6 +26,10 @@ const schemasByName = {
       appleAuthorizationCode: v.nullable(createTextSchema(1, 1024)),
     }),
     response: v.null(),
+  },
+  getAccountStatus: {
+    request: v.strictObject({ uid: idSchema }),
+    response: v.object({ isDeleted: v.boolean() }),
   },
   listThoughts: { request: listThoughtsRequestSchema, response: listThoughtsResponseSchema },
   getThought: { request: getThoughtRequestSchema, response: getThoughtResponseSchema },

@@ -10,6 +10,7 @@ import { createListThoughts } from "functions/src/listThoughts";
 import { createVerifyPurchase } from "functions/src/verifyPurchase";
 
 export { runThoughtReminders, setFakeSubscription } from "dev/functions/devCallables";
+export { getAccountStatus } from "functions/src/getAccountStatus";
 export { registerInstallation } from "functions/src/registerInstallation";
 export { syncPull } from "functions/src/syncPull";
 export { syncPush } from "functions/src/syncPush";

@@ -18,6 +18,7 @@ import { createRecheckEntitlements } from "functions/src/recheckEntitlements";
 import { createSendThoughtReminders } from "functions/src/sendThoughtReminders";
 import { createVerifyPurchase } from "functions/src/verifyPurchase";
 
+export { getAccountStatus } from "functions/src/getAccountStatus";
 export { purgeDeletedData } from "functions/src/purgeDeletedData";
 export { registerInstallation } from "functions/src/registerInstallation";
 export { syncPull } from "functions/src/syncPull";

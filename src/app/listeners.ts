@@ -1,4 +1,5 @@
 import { startAccountListeners } from "src/redux/account/accountListeners";
+import { startSessionListeners } from "src/redux/account/sessionListeners";
 import { startAuthListeners } from "src/redux/auth/authListeners";
 import { startDailyPrayerListeners } from "src/redux/dailyPrayer/dailyPrayerListeners";
 import { startDeviceListeners } from "src/redux/device/deviceListeners";
@@ -38,6 +39,7 @@ export function startListeners(dispatch: AppDispatch): Unsubscribe {
     ...dispatch(startPrayerListeners()),
     ...dispatch(startLocalDataListeners()),
     ...dispatch(startRowListeners()),
+    ...dispatch(startSessionListeners()),
     ...dispatch(startSettingsListeners()),
     ...dispatch(startThoughtListeners()),
     ...dispatch(startSyncListeners()),

@@ -21,6 +21,11 @@ async function deleteAuthUser(uid: string): Promise<void> {
   }
 }
 
+export async function hasAuthUser(uid: string): Promise<boolean> {
+  const { users } = await getAuth().getUsers([{ uid }]);
+  return users.length > 0;
+}
+
 export async function hasDeletionStarted(uid: string): Promise<boolean> {
   const marker = await getDeletionMarkerCollection().doc(uid).get();
   return marker.exists;

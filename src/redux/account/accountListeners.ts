@@ -1,9 +1,6 @@
-import { noticeChanged } from "src/redux/account/accountSlice";
-import { leaveDeletedAccount } from "src/redux/account/deleteAccount";
 import { loadLinkRequest, receiveInitialUrl, receiveUrl } from "src/redux/account/emailLinks";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
-import { deletedAccountFound } from "src/redux/sync/syncSlice";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 /**
@@ -40,14 +37,5 @@ export function startAccountListeners(): AppThunk<Unsubscribe[]> {
       }),
     ),
     dispatch(startInitialUrlListener()),
-    dispatch(
-      addAppListener({
-        actionCreator: deletedAccountFound,
-        async effect() {
-          await dispatch(leaveDeletedAccount());
-          dispatch(noticeChanged("accountDeleted"));
-        },
-      }),
-    ),
   ];
 }

@@ -18,7 +18,7 @@ export interface ReceivedLink {
 }
 
 export type AccountNotice =
-  "alreadySignedIn" | "accountDeleted" | "accountDeletedAndErased" | "eraseFailed";
+  "alreadySignedIn" | "accountDeleted" | "accountDeletedAndErased" | "eraseFailed" | "sessionEnded";
 
 interface AccountState {
   /** The email link that this device requested and has not used. */

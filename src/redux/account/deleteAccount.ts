@@ -1,3 +1,7 @@
+import {
+  PENDING_ERASE_UID_DOCUMENT,
+  SESSION_UID_DOCUMENT,
+} from "src/redux/account/accountDocuments";
 import { getAccountErrorCode, limitToAuthTimeout } from "src/redux/account/accountErrors";
 import { noticeChanged } from "src/redux/account/accountSlice";
 import { cancelLinkRequest, finishLinkRequest } from "src/redux/account/emailLinks";
@@ -46,14 +50,6 @@ function buildDeletionRequest(): AppThunk<
   };
 }
 
-export function leaveDeletedAccount(): AppThunk {
-  return async (dispatch) => {
-    await dispatch(detachFromDeletedAccount());
-    await dispatch(cancelLinkRequest());
-    await dispatch(signOut());
-  };
-}
-
 function eraseDeletedAccountData(): AppThunk {
   return async (dispatch, _getState, { logger }) => {
     try {
@@ -66,29 +62,54 @@ function eraseDeletedAccountData(): AppThunk {
   };
 }
 
+function leaveDeletedAccount(uid: string, localDataChoice: LocalDataChoice): AppThunk {
+  return async (dispatch, getState, { database }) => {
+    await dispatch(detachFromDeletedAccount(uid));
+    await dispatch(cancelLinkRequest());
+    await (selectSignedInUser(getState())
+      ? dispatch(signOut())
+      : database.documents.remove(SESSION_UID_DOCUMENT));
+    if (localDataChoice === "erase") {
+      await dispatch(eraseDeletedAccountData());
+    } else {
+      dispatch(noticeChanged("accountDeleted"));
+    }
+  };
+}
+
+/** Handles a deletion of `uid` that another device requested, or whose response was lost. */
+export function finishAccountDeletion(uid: string): AppThunk {
+  return async (dispatch, _getState, { database }) => {
+    // A further sync would report the same deletion again.
+    dispatch(syncSuspended());
+    const { value: pendingEraseUid } = await database.documents.read(PENDING_ERASE_UID_DOCUMENT);
+    await dispatch(leaveDeletedAccount(uid, pendingEraseUid === uid ? "erase" : "keep"));
+  };
+}
+
 /**
  * Rejects with the code "recent-sign-in-required" if `reauthenticate` must come first. Safe to
  * repeat: local data changes only after the server has confirmed the deletion.
  */
 export function deleteAccount(localDataChoice: LocalDataChoice): AppThunk {
-  return async (dispatch, _getState, { backendClient }) => {
+  return async (dispatch, getState, { backendClient, database }) => {
     const request = (await dispatch(unlockJournal())) && (await dispatch(buildDeletionRequest()));
-    if (!request) {
+    const uid = selectSignedInUser(getState())?.uid;
+    if (!request || uid === undefined) {
       return;
     }
-    // A concurrent sync would find the deletion and sign out before localDataChoice is applied.
+    // A concurrent sync would cancel the pending erase, or finish the deletion a second time.
     dispatch(syncSuspended());
     try {
+      // Stored first, because the server may delete the account although the call fails.
+      await (localDataChoice === "erase"
+        ? database.documents.write(PENDING_ERASE_UID_DOCUMENT, uid)
+        : database.documents.remove(PENDING_ERASE_UID_DOCUMENT));
       await backendClient.call("deleteAccount", request);
-      await dispatch(leaveDeletedAccount());
+      await dispatch(leaveDeletedAccount(uid, localDataChoice));
     } catch (error) {
       dispatch(syncResumed());
       throw error;
-    }
-    if (localDataChoice === "erase") {
-      await dispatch(eraseDeletedAccountData());
-    } else {
-      dispatch(noticeChanged("accountDeleted"));
     }
   };
 }

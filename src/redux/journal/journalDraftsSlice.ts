@@ -30,7 +30,8 @@ const journalDraftsSlice = createSlice({
 });
 
 export const journalDraftsReducer = journalDraftsSlice.reducer;
-const { draftRemoved, draftsLoaded, draftsLoadFailed, draftStored } = journalDraftsSlice.actions;
+export const { draftStored } = journalDraftsSlice.actions;
+const { draftRemoved, draftsLoaded, draftsLoadFailed } = journalDraftsSlice.actions;
 
 function getDraftDocument(id: string): DocumentDefinition<JournalDraft> {
   return { name: DRAFT_NAME_PREFIX + id, schema: journalDraftSchema };

@@ -70,7 +70,7 @@ export function runSync(uid: string): AppThunk {
     dispatch(syncStarted(sessionId));
     const outcome = await dispatch(transferChanges(session)).catch((error: unknown) => {
       if (session.isActive() && isDeletedAccountError(error)) {
-        dispatch(deletedAccountFound());
+        dispatch(deletedAccountFound(uid));
       } else if (session.isActive() && !isNetworkError(error)) {
         logger.logError(error);
       }

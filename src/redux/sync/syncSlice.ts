@@ -95,8 +95,8 @@ export const {
   syncSuspended,
 } = syncSlice.actions;
 
-/** The server answered that the signed-in account was deleted. */
-export const deletedAccountFound = createAction("sync/deletedAccountFound");
+/** The server answered that the signed-in account, whose uid is the payload, was deleted. */
+export const deletedAccountFound = createAction<string>("sync/deletedAccountFound");
 
 export const selectActiveSessionId = (state: RootState): string | null =>
   state.sync.activeSessionId;

@@ -71,16 +71,15 @@ export function mergeIntoCurrentAccount(): AppThunk {
 }
 
 /**
- * Dispatch after `deleteAccount` has succeeded and before signing out, if the local rows stay. The
- * next sign-in then uploads them all without `needsAccountChoice`.
+ * Dispatch once the server has confirmed the deletion, and before signing out. The next sign-in then
+ * uploads the local rows without `needsAccountChoice`.
  */
-export function detachFromDeletedAccount(): AppThunk {
-  return async (dispatch, getState, { database }) => {
-    const deletedUid = selectSignedInUser(getState())?.uid;
+export function detachFromDeletedAccount(deletedUid: string): AppThunk {
+  return async (dispatch, _getState, { database }) => {
     // Until the sign-out, a sync would adopt the deleted account again.
     dispatch(syncSuspended());
     const { value: document } = await database.documents.read(SYNC_DOCUMENT);
-    if (document && document.uid === deletedUid) {
+    if (document?.uid === deletedUid) {
       await database.documents.write(SYNC_DOCUMENT, createSyncDocument(null));
     }
   };

@@ -20,6 +20,8 @@ const NOTICE_MESSAGES: Record<AccountNotice, string> = {
   accountDeletedAndErased: "Your account has been deleted, and this phone’s data erased.",
   eraseFailed:
     "Your account has been deleted, but this phone’s data couldn’t be erased. You can erase it in Settings.",
+  sessionEnded:
+    "You’ve been signed out, so syncing has stopped. What you wrote is still on this phone. Sign in to sync again.",
 };
 
 interface Props {

@@ -41,6 +41,7 @@ export const PRIVACY_POLICY: LegalText = {
         "Firebase stores your email address and how you signed in, and your name and picture link if Google supplies them.",
         "Everything listed under “On your phone”, apart from drafts and settings, is copied to your account with a random identifier for this installation. On Android that includes the names of your guarded apps.",
         "It is encrypted on the way and in storage, but not end to end: the people who run Doorpost’s server are able to read it, including your journal and prayer requests.",
+        "If you’re signed out without asking to be, Doorpost sends your account’s identifier to the server to learn whether the account was deleted.",
       ],
     },
     {

@@ -92,7 +92,7 @@ describe("signing in to another account", () => {
 
   it("still asks after an account that did not own the rows was deleted", async () => {
     await signInToSecondAccount();
-    await device.dispatch(detachFromDeletedAccount());
+    await device.dispatch(detachFromDeletedAccount("second"));
 
     device.switchAccount("third");
     await device.sync();
