@@ -13,6 +13,7 @@ import { hasReminderScheduleChanged } from "src/redux/reminders/reminderListener
 import { selectAreRemindersLoaded } from "src/redux/reminders/remindersSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
+import { accountChoiceMade } from "src/redux/sync/syncSlice";
 import { createTaskQueue } from "src/services/database/taskQueue";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
@@ -26,6 +27,7 @@ function isRegistrationTrigger(
     selectAreRemindersLoaded(state) &&
     (registrationRequested.match(action) ||
       authUserChanged.match(action) ||
+      accountChoiceMade.match(action) ||
       isForegroundAction(action) ||
       (networkChanged.match(action) && action.payload.isOnline) ||
       hasReminderScheduleChanged(state, previousState) ||

@@ -1,7 +1,7 @@
 import * as v from "valibot";
 
 import type { ThoughtReminder } from "contracts/push";
-import { selectAuthUser } from "src/redux/auth/authSlice";
+import { selectAuthUser, selectSignedInUser } from "src/redux/auth/authSlice";
 import { selectIsOnline, selectTimeZone } from "src/redux/device/deviceSlice";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
@@ -11,6 +11,7 @@ import {
 } from "src/redux/reminders/remindersSlice";
 import type { RootState } from "src/redux/rootReducer";
 import type { AppThunk } from "src/redux/storeTypes";
+import { SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
 import type { DocumentDefinition } from "src/services/database/documentStore";
 import { limitToTimeout } from "src/services/limitToTimeout";
 
@@ -83,6 +84,16 @@ function unregisterInstallation(): AppThunk<Promise<null>> {
     });
 }
 
+/** Whether the rows, and so the reminders, belong to an account other than the signed-in one. */
+function awaitsAccountChoice(): AppThunk<Promise<boolean>> {
+  return async (_dispatch, getState, { database }) => {
+    const { value } = await database.documents.read(SYNC_DOCUMENT);
+    const ownerUid = value?.uid ?? null;
+    const user = selectSignedInUser(getState());
+    return user !== null && ownerUid !== null && ownerUid !== user.uid;
+  };
+}
+
 /** Brings the server's registration in line with the state. Run one call at a time. */
 export function updateRegistration(cache: RegistrationCache): AppThunk {
   return async (dispatch, getState, { database, pushChannel }) => {
@@ -97,7 +108,11 @@ export function updateRegistration(cache: RegistrationCache): AppThunk {
         limitToTimeout(pushChannel.unregister(), TOKEN_TIMEOUT_MS);
       await dispatch(removeRegistration(cache, cache.uid, invalidateToken));
     }
-    if (uid === undefined || !selectAreRemindersLoaded(getState())) {
+    if (
+      uid === undefined ||
+      (await dispatch(awaitsAccountChoice())) ||
+      !selectAreRemindersLoaded(getState())
+    ) {
       return;
     }
     const isRegistered = cache.uid === uid;

@@ -9,6 +9,8 @@ import { clearLocalData } from "src/redux/localData/clearLocalData";
 import { SIGN_OUT_TIMEOUT_MS, TOKEN_TIMEOUT_MS } from "src/redux/push/pushRegistration";
 import { registrationRequested, selectHasRegistrationFailed } from "src/redux/push/pushSlice";
 import { patchRows } from "src/redux/rows/writeRows";
+import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
+import { mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
 import { BackendError } from "src/services/backend/BackendClient";
 import { buildReminder, TEST_INSTALLATION_ID } from "test/builders";
 import { launchHeadlessApp, runAndSettle } from "test/headlessApp";
@@ -50,6 +52,30 @@ it("registers a subscriber's token, time zone and thought reminders", async () =
     token: phone.pushChannel.state.get().token,
     timeZone: "America/New_York",
     reminders: [{ time: "09:00", days: ALL_WEEKDAYS }],
+  });
+});
+
+describe("after a sign-in to a different account", () => {
+  async function launchWithRowsOfOtherAccount() {
+    const { phone, server } = await createPhone();
+    phone.auth.setUser({ uid: "new", isAnonymous: false, email: null, providers: ["email"] });
+    await phone.database.documents.write(SYNC_DOCUMENT, createSyncDocument("previous"));
+    await cacheEntitlement(phone);
+    return { server, ...(await launchHeadlessApp(phone)) };
+  }
+
+  it("uploads no reminder before the user has chosen", async () => {
+    const { server } = await launchWithRowsOfOtherAccount();
+
+    expect(server.registration).toBeNull();
+  });
+
+  it("registers once the user merges", async () => {
+    const { server, store } = await launchWithRowsOfOtherAccount();
+
+    await runAndSettle(() => store.dispatch(mergeIntoCurrentAccount()));
+
+    expect(server.registration).toMatchObject({ reminders: [{ time: "09:00" }] });
   });
 });
 
