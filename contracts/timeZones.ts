@@ -15,34 +15,34 @@ interface OffsetPeriod {
   transitionAt: number;
 }
 
-interface ZoneCache {
-  formatter: Intl.DateTimeFormat;
-  periodsByIndex: Map<number, OffsetPeriod>;
+const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
+/** The key is the result of `getPeriodKey`. */
+const cachedPeriods = new Map<string, OffsetPeriod>();
+
+function getPeriodKey(instant: number, timeZone: string): string {
+  return `${timeZone} ${Math.floor(instant / PERIOD_MS)}`;
 }
 
-const cachesByTimeZone = new Map<string, ZoneCache>();
-
-function getZoneCache(timeZone: string): ZoneCache {
-  let cache = cachesByTimeZone.get(timeZone);
-  if (!cache) {
-    const formatter = new Intl.DateTimeFormat("en-US", {
+function getFormatter(timeZone: string): Intl.DateTimeFormat {
+  let formatter = formattersByTimeZone.get(timeZone);
+  if (!formatter) {
+    formatter = new Intl.DateTimeFormat("en-US", {
       timeZone,
       hour12: false,
       weekday: "short",
       hour: "2-digit",
       minute: "2-digit",
     });
-    cache = { formatter, periodsByIndex: new Map() };
-    cachesByTimeZone.set(timeZone, cache);
+    formattersByTimeZone.set(timeZone, formatter);
   }
-  return cache;
+  return formatter;
 }
 
 const WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
 /** `instant` must be a whole minute. */
-function computeOffsetMs(formatter: Intl.DateTimeFormat, instant: number): number {
-  const text = formatter.format(instant);
+function readIntlOffsetMs(instant: number, timeZone: string): number {
+  const text = getFormatter(timeZone).format(instant);
   const weekday = WEEKDAY_NAMES.findIndex((name) => text.includes(name));
   const time = /(\d+):(\d+)/.exec(text);
   if (weekday === -1 || !time) {
@@ -56,14 +56,18 @@ function computeOffsetMs(formatter: Intl.DateTimeFormat, instant: number): numbe
   return dayDifference * DAY_MS + hourDifference * HOUR_MS + minuteDifference * MINUTE_MS;
 }
 
-function computeOffsetPeriod(formatter: Intl.DateTimeFormat, periodIndex: number): OffsetPeriod {
-  let lowerBound = periodIndex * PERIOD_MS;
+/** Returns the period that contains `instant`, with its transition found by binary search. */
+function computeOffsetPeriod(
+  instant: number,
+  readOffsetMs: (instant: number) => number,
+): OffsetPeriod {
+  let lowerBound = Math.floor(instant / PERIOD_MS) * PERIOD_MS;
   let upperBound = lowerBound + PERIOD_MS;
-  const initialOffsetMs = computeOffsetMs(formatter, lowerBound);
-  const finalOffsetMs = computeOffsetMs(formatter, upperBound);
+  const initialOffsetMs = readOffsetMs(lowerBound);
+  const finalOffsetMs = readOffsetMs(upperBound);
   while (initialOffsetMs !== finalOffsetMs && upperBound - lowerBound > MINUTE_MS) {
     const midpoint = Math.floor((lowerBound + upperBound) / 2 / MINUTE_MS) * MINUTE_MS;
-    if (computeOffsetMs(formatter, midpoint) === initialOffsetMs) {
+    if (readOffsetMs(midpoint) === initialOffsetMs) {
       lowerBound = midpoint;
     } else {
       upperBound = midpoint;
@@ -88,14 +92,27 @@ export function getUtcOffsetMs(instant: number, timeZone: string): number {
   if (fixedOffsetMs !== undefined) {
     return fixedOffsetMs;
   }
-  const { formatter, periodsByIndex } = getZoneCache(timeZone);
-  const periodIndex = Math.floor(instant / PERIOD_MS);
-  let period = periodsByIndex.get(periodIndex);
+  const periodKey = getPeriodKey(instant, timeZone);
+  let period = cachedPeriods.get(periodKey);
   if (!period) {
-    period = computeOffsetPeriod(formatter, periodIndex);
-    periodsByIndex.set(periodIndex, period);
+    period = computeOffsetPeriod(instant, (sample) => readIntlOffsetMs(sample, timeZone));
+    cachedPeriods.set(periodKey, period);
   }
   return instant < period.transitionAt ? period.initialOffsetMs : period.finalOffsetMs;
+}
+
+/**
+ * Caches the offsets of the week around `now` from Date, which spares the launch the initialization
+ * of Intl. Call it only at process start, while Date's zone is certain to be `systemTimeZone`.
+ */
+export function cacheSystemOffsets(now: number, systemTimeZone: string): void {
+  for (const instant of [now - PERIOD_MS / 4, now + PERIOD_MS / 4]) {
+    const period = computeOffsetPeriod(
+      instant,
+      (sample) => -new Date(sample).getTimezoneOffset() * MINUTE_MS,
+    );
+    cachedPeriods.set(getPeriodKey(instant, systemTimeZone), period);
+  }
 }
 
 /** Returns the calendar date (`YYYY-MM-DD`) of `instant` in `timeZone`. */

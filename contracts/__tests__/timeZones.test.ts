@@ -1,6 +1,13 @@
 import fc from "fast-check";
 
-import { getInstant, getLocalDate, getUtcOffsetMs, HOUR_MS } from "contracts/timeZones";
+import {
+  cacheSystemOffsets,
+  DAY_MS,
+  getInstant,
+  getLocalDate,
+  getUtcOffsetMs,
+  HOUR_MS,
+} from "contracts/timeZones";
 
 const NEW_YORK = "America/New_York";
 
@@ -37,6 +44,27 @@ describe("getUtcOffsetMs", () => {
 
   it("throws for an unknown time zone", () => {
     expect(() => getUtcOffsetMs(0, "Mars/Olympus")).toThrow(RangeError);
+  });
+});
+
+describe("cacheSystemOffsets", () => {
+  it("serves the days around now, with a transition, from Date", () => {
+    const transitionAt = Date.parse("2027-03-14T07:00:00Z");
+    const getTimezoneOffset = jest
+      .spyOn(Date.prototype, "getTimezoneOffset")
+      .mockImplementation(function () {
+        return this.getTime() < transitionAt ? 300 : 240;
+      });
+    // Intl would throw for this name.
+    const timeZone = "System/Zone";
+
+    cacheSystemOffsets(transitionAt, timeZone);
+    getTimezoneOffset.mockRestore();
+
+    const offsetHours = [-3 * DAY_MS, -1, 0, 3 * DAY_MS].map(
+      (distanceMs) => getUtcOffsetMs(transitionAt + distanceMs, timeZone) / HOUR_MS,
+    );
+    expect(offsetHours).toEqual([-5, -5, -4, -4]);
   });
 });
 

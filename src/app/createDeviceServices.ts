@@ -1,3 +1,4 @@
+import { cacheSystemOffsets } from "contracts/timeZones";
 import { deviceAppearance } from "src/services/appearance/deviceAppearance";
 import { createDeviceAppLifecycle } from "src/services/appLifecycle/deviceAppLifecycle";
 import { deviceBackgroundSync } from "src/services/backgroundSync/deviceBackgroundSync";
@@ -27,6 +28,8 @@ import { deviceStorage } from "src/services/storage/deviceStorage";
 import { createDeviceStoreBilling } from "src/services/storeBilling/createDeviceStoreBilling";
 
 export function createDeviceServices(): Services {
+  cacheSystemOffsets(deviceClock.now(), deviceClock.getTimeZone());
+
   return {
     ...createDeviceFirebaseClients(),
     appearance: deviceAppearance,
