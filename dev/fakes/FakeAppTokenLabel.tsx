@@ -9,7 +9,9 @@ import { typography } from "src/style/typography";
 export function FakeAppTokenLabel(props: AppTokenLabelProps): ReactElement {
   const app = getSampleApp(props.platformToken);
   return props.variant === "title" ? (
-    <Text style={[typography.body, { color: props.color }]}>{app.label}</Text>
+    <Text numberOfLines={1} style={[typography.body, { color: props.color }]}>
+      {app.label}
+    </Text>
   ) : (
     <View style={props.style}>
       <AppInitial app={app} style={{ flex: 1 }} />

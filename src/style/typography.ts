@@ -7,7 +7,12 @@ export const fontFamily = {
 };
 
 export const typography = {
-  screenTitle: { fontFamily: fontFamily.serifMedium, fontSize: 32, lineHeight: 38 },
+  screenTitle: {
+    fontFamily: fontFamily.serifMedium,
+    fontSize: 32,
+    lineHeight: 38,
+    letterSpacing: -0.6,
+  },
   compactTitle: { fontFamily: fontFamily.serifMedium, fontSize: 24, lineHeight: 30 },
   /** The Gate's verse and a prayer step. */
   display: { fontFamily: fontFamily.serif, fontSize: 29, lineHeight: 37 },
@@ -40,5 +45,9 @@ const LARGE_FONT_SIZE = 23;
 
 /** Large type starts out legible; scaling it as far as body text would break single words. */
 export function getMaxFontScale(variant: TextVariant): number {
+  if (variant === "button") {
+    // The size that the label of a small button reaches.
+    return 1.65;
+  }
   return typography[variant].fontSize >= LARGE_FONT_SIZE ? 1.4 : 2;
 }

@@ -58,9 +58,10 @@ export function findLayoutProblems(app: HTMLElement): string[] {
   }
 
   function findTextProblem(text: HTMLElement) {
+    const hasEllipsis = getComputedStyle(text).textOverflow === "ellipsis";
     if (
       isClipped(text, "overflowX", "left", "right") ||
-      text.scrollWidth > text.clientWidth + TOLERANCE
+      (text.scrollWidth > text.clientWidth + TOLERANCE && !hasEllipsis)
     ) {
       return "overflows horizontally";
     }

@@ -69,12 +69,12 @@ export const loadSampleData = combineSteps(
   restartWith("Load a few weeks"),
 );
 
-/** `localTime` is HH:mm on the simulated date. */
-export function setTime(localTime: string): Step {
+/** `localTime` is HH:mm. */
+export function setTime(localTime: string, date = SIMULATED_DATE): Step {
   return ({ page }) =>
     page.evaluate(
       (instant) => globalThis.phone.clock.state.set({ offsetMs: instant - Date.now() }),
-      getInstant(SIMULATED_DATE, localTime, TIME_ZONE),
+      getInstant(date, localTime, TIME_ZONE),
     );
 }
 

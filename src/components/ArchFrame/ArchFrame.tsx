@@ -1,3 +1,4 @@
+import { styles } from "src/components/ArchFrame/ArchFrame.styles";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
@@ -12,19 +13,16 @@ interface Props {
 
 /** Clips its children to the shape of a doorway. */
 export function ArchFrame({ width, backgroundColor, children }: Props): ReactElement {
+  const corners = {
+    borderRadius: Math.min(radius.card, width / 10),
+    borderTopLeftRadius: width / 2,
+    borderTopRightRadius: width / 2,
+  };
+
   return (
-    <View
-      style={{
-        width,
-        backgroundColor,
-        overflow: "hidden",
-        alignSelf: "center",
-        borderRadius: Math.min(radius.card, width / 10),
-        borderTopLeftRadius: width / 2,
-        borderTopRightRadius: width / 2,
-      }}
-    >
+    <View style={[styles.frame, corners, { width, backgroundColor }]}>
       {children}
+      <View style={[styles.outline, corners]} />
     </View>
   );
 }

@@ -14,6 +14,9 @@ import { useStyles } from "src/hooks/useStyles";
 import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
 import { size } from "src/style/layout";
 
+/** Larger text would leave the shaded top of the sky and lose its contrast. */
+const MAX_FONT_SCALE = 1.3;
+
 interface Props {
   session: PrayerSession;
   onEnd: () => void;
@@ -42,11 +45,17 @@ export function PlayerHeader({ session, onEnd }: Props): ReactElement {
             size={size.iconLg}
           />
         </Touchable>
-        <AppText role="heading" variant="caption" align="center" style={styles.headerTitle}>
+        <AppText
+          role="heading"
+          variant="caption"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          align="center"
+          style={styles.headerTitle}
+        >
           {`${PRAYER_FOCUS_LABELS[session.focus]} · ${session.minutes} min`}
         </AppText>
         <Touchable accessibilityRole="button" onPress={onEnd} style={styles.headerButton}>
-          <AppText>End</AppText>
+          <AppText maxFontSizeMultiplier={MAX_FONT_SCALE}>End</AppText>
         </Touchable>
       </View>
       {readAloudToggle.hasFailed && (

@@ -30,7 +30,7 @@ export const createStyles = ({ colors }: AppTheme) =>
     stepScrollContent: {
       flexGrow: 1,
       justifyContent: "center",
-      paddingHorizontal: spacing.xl,
+      paddingHorizontal: spacing.xxl,
       paddingBottom: spacing.sm,
     },
     step: { gap: spacing.md },

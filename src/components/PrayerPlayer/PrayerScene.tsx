@@ -1,4 +1,4 @@
-import { ThemeProvider } from "@react-navigation/native";
+import { ThemeProvider, useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
 import { type ReactElement, type ReactNode, useId } from "react";
 import { StyleSheet, View } from "react-native";
@@ -33,6 +33,7 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
   const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const dayIndex = useAppSelector(selectDayIndex);
+  const isFocused = useIsFocused();
   const shadeId = useId();
   const timeOfDay = PRAYER_FOCUS_SCENES[focus];
   const { nearHill } = landscapePalettes[timeOfDay];
@@ -43,7 +44,7 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
 
   return (
     <ThemeProvider value={sceneTheme}>
-      <StatusBar style="light" />
+      {isFocused && <StatusBar style="light" />}
       <View
         style={[sceneStyles.scene, { backgroundColor: nearHill, paddingBottom: insets.bottom }]}
       >

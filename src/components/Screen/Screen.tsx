@@ -9,7 +9,7 @@ import { createStyles } from "src/components/Screen/Screen.styles";
 import { useStyles } from "src/hooks/useStyles";
 
 /** Below this ratio of window height to font scale, a fixed footer would crowd out the content. */
-const MIN_HEIGHT_FOR_FIXED_FOOTER = 480;
+const MIN_HEIGHT_FOR_FIXED_FOOTER = 400;
 
 interface Props {
   /** Stays above the content; usually a ScreenHeader. */

@@ -9,6 +9,7 @@ import { createStyles } from "src/components/Stepper/Stepper.styles";
 import { useStyles } from "src/hooks/useStyles";
 
 const MAX_DIGIT_COUNT = 3;
+const MAX_VALUE_FONT_SCALE = 1.3;
 /** With less room than this at the default text size, the controls move below the label. */
 const MIN_LABEL_WIDTH = 90;
 
@@ -55,13 +56,17 @@ export function Stepper({ label, unit, value, range, error, onChange }: Props): 
             inputMode="numeric"
             returnKeyType="done"
             maxLength={MAX_DIGIT_COUNT}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
             selectTextOnFocus
             value={Number.isNaN(value) ? "" : String(value)}
             onChangeText={changeText}
             style={[styles.input, error !== undefined && styles.invalidInput]}
           />
-          <AppText variant="bodyStrong" style={styles.unit}>
+          <AppText
+            variant="bodyStrong"
+            maxFontSizeMultiplier={MAX_VALUE_FONT_SCALE}
+            style={styles.unit}
+          >
             {unit}
           </AppText>
           <IconButton

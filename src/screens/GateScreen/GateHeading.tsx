@@ -7,6 +7,9 @@ import type { OpenGate } from "src/redux/gate/gateSlice";
 import { styles } from "src/screens/GateScreen/GateScreen.styles";
 import { sceneColors } from "src/style/colors";
 
+/** The heading does not scroll, so larger text would take the verse's space. */
+const MAX_FONT_SCALE = 1.4;
+
 interface Props {
   gate: OpenGate;
   /** Says why this gate differs from the usual one. */
@@ -31,6 +34,7 @@ export function GateHeading({ gate: { app, isPractice }, note }: Props): ReactEl
           role="heading"
           variant="secondary"
           color="textSecondary"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           align="center"
           style={styles.headingText}
         >
@@ -38,7 +42,12 @@ export function GateHeading({ gate: { app, isPractice }, note }: Props): ReactEl
         </AppText>
       </View>
       {note && (
-        <AppText variant="secondary" color="accent" align="center">
+        <AppText
+          variant="secondary"
+          color="accent"
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          align="center"
+        >
           {note}
         </AppText>
       )}

@@ -25,7 +25,7 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineItem): React
     <View style={styles.timelineRow}>
       <View accessible aria-label={formatDate(date, "dddd, MMMM D")} style={styles.day}>
         <AppText variant="verse">{formatDate(date, "D")}</AppText>
-        <AppText variant="tab" color="textSecondary">
+        <AppText variant="tab" maxFontSizeMultiplier={1.3} color="textSecondary">
           {formatDate(date, "ddd")}
         </AppText>
       </View>

@@ -62,7 +62,7 @@ export function PrayerRequestEditorScreen({
         >
           <TextField
             label="Person or need"
-            placeholder="Who or what are you praying for?"
+            placeholder="Who or what is it for?"
             autoFocus={isNew}
             value={name}
             onChangeText={setName}

@@ -3,6 +3,8 @@ import { StyleSheet } from "react-native";
 import { size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
+const BAR_WIDTH = 11;
+
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     card: { gap: spacing.xs },
@@ -17,8 +19,8 @@ export const createStyles = ({ colors }: AppTheme) =>
       borderBottomWidth: size.border,
       borderBottomColor: colors.border,
     },
-    barColumn: { alignItems: "center", gap: spacing.xxs, minWidth: spacing.lg },
-    bar: { width: spacing.md, borderTopLeftRadius: spacing.sm, borderTopRightRadius: spacing.sm },
+    barColumn: { alignItems: "center", gap: spacing.xxs, minWidth: BAR_WIDTH + spacing.xxs },
+    bar: { width: BAR_WIDTH, borderTopLeftRadius: spacing.sm, borderTopRightRadius: spacing.sm },
     legend: {
       flexDirection: "row",
       flexWrap: "wrap",

@@ -3,6 +3,7 @@ import {
   breakService,
   combineSteps,
   loadSampleData,
+  setTime,
   tapInPanel,
   tapRole,
   tapTab,
@@ -24,7 +25,7 @@ export const gateFlows: Flow[] = [
     ["gate-quiet-hours-editor", "Add quiet hours"],
     [
       "gate-prayer-first",
-      "Back",
+      leaveGate,
       tapRole("switch", "Prayer first"),
       tapInPanel("+1 day"),
       openGate,

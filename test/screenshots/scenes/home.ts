@@ -1,3 +1,5 @@
+import { addDays } from "contracts/timeZones";
+import { listVerses } from "src/domain/verses";
 import type { Flow } from "test/screenshots/Scene";
 import {
   breakReads,
@@ -8,6 +10,11 @@ import {
   setTime,
   toggleInPanel,
 } from "test/screenshots/steps";
+
+const [longestVerse] = listVerses("WEB").sort(
+  (first, second) => second.text.length - first.text.length,
+);
+const longestVerseDate = addDays("2028-01-01", longestVerse.dayIndex - 1);
 
 export const homeFlows: Flow[] = [
   [
@@ -24,7 +31,10 @@ export const homeFlows: Flow[] = [
   ],
   [
     ["home-empty", "Skip"],
+    ["home-longest-verse", setTime("13:10", longestVerseDate)],
     ["review-empty", /Weekly review/],
+    ["review-loading", breakReads(/prayerLogs/, "hang"), restartApp, /Weekly review/],
+    ["review-error", breakReads(/prayerLogs/, "reject"), restartApp, /Weekly review/],
     ["launch-error", breakReads(/document:/, "reject"), restartApp],
   ],
 ];

@@ -18,7 +18,9 @@ export const journalFlows: Flow[] = [
   [
     ["journal-entries", loadSampleData, tapTab("Journal")],
     ["journal-timeline", tapTab("Timeline")],
-    ["journal-year-sheet", /^Jump to a year/],
+    ["journal-editor", /At the café/],
+    ["journal-delete-sheet", "Delete entry"],
+    ["journal-year-sheet", "Cancel", "Back", /^Jump to a year/],
     ["journal-search", "Dismiss", "Search", fillField("Search your journal", "thankful")],
     ["journal-search-no-match", fillField("Search your journal", "zzz")],
     ["journal-editor-empty", "Close search", tapTab("Entries"), "New entry"],

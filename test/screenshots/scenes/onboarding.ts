@@ -1,5 +1,6 @@
 import type { Flow } from "test/screenshots/Scene";
 import {
+  breakService,
   breakWrites,
   fillField,
   restartWith,
@@ -8,6 +9,9 @@ import {
   toggleInPanel,
   waitForText,
 } from "test/screenshots/steps";
+
+/** The screen lists the installed apps when it opens. */
+const reopenPicker = ["Back", "Choose apps", "Choose apps"];
 
 export const onboardingFlows: Flow[] = [
   [
@@ -35,5 +39,21 @@ export const onboardingFlows: Flow[] = [
     ],
     ["gate-ios", "Save", waitForText("1 app"), tapInPanel("Instagram"), "Pause and continue"],
     ["gate-unlocked-ios", "Continue to app"],
+  ],
+  [
+    ["apps-denied", "Skip", /^(Choose apps|Fix it)$/],
+    [
+      "apps-picker-loading",
+      breakService("gateGuard", "listInstalledApps", "hang"),
+      toggleInPanel("Usage access"),
+      toggleInPanel("Display over other apps"),
+      ...reopenPicker,
+    ],
+    [
+      "apps-picker-error",
+      breakService("gateGuard", "listInstalledApps", "reject"),
+      "Back",
+      ...reopenPicker,
+    ],
   ],
 ];
