@@ -23,6 +23,7 @@ export const gateFlows: Flow[] = [
     ["apps-interrupted", "Done", toggleInPanel("Battery saver paused it")],
     ["gate-options", "Back", tapTab("Settings"), "Gate options"],
     ["gate-quiet-hours-editor", "Add quiet hours"],
+    ["gate-quiet-hours", "Back", tapRole("switch", /^Quiet hours/), setTime("22:15"), openGate],
     [
       "gate-prayer-first",
       leaveGate,

@@ -28,13 +28,13 @@ export const homeFlows: Flow[] = [
     ["review-end", scrollToText("Days prayed")],
     ["home-permission-denied", "Back", toggleInPanel("Usage access"), scrollToText(/^Good/)],
     ["home-save-error", toggleInPanel("Usage access"), breakWrites, /^Saved?$/],
+    ["review-loading", breakReads(/prayerLogs/, "hang"), restartApp, /Weekly review/],
+    ["review-error", breakReads(/prayerLogs/, "reject"), restartApp, /Weekly review/],
   ],
   [
     ["home-empty", "Skip"],
     ["home-longest-verse", setTime("13:10", longestVerseDate)],
     ["review-empty", /Weekly review/],
-    ["review-loading", breakReads(/prayerLogs/, "hang"), restartApp, /Weekly review/],
-    ["review-error", breakReads(/prayerLogs/, "reject"), restartApp, /Weekly review/],
     ["launch-error", breakReads(/document:/, "reject"), restartApp],
   ],
 ];

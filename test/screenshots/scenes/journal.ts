@@ -18,7 +18,7 @@ export const journalFlows: Flow[] = [
   [
     ["journal-entries", loadSampleData, tapTab("Journal")],
     ["journal-timeline", tapTab("Timeline")],
-    ["journal-editor", /At the café/],
+    ["journal-editor", /At the café.*teach me/],
     ["journal-delete-sheet", "Delete entry"],
     ["journal-year-sheet", "Cancel", "Back", /^Jump to a year/],
     ["journal-search", "Dismiss", "Search", fillField("Search your journal", "thankful")],
