@@ -30,6 +30,19 @@ export function lockThought({ id, type, title, publishedAt }: Thought): LockedTh
   return { id, type, title, publishedAt };
 }
 
+/** Returns `thoughts` as a caller without premium receives them. */
+export function lockPremiumThoughts(thoughts: readonly Thought[]): {
+  thoughts: Thought[];
+  lockedThoughts: LockedThought[];
+} {
+  return {
+    thoughts: thoughts.filter(({ premium }) => !premium),
+    lockedThoughts: thoughts
+      .filter(({ premium }) => premium)
+      .map((thought) => lockThought(thought)),
+  };
+}
+
 export const listThoughtsRequestSchema = v.strictObject({
   /** Null for the first page. */
   cursor: v.nullable(thoughtCursorSchema),

@@ -4,9 +4,9 @@ import { initializeApp } from "firebase-admin/app";
 import { getFirestore } from "firebase-admin/firestore";
 
 import { EMULATOR_PROJECT_ID } from "dev/connectToEmulators";
-import { getErrorMessage } from "scripts/content/contentFiles";
 import { CONTENT_DIRECTORY, readLibrary } from "scripts/content/library";
 import { applyPlan, planPublication, summarizePlan } from "scripts/content/publishLibrary";
+import { getErrorMessage } from "scripts/getErrorMessage";
 
 import firebaseConfig from "../firebase.dev.json";
 

@@ -3,9 +3,9 @@ import { parseArgs } from "node:util";
 import { initializeApp } from "firebase-admin/app";
 import { getFirestore } from "firebase-admin/firestore";
 
-import { getErrorMessage } from "scripts/content/contentFiles";
 import { CONTENT_DIRECTORY, readLibrary } from "scripts/content/library";
 import { applyPlan, planPublication, summarizePlan } from "scripts/content/publishLibrary";
+import { getErrorMessage } from "scripts/getErrorMessage";
 
 const USAGE = "npm run content:publish -- --project <id> [--dry-run] [--content-directory <path>]";
 

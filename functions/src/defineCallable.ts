@@ -20,13 +20,13 @@ export type Callable<Name extends CallableName> = CallableFunction<
   Promise<CallableResponse<Name>>
 >;
 
-/** Defines a callable whose `handleRequest` runs only for an accepted caller and a valid request. */
-export function defineCallable<Name extends CallableName, AcceptedCaller>(
+/** Defines a callable whose `handleRequest` runs only for a valid request of an authorized caller. */
+export function defineCallable<Name extends CallableName, AuthorizedCaller>(
   name: Name,
-  authenticateCaller: (auth: AuthData) => AcceptedCaller,
+  authenticateCaller: (auth: AuthData) => AuthorizedCaller,
   handleRequest: (
     request: CallableRequest<Name>,
-    caller: AcceptedCaller,
+    caller: AuthorizedCaller,
   ) => Promise<CallableResponse<Name>>,
   options: CallableOptions<unknown> = {},
 ): Callable<Name> {

@@ -2,7 +2,7 @@ import type { CallableOptions } from "firebase-functions/https";
 import * as v from "valibot";
 
 import { thoughtSchema } from "contracts/content";
-import { DEFAULT_THOUGHT_PAGE_SIZE, lockThought } from "contracts/library";
+import { DEFAULT_THOUGHT_PAGE_SIZE, lockPremiumThoughts } from "contracts/library";
 import { getOptionalUser } from "functions/src/authentication";
 import { type Callable, defineCallable } from "functions/src/defineCallable";
 import { queryPublishedThoughts } from "functions/src/library/thoughts";
@@ -36,10 +36,7 @@ export function createListThoughts(
         .map((snapshot) => v.parse(thoughtSchema, snapshot.data()));
       const cursorThought = docs.length > pageSize ? page.at(-1) : undefined;
       return {
-        thoughts: page.filter(({ premium }) => isPremium || !premium),
-        lockedThoughts: page
-          .filter(({ premium }) => premium && !isPremium)
-          .map((thought) => lockThought(thought)),
+        ...(isPremium ? { thoughts: page, lockedThoughts: [] } : lockPremiumThoughts(page)),
         nextCursor: cursorThought
           ? { publishedAt: cursorThought.publishedAt, id: cursorThought.id }
           : null,

@@ -7,7 +7,7 @@ import { type Callable, defineCallable } from "functions/src/defineCallable";
 import { grantPurchase, type VerifiedPurchase } from "functions/src/purchases/grantPurchase";
 import type { GetPurchaseVerifier } from "functions/src/purchases/PurchaseVerifier";
 import {
-  acknowledgeIfNeeded,
+  acknowledgePurchaseIfNeeded,
   applyStoreTimeout,
   logStoreError,
 } from "functions/src/purchases/storeRequests";
@@ -47,7 +47,7 @@ export function createVerifyPurchase(
       }
       const { store, purchaseId, subscription } = purchase;
       const entitlement = await grantPurchase(caller, purchase, now);
-      await acknowledgeIfNeeded(getVerifier(store), purchaseId, subscription);
+      await acknowledgePurchaseIfNeeded(getVerifier(store), purchaseId, subscription);
       return entitlement;
     },
     options,

@@ -3,16 +3,14 @@ import { readdirSync, readFileSync, statSync } from "node:fs";
 import path from "node:path";
 
 import * as v from "valibot";
-import { isScalar, parseDocument, Scalar, visit } from "yaml";
 
 import { idSchema } from "contracts/fields";
+import { createConversionSchema, formatIssues } from "scripts/content/fieldValidation";
 
 const MAX_FILE_BYTES = 200_000;
 
 // Files that editors and operating systems create: hidden, lock, backup and thumbnail files.
 const IGNORED_FILE_PATTERN = /^[.~#]|(?:~|\.bak)$|^(?:Thumbs\.db|desktop\.ini)$/;
-
-const FREE_TEXT_FIELDS = new Set<unknown>(["title", "source", "text"]);
 
 export interface ContentEntry<Item> {
   item: Item;
@@ -25,72 +23,9 @@ export type ParseResult<Item> =
 
 type ParseFile<Item> = (filePath: string, fileText: string) => ParseResult<Item>;
 
-interface ContentDirectory<Item> {
+interface DirectoryParseResult<Item> {
   entries: ContentEntry<Item>[];
   errors: string[];
-}
-
-/** The fields that are handled alike in every content file. */
-export const commonFieldSchemas = {
-  id: v.optional(v.never("Remove this field: the id is the file name")),
-  withdrawn: v.optional(v.boolean(), false),
-};
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
-}
-
-/** Applies `convert` to a string, and reports an error that it throws as an issue of that field. */
-export function createConversionSchema<Output>(
-  convert: (input: string) => Output,
-): v.GenericSchema<string, Output> {
-  return v.pipe(
-    v.string(),
-    v.rawTransform(({ dataset, addIssue, NEVER }) => {
-      try {
-        return convert(dataset.value);
-      } catch (error) {
-        addIssue({ message: getErrorMessage(error) });
-        // eslint-disable-next-line @typescript-eslint/no-unsafe-never -- valibot discards this value.
-        return NEVER;
-      }
-    }),
-  );
-}
-
-/** Throws on a syntax error, and on unquoted text that YAML would truncate without an error. */
-export function parseYaml(yamlText: string): unknown {
-  const document = parseDocument(yamlText);
-  const [problem] = [...document.errors, ...document.warnings];
-  if (problem !== undefined) {
-    throw problem;
-  }
-  visit(document, {
-    Pair(_index, { key, value }) {
-      const isFreeText = isScalar(key) && FREE_TEXT_FIELDS.has(key.value);
-      if (isFreeText && isScalar(value) && value.type === Scalar.PLAIN && value.comment) {
-        throw new Error(
-          `${String(key)}: "#${value.comment}" is read as a comment; enclose the value in double quotes`,
-        );
-      }
-    },
-  });
-  return document.toJS();
-}
-
-function describeIssue({ type, expected, received, message }: v.BaseIssue<unknown>): string {
-  if (type.endsWith("object") && received === "undefined") {
-    return "Missing required field";
-  }
-  return type === "strict_object" && expected === "never" ? "Unknown field" : message;
-}
-
-export function formatIssues(filePath: string, issues: readonly v.BaseIssue<unknown>[]): string[] {
-  return issues.map((issue) =>
-    [filePath, v.getDotPath(issue), describeIssue(issue)]
-      .filter((part) => part !== null)
-      .join(": "),
-  );
 }
 
 function readTextFile(filePath: string, extension: string): string {
@@ -118,7 +53,7 @@ export function readContentDirectory<Item>(
   directory: string,
   extension: string,
   parseFile: ParseFile<Item>,
-): ContentDirectory<Item> {
+): DirectoryParseResult<Item> {
   const textFileSchema = createConversionSchema((filePath) => readTextFile(filePath, extension));
   const results = readdirSync(directory)
     .filter((fileName) => !IGNORED_FILE_PATTERN.test(fileName))

@@ -5,14 +5,16 @@ import * as v from "valibot";
 import { type PrayerSession, prayerSessionSchema } from "contracts/content";
 import {
   assertNoErrors,
+  getActiveItems,
+  type ParseResult,
+  readContentDirectory,
+} from "scripts/content/contentFiles";
+import {
   commonFieldSchemas,
   createConversionSchema,
   formatIssues,
-  getActiveItems,
-  type ParseResult,
-  parseYaml,
-  readContentDirectory,
-} from "scripts/content/contentFiles";
+} from "scripts/content/fieldValidation";
+import { parseYaml } from "scripts/content/parseYaml";
 import { getPassageText } from "scripts/content/scripture";
 
 const scriptureSchema = createConversionSchema((reference) => ({

@@ -8,7 +8,7 @@ import type { Library } from "scripts/content/library";
 /** An `untracked` document has no content file. It is reported and stays published. */
 const ACTIONS = ["create", "update", "withdraw", "unchanged", "untracked"] as const;
 
-export type PlanStep = { document: DocumentReference } & (
+type PlanStep = { document: DocumentReference } & (
   { action: "create" | "update"; item: object } | { action: "withdraw" | "unchanged" | "untracked" }
 );
 
@@ -55,7 +55,7 @@ export async function applyPlan(firestore: Firestore, plan: readonly PlanStep[])
     }
     return step.action === "withdraw" ? [writer.delete(step.document)] : [];
   });
-  // close() never rejects: a failure surfaces only through the promise of its write.
+  // close() never rejects: a failure is reported only by the promise of its write.
   await Promise.all([...writes, writer.close()]);
 }
 

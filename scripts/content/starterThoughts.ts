@@ -1,5 +1,5 @@
 import type { LockedThought, Thought } from "contracts/content";
-import { compareThoughts, lockThought } from "contracts/library";
+import { compareThoughts, lockPremiumThoughts } from "contracts/library";
 import { type ContentEntry, getActiveItems } from "scripts/content/contentFiles";
 
 interface StarterThoughts {
@@ -7,7 +7,7 @@ interface StarterThoughts {
   lockedThoughts: LockedThought[];
 }
 
-/** Returns what `listThoughts` gives a caller without premium at `now`, for the app's bundle. */
+/** Returns the result of `listThoughts` for a caller without premium at `now`, to be bundled. */
 export function buildStarterThoughts(
   entries: readonly ContentEntry<Thought>[],
   now: number,
@@ -15,10 +15,5 @@ export function buildStarterThoughts(
   const publishedThoughts = getActiveItems(entries)
     .filter(({ publishedAt }) => publishedAt <= now)
     .sort(compareThoughts);
-  return {
-    thoughts: publishedThoughts.filter(({ premium }) => !premium),
-    lockedThoughts: publishedThoughts
-      .filter(({ premium }) => premium)
-      .map((thought) => lockThought(thought)),
-  };
+  return lockPremiumThoughts(publishedThoughts);
 }

@@ -4,13 +4,13 @@ import * as v from "valibot";
 
 import { type Thought, thoughtSchema } from "contracts/content";
 import { calendarDateSchema } from "contracts/fields";
+import type { ParseResult } from "scripts/content/contentFiles";
 import {
   commonFieldSchemas,
   createConversionSchema,
   formatIssues,
-  type ParseResult,
-  parseYaml,
-} from "scripts/content/contentFiles";
+} from "scripts/content/fieldValidation";
+import { parseYaml } from "scripts/content/parseYaml";
 import { expandPlaceholders } from "scripts/content/placeholders";
 
 // The first group includes the opening `---`, so line numbers in YAML errors match the file's.

@@ -8,7 +8,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 
 const tokenResponseSchema = v.object({ refresh_token: v.string() });
 
-export interface AppleSignInConfig {
+interface AppleSignInConfig {
   teamId: string;
   /** The bundle id of the iOS app. */
   clientId: string;

@@ -15,7 +15,7 @@ export interface StoreSubscription {
   replacedPurchaseId: string | null;
 }
 
-/** The client of one store. A method rejects if the store gives no definite answer. */
+/** The client of one store. A method rejects if the request fails or the error is retryable. */
 export interface PurchaseVerifier {
   /** Returns an id that is constant across renewals, or null if `purchaseToken` is invalid. */
   getPurchaseId: (purchaseToken: string) => Promise<string | null>;

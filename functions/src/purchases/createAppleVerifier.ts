@@ -17,7 +17,7 @@ import type { LapseReason } from "contracts/entitlement";
 import { productIdSchema } from "contracts/storeProducts";
 import type { PurchaseVerifier, StoreSubscription } from "functions/src/purchases/PurchaseVerifier";
 
-// App Review and TestFlight buy in the sandbox with a production build. The Xcode and LocalTesting
+// App Review and TestFlight purchase in the sandbox with a production build. The Xcode and LocalTesting
 // environments are excluded, because the library verifies no signature in them.
 const ENVIRONMENTS = [Environment.PRODUCTION, Environment.SANDBOX];
 
@@ -29,7 +29,7 @@ const NOT_FOUND_ERRORS = new Set<number | null>([
   APIError.TRANSACTION_ID_NOT_FOUND,
 ]);
 
-export interface AppleConfig {
+interface AppleConfig {
   bundleId: string;
   /** The numeric Apple ID of the app in App Store Connect. */
   appAppleId: number;
@@ -121,7 +121,7 @@ async function decodeSubscription(
 
 /**
  * The purchase id is `<environment>:<originalTransactionId>`. The environment comes from the signed
- * transaction, because the production API answers 401 to every request until the first release.
+ * transaction, because the production API returns 401 for every request until the first release.
  */
 export function createAppleVerifier(config: AppleConfig): PurchaseVerifier {
   const { bundleId, appAppleId, issuerId, keyId, privateKey, rootCertificates } = config;

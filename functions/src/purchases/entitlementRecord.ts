@@ -1,3 +1,4 @@
+import type { DocumentSnapshot } from "firebase-admin/firestore";
 import * as v from "valibot";
 
 import { type Entitlement, LAPSE_REASONS } from "contracts/entitlement";
@@ -23,11 +24,16 @@ export const entitlementRecordSchema = v.object({
   willRenew: v.boolean(),
   lapseReason: v.nullable(v.picklist(LAPSE_REASONS)),
   storeUnreachable: v.boolean(),
-  /** When the request that gave the store's latest answer started. */
+  /** The start time of the latest store request that succeeded. */
   checkedAt: timestampSchema,
   nextCheckAt: v.nullable(timestampSchema),
 });
 export type EntitlementRecord = v.InferOutput<typeof entitlementRecordSchema>;
+
+/** Returns undefined if the document does not exist. */
+export function parseEntitlementRecord(snapshot: DocumentSnapshot): EntitlementRecord | undefined {
+  return v.parse(v.optional(entitlementRecordSchema), snapshot.data());
+}
 
 type SubscriptionState = Pick<
   StoreSubscription,
@@ -49,8 +55,8 @@ function getNextCheckAt(
   return now < expiresAt ? Math.min(now + intervalMs, expiresAt) : now + RETRY_INTERVAL_MS;
 }
 
-/** Returns the fields of a record whose store answered with `subscription`. */
-export function buildAnsweredFields(
+/** Returns the fields of a record whose store returned `subscription`. */
+export function buildVerifiedFields(
   subscription: SubscriptionState,
   now: number,
 ): SubscriptionState & CheckFields {

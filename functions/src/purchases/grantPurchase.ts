@@ -1,13 +1,11 @@
-import * as v from "valibot";
-
 import { type Entitlement, hasPremium } from "contracts/entitlement";
 import { runUserTransaction } from "functions/src/account/runUserTransaction";
 import type { Caller } from "functions/src/authentication";
 import { getEntitlementCollection } from "functions/src/documents";
 import {
-  buildAnsweredFields,
+  buildVerifiedFields,
   type EntitlementRecord,
-  entitlementRecordSchema,
+  parseEntitlementRecord,
   toEntitlement,
 } from "functions/src/purchases/entitlementRecord";
 import type { Store, StoreSubscription } from "functions/src/purchases/PurchaseVerifier";
@@ -26,7 +24,7 @@ export interface VerifiedPurchase {
 }
 
 /** Whether a user with two purchases keeps `existing` instead of `submitted`. */
-function shouldKeepExisting(
+function shouldKeepExistingRecord(
   existing: EntitlementRecord,
   submitted: EntitlementRecord,
   now: number,
@@ -38,9 +36,9 @@ function shouldKeepExisting(
     return false;
   }
   // Within one store, a new active purchase is a change of plan, even if it expires earlier.
-  const outlastsOtherStore =
+  const expiresLaterInOtherStore =
     existing.store !== submitted.store && existing.expiresAt > submitted.expiresAt;
-  return submitted.lapseReason !== null || outlastsOtherStore;
+  return submitted.lapseReason !== null || expiresLaterInOtherStore;
 }
 
 /** Returns the holders of the caller's kind that exceed the limit once the caller is added. */
@@ -58,7 +56,7 @@ export function grantPurchase(
   { store, purchaseId, subscription }: VerifiedPurchase,
   now: number,
 ): Promise<Entitlement> {
-  const purchaseFields = { store, purchaseId, ...buildAnsweredFields(subscription, now) };
+  const purchaseFields = { store, purchaseId, ...buildVerifiedFields(subscription, now) };
   const submitted = { ...purchaseFields, isAnonymous: caller.isAnonymous, submittedAt: now };
   // The holders of a replaced purchase move to its successor, once the successor is paid.
   const { replacedPurchaseId, lapseReason } = subscription;
@@ -70,8 +68,8 @@ export function grantPurchase(
 
   return runUserTransaction(caller.uid, async (transaction) => {
     const snapshot = await transaction.get(callerDocument);
-    const existing = v.parse(v.optional(entitlementRecordSchema), snapshot.data());
-    if (existing && shouldKeepExisting(existing, submitted, now)) {
+    const existing = parseEntitlementRecord(snapshot);
+    if (existing && shouldKeepExistingRecord(existing, submitted, now)) {
       return toEntitlement(existing);
     }
 

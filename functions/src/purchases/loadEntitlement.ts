@@ -1,14 +1,13 @@
 import { getFirestore } from "firebase-admin/firestore";
-import * as v from "valibot";
 
 import { type Entitlement, hasPremium, NO_ENTITLEMENT } from "contracts/entitlement";
 import type { Caller } from "functions/src/authentication";
 import { getEntitlementCollection } from "functions/src/documents";
 import {
-  buildAnsweredFields,
+  buildVerifiedFields,
   type EntitlementRecord,
-  entitlementRecordSchema,
   markStoreUnreachable,
+  parseEntitlementRecord,
   toEntitlement,
 } from "functions/src/purchases/entitlementRecord";
 import type {
@@ -17,17 +16,17 @@ import type {
 } from "functions/src/purchases/PurchaseVerifier";
 import { readPurchaseHolders } from "functions/src/purchases/readPurchaseHolders";
 import {
-  acknowledgeIfNeeded,
+  acknowledgePurchaseIfNeeded,
   applyStoreTimeout,
   logStoreError,
 } from "functions/src/purchases/storeRequests";
 
-type StoreAnswer = StoreSubscription | "not_found" | "unreachable";
+type StoreResponse = StoreSubscription | "not_found" | "unreachable";
 
-async function fetchStoreAnswer(
+async function fetchStoreResponse(
   getVerifier: GetPurchaseVerifier,
   { store, purchaseId }: EntitlementRecord,
-): Promise<StoreAnswer> {
+): Promise<StoreResponse> {
   try {
     const subscription = await applyStoreTimeout(getVerifier(store).fetchSubscription(purchaseId));
     return subscription ?? "not_found";
@@ -37,50 +36,50 @@ async function fetchStoreAnswer(
   }
 }
 
-function applyAnswer(
+function applyStoreResponse(
   record: EntitlementRecord,
-  answer: StoreAnswer,
+  response: StoreResponse,
   now: number,
 ): EntitlementRecord {
-  if (answer === "unreachable") {
+  if (response === "unreachable") {
     return markStoreUnreachable(record, now);
   }
   const subscription =
-    answer === "not_found"
+    response === "not_found"
       ? { ...record, willRenew: false, lapseReason: "expired" as const }
-      : answer;
-  return { ...record, ...buildAnsweredFields(subscription, now) };
+      : response;
+  return { ...record, ...buildVerifiedFields(subscription, now) };
 }
 
-/** Asks the store about the purchase of `record` and stores the answer for all of its holders. */
+/** Fetches the subscription of `record` and writes the response to every holder of its purchase. */
 async function recheckPurchase(
   getVerifier: GetPurchaseVerifier,
   record: EntitlementRecord,
   now: number,
 ): Promise<void> {
-  const answer = await fetchStoreAnswer(getVerifier, record);
-  // Only existing documents are updated, so an account deleted meanwhile gets no new entitlement.
+  const response = await fetchStoreResponse(getVerifier, record);
+  // Only existing documents are updated, so an account deleted concurrently gets no new entitlement.
   await getFirestore().runTransaction(async (transaction) => {
     const holders = await readPurchaseHolders(transaction, record.store, [record.purchaseId]);
     for (const holder of holders) {
       if (holder.record.checkedAt <= now) {
-        transaction.update(holder.document, applyAnswer(holder.record, answer, now));
+        transaction.update(holder.document, applyStoreResponse(holder.record, response, now));
       }
     }
   });
-  if (typeof answer === "object") {
-    await acknowledgeIfNeeded(getVerifier(record.store), record.purchaseId, answer);
+  if (response !== "not_found" && response !== "unreachable") {
+    await acknowledgePurchaseIfNeeded(getVerifier(record.store), record.purchaseId, response);
   }
 }
 
 async function readRecord(uid: string): Promise<EntitlementRecord | undefined> {
   const snapshot = await getEntitlementCollection().doc(uid).get();
-  return v.parse(v.optional(entitlementRecordSchema), snapshot.data());
+  return parseEntitlementRecord(snapshot);
 }
 
 /**
- * Returns the entitlement of `uid`, after asking the store if a check is due. Access therefore ends
- * at expiry, however late the scheduled check runs.
+ * Returns the entitlement of `uid`, after querying the store if `nextCheckAt` has passed. Access
+ * therefore ends at expiry, even if the scheduled check is delayed.
  */
 export async function loadEntitlement(
   getVerifier: GetPurchaseVerifier,

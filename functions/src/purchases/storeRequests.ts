@@ -23,7 +23,7 @@ export function logStoreError(operation: string, error: unknown): void {
  * Call after the grant is stored. A failure is only logged: the daily check repeats the call, and
  * Google Play allows 3 days before it refunds an unacknowledged purchase.
  */
-export async function acknowledgeIfNeeded(
+export async function acknowledgePurchaseIfNeeded(
   verifier: PurchaseVerifier,
   purchaseId: string,
   { needsAcknowledgement, lapseReason, productId }: StoreSubscription,

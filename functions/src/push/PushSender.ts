@@ -10,9 +10,9 @@ export interface PushMessage {
   timeToLiveMs: number;
 }
 
-export type PushResult = "sent" | "invalid_token";
+type SendResult = "sent" | "invalid_token";
 
 export interface PushSender {
   /** Rejects on every failure other than a permanently invalid token. */
-  send: (message: PushMessage) => Promise<PushResult>;
+  send: (message: PushMessage) => Promise<SendResult>;
 }

@@ -4,7 +4,7 @@ import type { PushSender } from "functions/src/push/PushSender";
 
 const INVALID_TOKEN_REASONS = new Set(["BadDeviceToken", "ExpiredToken", "Unregistered"]);
 
-export interface ApnsConfig {
+interface ApnsConfig {
   bundleId: string;
   teamId: string;
   keyId: string;

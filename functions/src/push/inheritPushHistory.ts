@@ -1,8 +1,7 @@
 import type { Transaction } from "firebase-admin/firestore";
-import * as v from "valibot";
 
 import { getEntitlementCollection } from "functions/src/documents";
-import { entitlementRecordSchema } from "functions/src/purchases/entitlementRecord";
+import { parseEntitlementRecord } from "functions/src/purchases/entitlementRecord";
 import { readPurchaseHolders } from "functions/src/purchases/readPurchaseHolders";
 import { getPushHistoryDocument, readPushHistory } from "functions/src/push/pushHistory";
 
@@ -12,7 +11,7 @@ import { getPushHistoryDocument, readPushHistory } from "functions/src/push/push
  */
 export async function inheritPushHistory(transaction: Transaction, uid: string): Promise<void> {
   const snapshot = await transaction.get(getEntitlementCollection().doc(uid));
-  const record = v.parse(v.optional(entitlementRecordSchema), snapshot.data());
+  const record = parseEntitlementRecord(snapshot);
   if (!record) {
     return;
   }

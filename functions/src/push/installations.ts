@@ -15,7 +15,7 @@ import { getNextOccurrence } from "functions/src/push/reminderSchedule";
 
 const COLLECTION_ID = "installations";
 
-/** A reinstallation leaves its registration behind, so the oldest ones are removed. */
+/** A reinstallation orphans its previous registration, so the oldest ones are deleted. */
 export const MAX_INSTALLATION_COUNT = 20;
 
 /** The document `users/{uid}/installations/{installationId}`. */
@@ -27,7 +27,7 @@ export const installationSchema = v.object({
   processedUntil: timestampSchema,
   nextSendAt: v.nullable(timestampSchema),
 });
-export type Installation = v.InferOutput<typeof installationSchema>;
+type Installation = v.InferOutput<typeof installationSchema>;
 
 export function getInstallationCollection(uid: string): CollectionReference {
   return getUserDocument(uid).collection(COLLECTION_ID);

@@ -6,7 +6,10 @@ import { idSchema, timestampSchema } from "contracts/fields";
 import { getUserDocument } from "functions/src/documents";
 
 export const thoughtSummarySchema = v.pick(thoughtSchema, ["id", "title"]);
-export type ThoughtSummary = v.InferOutput<typeof thoughtSummarySchema>;
+type ThoughtSummary = v.InferOutput<typeof thoughtSummarySchema>;
+
+/** Newest first. */
+export type ThoughtSummariesById = ReadonlyMap<string, ThoughtSummary>;
 
 /** The document `users/{uid}/pushHistory/thoughts`. */
 const pushHistorySchema = v.optional(
@@ -17,7 +20,7 @@ const pushHistorySchema = v.optional(
   }),
   { sentThoughtIds: [], lastDueAt: null },
 );
-export type PushHistory = v.InferOutput<typeof pushHistorySchema>;
+type PushHistory = v.InferOutput<typeof pushHistorySchema>;
 
 export function getPushHistoryDocument(uid: string): DocumentReference {
   return getUserDocument(uid).collection("pushHistory").doc("thoughts");
@@ -28,9 +31,14 @@ export async function readPushHistory(transaction: Transaction, uid: string): Pr
   return v.parse(pushHistorySchema, snapshot.data());
 }
 
-export interface ThoughtSelection {
+interface ThoughtSelection {
   thought: ThoughtSummary;
   history: PushHistory;
+}
+
+function findUnsentId(library: ThoughtSummariesById, sentIds: string[]): string | undefined {
+  const sentIdSet = new Set(sentIds);
+  return [...library.keys()].find((id) => !sentIdSet.has(id));
 }
 
 /**
@@ -38,14 +46,15 @@ export interface ThoughtSelection {
  * user's installations get the same thought for one `dueAt`. Returns null if `library` is empty.
  */
 export function selectThought(
-  library: ReadonlyMap<string, ThoughtSummary>,
+  library: ThoughtSummariesById,
   history: PushHistory,
   dueAt: number,
 ): ThoughtSelection | null {
   const sentIds = history.sentThoughtIds.filter((id) => library.has(id));
-  const sentIdSet = new Set(sentIds);
-  const sharedId = history.lastDueAt === dueAt ? sentIds.at(-1) : undefined;
-  const id = sharedId ?? [...library.keys()].find((key) => !sentIdSet.has(key)) ?? sentIds[0];
+  const id =
+    history.lastDueAt === dueAt && sentIds.length > 0
+      ? sentIds.at(-1)
+      : (findUnsentId(library, sentIds) ?? sentIds[0]);
   const thought = id === undefined ? undefined : library.get(id);
   if (!thought) {
     return null;

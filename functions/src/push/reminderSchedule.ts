@@ -5,7 +5,7 @@ import { addDays, getInstant, getLocalDate, getWeekday } from "contracts/timeZon
 // Offset -1 covers a skipped time that moves past midnight; offset 7 covers a weekly reminder.
 const DAY_OFFSETS = [-1, 0, 1, 2, 3, 4, 5, 6, 7];
 
-export interface ReminderSchedule {
+interface ReminderSchedule {
   reminders: ThoughtReminder[];
   timeZone: string;
 }

@@ -21,7 +21,7 @@ import {
   getPushHistoryDocument,
   readPushHistory,
   selectThought,
-  type ThoughtSummary,
+  type ThoughtSummariesById,
   thoughtSummarySchema,
 } from "functions/src/push/pushHistory";
 import type { PushMessage, PushSender } from "functions/src/push/PushSender";
@@ -30,10 +30,7 @@ import { getNextOccurrence } from "functions/src/push/reminderSchedule";
 const MAX_DELAY_MS = HOUR_MS;
 const PUSH_TITLE = "A thought for you, whenever you're ready";
 
-/** Thoughts by id, newest first. */
-type Library = ReadonlyMap<string, ThoughtSummary>;
-
-async function loadLibrary(now: number): Promise<Library> {
+async function loadLibrary(now: number): Promise<ThoughtSummariesById> {
   const { docs } = await queryPublishedThoughts(now).select("id", "title").get();
   return new Map(
     docs.map((snapshot) => [snapshot.id, v.parse(thoughtSummarySchema, snapshot.data())]),
@@ -42,11 +39,11 @@ async function loadLibrary(now: number): Promise<Library> {
 
 /**
  * Advances `nextSendAt` and records the selected thought. Returns the message to send, or null if a
- * concurrent run claimed the reminder, it is too late, or `library` is empty.
+ * concurrent run claimed the reminder, its delay exceeds MAX_DELAY_MS, or `library` is empty.
  */
 function claimReminder(
   document: DocumentReference,
-  library: Library,
+  library: ThoughtSummariesById,
   now: number,
 ): Promise<PushMessage | null> {
   return getFirestore().runTransaction(async (transaction) => {
@@ -97,7 +94,7 @@ export function sendDueReminders(
   async function sendReminder(snapshot: QueryDocumentSnapshot): Promise<void> {
     const { uid } = v.parse(v.pick(installationSchema, ["uid"]), snapshot.data());
     // Without premium the schedule still advances, so that reminders resume after a renewal.
-    const library: Library = (await isPremiumUser(getVerifier, { uid }, now))
+    const library: ThoughtSummariesById = (await isPremiumUser(getVerifier, { uid }, now))
       ? await getLibrary()
       : new Map();
     const message = await claimReminder(snapshot.ref, library, now);

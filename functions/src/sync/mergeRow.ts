@@ -10,13 +10,13 @@ const CONFLICT_COPY_NAMESPACE = "6f0d3c1e-5b7a-4c29-9e48-2a1f8d7b6c53";
 const MAX_FINGERPRINT_COUNT = 50;
 const FINGERPRINT_LENGTH = 16;
 
-export interface PushContext {
+interface PushContext {
   installationId: string;
   /** The server time. */
   now: number;
 }
 
-export interface MergeOutcome {
+interface MergeOutcome {
   result: PushResult;
   /** Replaces the stored record; null leaves it unchanged. */
   replacement: PendingRecord | null;
@@ -82,7 +82,7 @@ function createReplacement(
 }
 
 /** Whether the pushed edit is the one that produced the stored version. */
-function isRepeated(stored: PendingRecord, { row }: PushedRow): boolean {
+function isRepeatedEdit(stored: PendingRecord, { row }: PushedRow): boolean {
   if (!stored.row) {
     return false;
   }
@@ -91,7 +91,7 @@ function isRepeated(stored: PendingRecord, { row }: PushedRow): boolean {
 }
 
 /** Whether the device made the pushed edit on top of the stored version. */
-function isBasedOnStored(
+function isBasedOnStoredVersion(
   stored: PendingRecord,
   pushed: PushedRow,
   installationId: string,
@@ -104,7 +104,7 @@ function isBasedOnStored(
 }
 
 /** Whether the server has already received the pushed edit, or the edit that replaced it. */
-function isObsolete(stored: PendingRecord, pushed: PushedRow, installationId: string): boolean {
+function isObsoleteEdit(stored: PendingRecord, pushed: PushedRow, installationId: string): boolean {
   return (
     stored.fingerprints.includes(getFingerprint(pushed.row)) ||
     (stored.lastEdit?.installationId === installationId &&
@@ -122,20 +122,20 @@ function supersedeRow(stored: PendingRecord, conflictCopy: PendingRecord | null)
   return { result, replacement: null, conflictCopy };
 }
 
-/** Decides what one pushed row does to the stored record. See docs/sync.md for the rules. */
+/** Merges `pushed` into `stored`. See docs/sync.md for the rules. */
 export function mergeRow(
   stored: PendingRecord | undefined,
   pushed: PushedRow,
   context: PushContext,
 ): MergeOutcome {
-  if (stored && isRepeated(stored, pushed)) {
+  if (stored && isRepeatedEdit(stored, pushed)) {
     return { ...acceptRow(stored, null), replacement: null };
   }
   const replacement = createReplacement(stored, pushed, context);
-  if (!stored || isBasedOnStored(stored, pushed, context.installationId)) {
+  if (!stored || isBasedOnStoredVersion(stored, pushed, context.installationId)) {
     return acceptRow(replacement, null);
   }
-  if (isObsolete(stored, pushed, context.installationId)) {
+  if (isObsoleteEdit(stored, pushed, context.installationId)) {
     return supersedeRow(stored, null);
   }
   return replacement.updatedAt >= stored.updatedAt

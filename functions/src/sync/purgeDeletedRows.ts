@@ -17,7 +17,7 @@ export async function purgeDeletedRows(now: number): Promise<void> {
 
   let purgedCount: number;
   do {
-    // The transaction excludes a row that is restored, or whose account is deleted, meanwhile.
+    // The transaction excludes a row that is concurrently restored or deleted with its account.
     purgedCount = await firestore.runTransaction(async (transaction) => {
       const snapshots = await transaction.get(query);
       for (const snapshot of snapshots.docs) {

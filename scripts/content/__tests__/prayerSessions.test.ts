@@ -1,9 +1,8 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
-import { tmpdir } from "node:os";
 import path from "node:path";
 
 import { parsePrayerSession, readPrayerSessions } from "scripts/content/prayerSessions";
 import { getPassageText } from "scripts/content/scripture";
+import { createContentDirectory } from "test/contentFiles";
 
 const FILE_PATH = "sessions/evening.yaml";
 const FILE_TEXT = `title: Evening
@@ -53,7 +52,7 @@ describe("parsePrayerSession", () => {
 
   it.each([
     ["a missing verse", "46:10", "46:99", "steps.0.scripture"],
-    ["seconds that do not add up", "seconds: 20", "seconds: 21", "steps"],
+    ["a wrong sum of seconds", "seconds: 20", "seconds: 21", "steps"],
     ["an unknown focus", "thanks", "praise", "focus"],
     ["a missing field", "title: Evening", "", "title"],
     ["an unknown field", "requestCount", "requests", "steps.1.requests"],
@@ -81,17 +80,18 @@ describe("parsePrayerSession", () => {
 });
 
 describe("readPrayerSessions", () => {
-  let directory;
+  let content;
 
   beforeEach(() => {
-    directory = mkdtempSync(path.join(tmpdir(), "prayer-sessions-"));
+    content = createContentDirectory();
   });
 
-  afterEach(() => rmSync(directory, { recursive: true }));
+  afterEach(() => content.remove());
 
   it("throws an error that names every invalid file", () => {
-    writeFileSync(path.join(directory, "first.yaml"), "");
-    writeFileSync(path.join(directory, "second.yaml"), "");
+    content.write("publishedPrayerSessions/first.yaml", "");
+    content.write("publishedPrayerSessions/second.yaml", "");
+    const directory = path.join(content.path, "publishedPrayerSessions");
 
     expect(() => readPrayerSessions(directory)).toThrow(/first\.yaml.+\n.+second\.yaml/);
   });

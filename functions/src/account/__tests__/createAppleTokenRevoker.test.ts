@@ -53,7 +53,7 @@ describe("createAppleTokenRevoker", () => {
     });
   });
 
-  it("rejects if Apple refuses the code", async () => {
+  it("rejects if Apple returns invalid_grant", async () => {
     mockResponses(Response.json({ error: "invalid_grant" }, { status: 400 }));
 
     await expect(revoker.revokeToken("code")).rejects.toThrow("invalid_grant");

@@ -9,7 +9,7 @@ const [EARLIER, LATER, LATEST] = [BASE_TIME + 1, BASE_TIME + 2, BASE_TIME + 3];
 
 let store;
 
-/** Pushes an edit that is based on version 1 unless `overrides` says otherwise. */
+/** Pushes an edit that is based on version 1 unless `overrides` sets serverVersion. */
 async function pushEdit(installationId, overrides, now = NOW) {
   const rows = [buildPushedEntry({ serverVersion: 1, ...overrides })];
   const { results } = await pushRows(store, buildPushRequest(rows, installationId), now);
@@ -60,7 +60,7 @@ describe("concurrent edits", () => {
     expect(result.winner.row).toMatchObject({ body: "A", serverVersion: 2, dirty: false });
   });
 
-  it("does not let a clock that is ahead defeat later edits", async () => {
+  it("prefers a later edit to one whose updatedAt was clamped", async () => {
     await pushEdit("a", { body: "A", updatedAt: NOW + HOUR_MS });
     await pushEdit("b", { body: "B", updatedAt: NOW + 1 }, NOW + 1);
 
@@ -101,7 +101,7 @@ describe("concurrent edits", () => {
   });
 });
 
-describe("a delete and an edit that it has not seen", () => {
+describe("a delete and an edit that is concurrent with it", () => {
   const edit = { body: "edited" };
   const deletion = { deleted: true };
 
@@ -151,7 +151,7 @@ describe("a lost response", () => {
     expect(getVisibleTexts()).toEqual({ entry: "B", copies: [] });
   });
 
-  it("does not take another device's edit with the same updatedAt for an unconfirmed one", async () => {
+  it("does not match unconfirmedEdits against another device's updatedAt", async () => {
     await pushEdit("b", { body: "B", updatedAt: EARLIER });
     await pushEdit("a", secondEdit);
 
@@ -178,14 +178,14 @@ describe("a lost response", () => {
 });
 
 describe("a row at version 0", () => {
-  it("makes no copy of a version that was overwritten knowingly", async () => {
+  it("makes no copy of a version that a later version was based on", async () => {
     await pushEdit("a", { body: "A", updatedAt: LATER });
     await pushEdit("b", { serverVersion: 0 });
 
     expect(getVisibleTexts()).toEqual({ entry: "A", copies: [] });
   });
 
-  it("keeps both texts if the server has never seen the pushed one", async () => {
+  it("keeps both texts if the server has never received the pushed one", async () => {
     await pushEdit("a", { body: "imported", updatedAt: LATER, serverVersion: 0 });
 
     expect(getVisibleTexts()).toEqual({ entry: "imported", copies: ["original"] });
@@ -205,7 +205,7 @@ describe("a purged row", () => {
     expect(getVisibleTexts()).toEqual({ entry: undefined, copies: [] });
   });
 
-  it("preserves an earlier unseen edit as a copy", async () => {
+  it("preserves an earlier concurrent edit as a copy", async () => {
     await pushEdit("b", { body: "B", updatedAt: EARLIER });
 
     expect(getVisibleTexts()).toEqual({ entry: undefined, copies: ["B"] });

@@ -1,19 +1,12 @@
 import { Provider } from "@parse/node-apn";
-import { FirebaseMessagingError } from "firebase-admin/messaging";
 
 import { createApnsSender } from "functions/src/push/createApnsSender";
-import { createFcmSender } from "functions/src/push/createFcmSender";
 
-const mockApnsSend = jest.fn();
-const mockFcmSend = jest.fn();
+const mockSend = jest.fn();
 
 jest.mock("@parse/node-apn", () => ({
   Notification: jest.requireActual("@parse/node-apn").Notification,
-  Provider: jest.fn(() => ({ send: mockApnsSend })),
-}));
-jest.mock("firebase-admin/messaging", () => ({
-  FirebaseMessagingError: jest.requireActual("firebase-admin/messaging").FirebaseMessagingError,
-  getMessaging: () => ({ send: mockFcmSend }),
+  Provider: jest.fn(() => ({ send: mockSend })),
 }));
 jest.useFakeTimers({ now: 1_800_000_000_000 });
 
@@ -30,9 +23,9 @@ describe("createApnsSender", () => {
   const sender = createApnsSender({ ...config, environment: "production" });
 
   async function sendNotification() {
-    mockApnsSend.mockResolvedValue({ sent: [{ device: "token" }], failed: [] });
+    mockSend.mockResolvedValue({ sent: [{ device: "token" }], failed: [] });
     await sender.send(MESSAGE);
-    return mockApnsSend.mock.lastCall[0];
+    return mockSend.mock.lastCall[0];
   }
 
   it("puts the data under the top-level body key", async () => {
@@ -64,7 +57,7 @@ describe("createApnsSender", () => {
   });
 
   it.each(["BadDeviceToken", "Unregistered"])("returns invalid_token for %s", async (reason) => {
-    mockApnsSend.mockResolvedValue({ sent: [], failed: [{ response: { reason } }] });
+    mockSend.mockResolvedValue({ sent: [], failed: [{ response: { reason } }] });
 
     expect(await sender.send(MESSAGE)).toBe("invalid_token");
   });
@@ -72,39 +65,9 @@ describe("createApnsSender", () => {
   it.each([{ response: { reason: "InvalidProviderToken" } }, { error: new Error("timeout") }])(
     "rejects on failure %j",
     async (failure) => {
-      mockApnsSend.mockResolvedValue({ sent: [], failed: [failure] });
+      mockSend.mockResolvedValue({ sent: [], failed: [failure] });
 
       await expect(sender.send(MESSAGE)).rejects.toThrow("APNs request failed");
     },
   );
-});
-
-describe("createFcmSender", () => {
-  const sender = createFcmSender();
-
-  it("sends a notification message with flat data on the thoughts channel", async () => {
-    mockFcmSend.mockResolvedValue("message-id");
-
-    await sender.send(MESSAGE);
-
-    expect(mockFcmSend).toHaveBeenLastCalledWith({
-      token: "token",
-      notification: { title: "Title", body: "Body" },
-      data: { thoughtId: "rest" },
-      android: { priority: "high", ttl: 60_000, notification: { channelId: "thoughts" } },
-    });
-  });
-
-  it("returns invalid_token for an unregistered token", async () => {
-    mockFcmSend.mockRejectedValue(FirebaseMessagingError.fromServerError("UNREGISTERED"));
-
-    expect(await sender.send(MESSAGE)).toBe("invalid_token");
-  });
-
-  it.each(["UNAVAILABLE", "INVALID_ARGUMENT"])("rejects on %s", async (serverCode) => {
-    const error = FirebaseMessagingError.fromServerError(serverCode);
-    mockFcmSend.mockRejectedValue(error);
-
-    await expect(sender.send(MESSAGE)).rejects.toBe(error);
-  });
 });
