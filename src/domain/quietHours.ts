@@ -2,6 +2,7 @@ import { includesWeekday } from "contracts/fields";
 import type { GateSchedule } from "contracts/rows";
 import { addDays, getInstant, getLocalDate, getWeekday } from "contracts/timeZones";
 
+type TimeRange = Pick<GateSchedule, "startTime" | "endTime">;
 export type ScheduleFields = Pick<GateSchedule, "days" | "startTime" | "endTime">;
 export type ScheduleErrors = Partial<Record<"days" | "endTime", string>>;
 
@@ -11,8 +12,20 @@ export interface QuietPeriod {
   endAt: number;
 }
 
-export function crossesMidnight({ startTime, endTime }: ScheduleFields): boolean {
+export function crossesMidnight({ startTime, endTime }: TimeRange): boolean {
   return endTime <= startTime;
+}
+
+function includesTime(range: TimeRange, time: string): boolean {
+  const { startTime, endTime } = range;
+  return crossesMidnight(range)
+    ? time >= startTime || time < endTime
+    : time >= startTime && time < endTime;
+}
+
+/** Returns whether the hours of `schedule` contain all of `range`. Weekdays are ignored. */
+export function includesTimeRange(schedule: TimeRange, range: TimeRange): boolean {
+  return includesTime(schedule, range.startTime) && !includesTime(range, schedule.endTime);
 }
 
 export function validateSchedule({ days, startTime, endTime }: ScheduleFields): ScheduleErrors {

@@ -1,5 +1,5 @@
 import { HOUR_MS } from "contracts/timeZones";
-import { isQuietAt, listQuietPeriods } from "src/domain/quietHours";
+import { includesTimeRange, isQuietAt, listQuietPeriods } from "src/domain/quietHours";
 import { buildGateSchedule } from "test/builders";
 
 const NEW_YORK = "America/New_York";
@@ -55,4 +55,17 @@ it("has no period for a schedule that lies inside the hour that DST skips", () =
   const schedules = [buildGateSchedule({ days: 0b1, startTime: "02:30", endTime: "03:00" })];
 
   expect(getPeriodHours(schedules, "2027-03-14T01:00:00-05:00")).toEqual([]);
+});
+
+it.each([
+  ["22:00", "00:00", true],
+  ["23:00", "01:00", true],
+  ["04:00", "06:00", true],
+  ["21:00", "23:00", false],
+  ["05:00", "07:00", false],
+  ["06:00", "08:00", false],
+])("22:00 to 06:00 includes %s to %s: %s", (startTime, endTime, isExpected) => {
+  const schedule = { startTime: "22:00", endTime: "06:00" };
+
+  expect(includesTimeRange(schedule, { startTime, endTime })).toBe(isExpected);
 });

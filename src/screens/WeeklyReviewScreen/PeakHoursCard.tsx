@@ -5,6 +5,7 @@ import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { Card } from "src/components/Card/Card";
 import { formatCount, formatTimeRange } from "src/domain/formatting";
+import { includesTimeRange } from "src/domain/quietHours";
 import type { PeakGateHours } from "src/domain/weeklyReview";
 import { useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
@@ -17,9 +18,10 @@ export function PeakHoursCard({ peakGateHours }: { peakGateHours: PeakGateHours 
   const navigation = useNavigation();
   const hourFormat = useAppSelector(selectHourFormat);
   const { startTime, endTime, gateCount } = peakGateHours;
-  const schedule = useAppSelector(rowSlices.gateSchedules.selectAll).find(
-    (candidate) => candidate.startTime === startTime && candidate.endTime === endTime,
+  const schedules = useAppSelector(rowSlices.gateSchedules.selectAll).filter((candidate) =>
+    includesTimeRange(candidate, peakGateHours),
   );
+  const schedule = schedules.find(({ enabled }) => enabled) ?? schedules[0];
 
   return (
     <Card>

@@ -58,6 +58,15 @@ it("enables a disabled schedule that has the peak hours", async () => {
   expect(await phone.readStoredRows("gateSchedules")).toMatchObject([{ enabled: true }]);
 });
 
+it("recognizes peak hours that are inside longer quiet hours", async () => {
+  await renderReview({
+    gateEvents: [1, 2, 3].map((dayCount) => buildGateEvent({ shownAt: subtractDays(dayCount) })),
+    gateSchedules: [buildGateSchedule({ startTime: "09:00", endTime: "17:00" })],
+  });
+
+  expect(screen.getByRole("button", { name: "These are quiet hours" })).toBeOnTheScreen();
+});
+
 it("shows an empty state without gates and prayers", async () => {
   await renderReview();
 
