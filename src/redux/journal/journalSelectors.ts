@@ -15,9 +15,13 @@ export const selectEntriesLoadStatus = (state: RootState): LoadStatus =>
 export const selectTimelineLoadStatus = (state: RootState): LoadStatus =>
   combineLoadStatuses([journalEntries.selectLoadStatus(state), prayerLogs.selectLoadStatus(state)]);
 
-/** Newest first. */
+/** Newest first. A conflict copy has the `createdAt` of its original, and follows it. */
 export const selectSortedEntries = createSelector([journalEntries.selectAll], (entries) =>
-  [...entries].sort((first, second) => second.createdAt - first.createdAt),
+  [...entries].sort(
+    (first, second) =>
+      second.createdAt - first.createdAt ||
+      Number(first.conflictOfId !== null) - Number(second.conflictOfId !== null),
+  ),
 );
 
 export const selectTimelineMonths = createSelector(

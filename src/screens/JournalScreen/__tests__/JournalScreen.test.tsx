@@ -28,6 +28,15 @@ describe("Entries", () => {
     expect(getTexts(/^Written/)).toEqual(["Written 2027-01-02", "Written 2026-03-01"]);
   });
 
+  it("lists a conflict copy after its original", async () => {
+    const copy = buildEntryOn("2027-01-02", { body: "Written elsewhere" });
+    const original = buildEntryOn("2027-01-02");
+
+    await renderJournal({ journalEntries: [{ ...copy, conflictOfId: original.id }, original] });
+
+    expect(getTexts(/^Written/)).toEqual(["Written 2027-01-02", "Written elsewhere"]);
+  });
+
   it("filters by kind", async () => {
     await renderJournal({
       journalEntries: [
