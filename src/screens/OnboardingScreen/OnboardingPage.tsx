@@ -79,7 +79,12 @@ export function OnboardingPage(props: Props): ReactElement {
             ))}
           </View>
           <Button {...props.action} />
-          {onDecline && <Button variant="quiet" size="small" title="Not now" onPress={onDecline} />}
+          {/* A constant height keeps a double tap on the action off the next page's "Not now". */}
+          <View style={styles.declineSlot}>
+            {onDecline && (
+              <Button variant="quiet" size="small" title="Not now" onPress={onDecline} />
+            )}
+          </View>
         </>
       }
     >

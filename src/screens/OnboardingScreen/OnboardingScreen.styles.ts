@@ -1,6 +1,6 @@
 import { StyleSheet } from "react-native";
 
-import { radius, spacing } from "src/style/layout";
+import { radius, size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
@@ -8,6 +8,7 @@ export const createStyles = ({ colors }: AppTheme) =>
     skip: { marginRight: -spacing.md },
     page: { flexGrow: 1, justifyContent: "center", gap: spacing.md, paddingHorizontal: spacing.lg },
     title: { marginTop: spacing.lg },
+    declineSlot: { minHeight: size.touchTarget },
     dots: {
       flexDirection: "row",
       justifyContent: "center",
