@@ -8,7 +8,7 @@ const QUIET_HOURS_MAX_WINDOW_MIN = 5;
 export const WAIT_INCREMENT_SECONDS = 5;
 export const MAX_WAIT_SECONDS = 60;
 
-export const QUIET_HOURS_DESCRIPTION = `In quiet hours Continue takes ${QUIET_HOURS_WAIT_SECONDS} s, and an app stays open for at most ${QUIET_HOURS_MAX_WINDOW_MIN} minutes. You are never locked out.`;
+export const QUIET_HOURS_DESCRIPTION = `In quiet hours you wait ${QUIET_HOURS_WAIT_SECONDS} seconds before you can continue, and an app stays open for at most ${QUIET_HOURS_MAX_WINDOW_MIN} minutes. You are never locked out.`;
 
 /** A session that was skipped through or ended at once does not count as the day's prayer. */
 const MIN_DAILY_PRAYER_SECONDS = 60;

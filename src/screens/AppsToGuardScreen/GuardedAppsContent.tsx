@@ -77,7 +77,7 @@ export function GuardedAppsContent({ form, installedApps, onChooseApps }: Props)
         {appRows}
         <ListRow variant="action" icon="add" title="Choose apps" onPress={onChooseApps} />
       </ListSection>
-      <ListSection title="For new apps">
+      <ListSection title="For apps you add later">
         <GateTimingFields timing={form.defaultTiming} onChange={form.setDefaultTiming} />
       </ListSection>
     </>

@@ -92,7 +92,7 @@ export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">
         ))}
       </ListSection>
       <QuietHoursSection />
-      <ListSection title="For new apps">
+      <ListSection title="For apps you add later">
         <GateTimingFields timing={defaultTiming} onChange={changeDefaultTiming} />
       </ListSection>
     </Screen>

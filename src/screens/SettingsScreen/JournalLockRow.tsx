@@ -27,7 +27,7 @@ export function JournalLockRow(): ReactElement {
     <ListRow
       icon="lock-closed-outline"
       title="Journal lock"
-      subtitle="Face ID, fingerprint or passcode"
+      subtitle="Your face, fingerprint or passcode"
       error={toggleLock.hasFailed ? "That couldn’t be saved. Please try again." : passcodeError}
       control={<Toggle label="Journal lock" isOn={isEnabled} onChange={() => toggleLock.run()} />}
     />

@@ -8,6 +8,7 @@ import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { formatCount } from "src/domain/formatting";
 import { useAppSelector } from "src/hooks/store";
 import { selectSignedInUser } from "src/redux/auth/authSlice";
+import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import { selectEnabledApps } from "src/redux/guard/guardSlice";
 import { selectTranslation } from "src/redux/settings/settingsSlice";
 import { JournalLockRow } from "src/screens/SettingsScreen/JournalLockRow";
@@ -16,6 +17,7 @@ import { ThemeRow } from "src/screens/SettingsScreen/ThemeRow";
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useAppSelector(selectSignedInUser);
+  const hasPremium = useAppSelector(selectHasPremium);
   const enabledAppCount = useAppSelector((state) => selectEnabledApps(state).length);
   const translation = useAppSelector(selectTranslation);
 
@@ -31,6 +33,7 @@ export function SettingsScreen(): ReactElement {
         <ListRow
           icon="library-outline"
           title="Premium"
+          value={hasPremium ? "Active" : undefined}
           onPress={() => navigation.navigate("Subscription")}
         />
       </ListSection>

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { findVerse } from "src/domain/verses";
+import { renderPremiumApp } from "test/premium";
 import { perform, press, renderApp, restartApp } from "test/renderApp";
 
 async function openSettings(options?) {
@@ -23,6 +24,14 @@ it("shows an anonymous user as signed out", async () => {
   await perform(() => phone.auth.signInAnonymously());
 
   expect(screen.getByRole("button", { name: "Account, Signed out" })).toBeOnTheScreen();
+});
+
+it("shows a subscriber that premium is active", async () => {
+  await renderPremiumApp();
+
+  await press("Settings");
+
+  expect(screen.getByRole("button", { name: "Premium, Active" })).toBeOnTheScreen();
 });
 
 it.each(["WEB", "KJV"])("shows Psalm 23:1 in the %s", async (translation) => {
