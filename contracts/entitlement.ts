@@ -1,5 +1,4 @@
 import * as v from "valibot";
-
 import { timestampSchema } from "contracts/fields";
 import { productIdSchema, storePurchaseSchema } from "contracts/storeProducts";
 import { DAY_MS } from "contracts/timeZones";
@@ -11,7 +10,7 @@ export const LAPSE_REASONS = ["expired", "refunded", "suspended"] as const;
 export type LapseReason = (typeof LAPSE_REASONS)[number];
 
 export const entitlementSchema = v.object({
-  /** The store's latest answer, which may be stale. Use `hasPremium` to decide access. */
+  /** The store's latest response, which may be stale. Use `hasPremium` to decide access. */
   premium: v.boolean(),
   source: v.picklist(["store", "none"]),
   /** The store that bills the subscription, which may differ from the store of this device. */
@@ -19,7 +18,7 @@ export const entitlementSchema = v.object({
   productId: v.nullable(productIdSchema),
   expiresAt: v.nullable(timestampSchema),
   willRenew: v.boolean(),
-  /** Set if the store answered that the subscription grants no access. */
+  /** Set if the store reported that the subscription grants no access. */
   lapseReason: v.nullable(v.picklist(LAPSE_REASONS)),
   /** Whether the server's latest request to the store failed. The other fields predate it. */
   storeUnreachable: v.boolean(),
@@ -41,7 +40,7 @@ export const NO_ENTITLEMENT: Entitlement = {
  * Returns the instant at which access ends unless a newer entitlement arrives, or null if
  * `entitlement` grants no access.
  *
- * The holder of an entitlement must refresh it at `expiresAt`. A store that answers then either
+ * The holder of an entitlement must refresh it at `expiresAt`. A store that responds then either
  * extends `expiresAt` or clears `premium`, so the grace period applies only while it is unreachable.
  */
 export function getAccessEndsAt({ premium, expiresAt }: Entitlement): number | null {

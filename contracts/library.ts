@@ -1,5 +1,5 @@
 import * as v from "valibot";
-
+import { compareStrings } from "contracts/compareStrings";
 import {
   type LockedThought,
   lockedThoughtSchema,
@@ -23,7 +23,7 @@ export function compareThoughts(first: ThoughtCursor, second: ThoughtCursor): nu
   if (first.publishedAt !== second.publishedAt) {
     return second.publishedAt - first.publishedAt;
   }
-  return Number(first.id < second.id) - Number(first.id > second.id);
+  return compareStrings(second.id, first.id);
 }
 
 export function lockThought({ id, type, title, publishedAt }: Thought): LockedThought {

@@ -1,5 +1,4 @@
 import * as v from "valibot";
-
 import { PRAYER_FOCUSES, thoughtSchema } from "contracts/content";
 import {
   calendarDateSchema,
@@ -153,7 +152,6 @@ export type JournalEntry = Row<"journalEntries">;
 export type PrayerSessionLog = Row<"prayerLogs">;
 export type PrayerRequest = Row<"prayerRequests">;
 export type SavedThought = Row<"savedThoughts">;
-export type SavedVerse = Row<"savedVerses">;
 export type Reminder = Row<"reminders">;
 export type GuardedApp = Row<"guardedApps">;
 export type GateSchedule = Row<"gateSchedules">;

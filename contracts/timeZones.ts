@@ -38,12 +38,12 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-const WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
+const SHORT_WEEKDAY_NAMES = ["Sun", "Mon", "Tue", "Wed", "Thu", "Fri", "Sat"];
 
 /** `instant` must be a whole minute. */
 function readIntlOffsetMs(instant: number, timeZone: string): number {
   const text = getFormatter(timeZone).format(instant);
-  const weekday = WEEKDAY_NAMES.findIndex((name) => text.includes(name));
+  const weekday = SHORT_WEEKDAY_NAMES.findIndex((name) => text.includes(name));
   const time = /(\d+):(\d+)/.exec(text);
   if (weekday === -1 || !time) {
     throw new RangeError(`Expected a weekday and HH:mm from Intl, received "${text}"`);
@@ -122,6 +122,16 @@ export function getLocalDate(instant: number, timeZone: string): string {
 
 export function addDays(date: string, dayCount: number): string {
   return new Date(Date.parse(date) + dayCount * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Returns the number of days from 1970-01-01 to `date`. */
+export function getEpochDay(date: string): number {
+  return Date.parse(date) / DAY_MS;
+}
+
+/** Negative if `endDate` is before `startDate`. */
+export function countDaysBetween(startDate: string, endDate: string): number {
+  return getEpochDay(endDate) - getEpochDay(startDate);
 }
 
 /** Returns 0 for Sunday to 6 for Saturday. */

@@ -1,7 +1,6 @@
 import { initializeApp } from "firebase/app";
 import { browserLocalPersistence, initializeAuth } from "firebase/auth";
 import { type Functions, getFunctions } from "firebase/functions";
-
 import { createEmulatorIdToken } from "dev/authEmulator";
 import { browserFiles } from "dev/browser/browserFiles";
 import { createBrowserStorage } from "dev/browser/browserStorage";
@@ -12,8 +11,8 @@ import { createFakePhone, type FakePhone } from "dev/fakes/createFakePhone";
 import { fakeComponents } from "dev/fakes/fakeComponents";
 import type { ObservableState } from "dev/fakes/observableState";
 import type { PhoneSize } from "dev/simulator/phoneMetrics";
-import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
-import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
+import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { consoleLogger } from "src/services/logger/consoleLogger";
 
 interface DisplayState {

@@ -67,7 +67,7 @@ export function createFakeAuthClient(initialUser: AuthUser | null = null): FakeA
       errorCode = code;
     },
     getCurrentUser: () => Promise.resolve(currentUser),
-    onUserChanged(listener) {
+    addUserListener(listener) {
       listeners.add(listener);
       void Promise.resolve().then(() => {
         if (listeners.has(listener)) {

@@ -1,5 +1,5 @@
 import type { CreateState, ObservableState } from "dev/fakes/observableState";
-import type { NetworkStatus } from "src/services/network/NetworkStatus";
+import type { NetworkStatus } from "src/services/networkStatus/NetworkStatus";
 
 export interface FakeNetworkStatus extends NetworkStatus {
   state: ObservableState<{ isOnline: boolean }>;

@@ -1,6 +1,6 @@
 import type { PushPlatform, ThoughtPushData } from "contracts/push";
 import type { CreateState, ObservableState } from "dev/fakes/observableState";
-import { createBufferedEvent } from "src/services/bufferedEvent";
+import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import type { PushChannel } from "src/services/pushChannel/PushChannel";
 
 interface PushState {

@@ -2,8 +2,8 @@ import type { PushPlatform } from "contracts/push";
 import type { CreateState, ObservableState } from "dev/fakes/observableState";
 import type { PlannedNotification } from "src/domain/reminderPlan";
 import type { LocalReminderType } from "src/domain/reminderRules";
-import { createBufferedEvent } from "src/services/bufferedEvent";
 import type { Clock } from "src/services/clock/Clock";
+import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import type { ReminderScheduler } from "src/services/reminderScheduler/ReminderScheduler";
 
 interface SchedulerState {
@@ -70,6 +70,6 @@ export function createFakeReminderScheduler(
     setDeliveryHandler(handler) {
       deliveryHandler = handler;
     },
-    onTap: tapEvent.subscribe,
+    addTapListener: tapEvent.subscribe,
   };
 }

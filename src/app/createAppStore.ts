@@ -1,11 +1,10 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
-
 import { invalidValueFound } from "src/redux/launch/launchSlice";
 import { rootReducer, type RootState } from "src/redux/rootReducer";
 import { applyRowChanges } from "src/redux/rows/loadRows";
 import type { AppDispatch, Dependencies } from "src/redux/storeTypes";
+import { createTaskQueue } from "src/services/concurrency/taskQueue";
 import { createDatabase } from "src/services/database/Database";
-import { createTaskQueue } from "src/services/database/taskQueue";
 import type { Services } from "src/services/Services";
 
 export type AppStore = Omit<Store<RootState>, "dispatch"> & { dispatch: AppDispatch };

@@ -4,8 +4,8 @@ import { createDeviceAppLifecycle } from "src/services/appLifecycle/deviceAppLif
 import { deviceBackgroundSync } from "src/services/backgroundSync/deviceBackgroundSync";
 import { deviceClock } from "src/services/clock/deviceClock";
 import { DeviceDateTimePicker } from "src/services/dateTimePicker/DeviceDateTimePicker";
-import { createDeviceFiles } from "src/services/files/createDeviceFiles";
-import { createDeviceFirebaseClients } from "src/services/firebase/createDeviceFirebaseClients";
+import { createDeviceFiles } from "src/services/files/deviceFiles";
+import { createDeviceFirebaseClients } from "src/services/firebase/deviceFirebaseClients";
 import { DeviceAppTokenLabel } from "src/services/gateGuard/DeviceAppTokenLabel";
 import { createDeviceGateGuard } from "src/services/gateGuard/deviceGateGuard";
 import { deviceHaptics } from "src/services/haptics/deviceHaptics";
@@ -16,16 +16,16 @@ import { deviceIdentityProviders } from "src/services/identityProviders/deviceId
 import { deviceKeepAwake } from "src/services/keepAwake/deviceKeepAwake";
 import { deviceLinks } from "src/services/links/deviceLinks";
 import { consoleLogger } from "src/services/logger/consoleLogger";
-import { createDeviceNetworkStatus } from "src/services/network/deviceNetworkStatus";
+import { createDeviceNetworkStatus } from "src/services/networkStatus/deviceNetworkStatus";
 import { deviceNotificationPermission } from "src/services/notificationPermission/deviceNotificationPermission";
 import { deviceOwnerPrivacy } from "src/services/ownerPrivacy/deviceOwnerPrivacy";
-import { createDevicePushChannel } from "src/services/pushChannel/createDevicePushChannel";
-import { createNotifeeScheduler } from "src/services/reminderScheduler/createNotifeeScheduler";
+import { createDevicePushChannel } from "src/services/pushChannel/devicePushChannel";
+import { createDeviceReminderScheduler } from "src/services/reminderScheduler/deviceReminderScheduler";
 import type { Services } from "src/services/Services";
 import { deviceSharing } from "src/services/sharing/deviceSharing";
 import { deviceSpeech } from "src/services/speech/deviceSpeech";
 import { deviceStorage } from "src/services/storage/deviceStorage";
-import { createDeviceStoreBilling } from "src/services/storeBilling/createDeviceStoreBilling";
+import { createDeviceStoreBilling } from "src/services/storeBilling/deviceStoreBilling";
 
 export function createDeviceServices(): Services {
   cacheSystemOffsets(deviceClock.now(), deviceClock.getTimeZone());
@@ -54,7 +54,7 @@ export function createDeviceServices(): Services {
     notificationPermission: deviceNotificationPermission,
     ownerPrivacy: deviceOwnerPrivacy,
     pushChannel: createDevicePushChannel(),
-    reminderScheduler: createNotifeeScheduler(deviceClock, consoleLogger),
+    reminderScheduler: createDeviceReminderScheduler(deviceClock, consoleLogger),
     sharing: deviceSharing,
     speech: deviceSpeech,
     storage: deviceStorage,

@@ -7,9 +7,9 @@ export const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 export type RefreshStatus =
   | "succeeded"
-  /** The server gave no answer, and the device has no purchase. */
+  /** The server sent no response, and the device has no purchase. */
   | "failed"
-  /** The device has a purchase that the server has not answered for. */
+  /** The device has a purchase that the server has not verified or rejected. */
   | "unverified"
   /** The store denied a purchase of this device. */
   | "rejected";

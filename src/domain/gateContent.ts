@@ -1,6 +1,8 @@
 import gatePrayers from "content/gatePrayers.json";
 import type { Translation, Verse } from "contracts/content";
 import type { PrayerRequest } from "contracts/rows";
+import { getCyclicItem } from "src/domain/arrays";
+import { hashString } from "src/domain/hashString";
 import { getTimeOfDay } from "src/domain/localTime";
 import { getRequestQueue } from "src/domain/prayerRequests";
 import { listVerses } from "src/domain/verses";
@@ -8,23 +10,6 @@ import { listVerses } from "src/domain/verses";
 /** A longer verse does not fit above the Gate's buttons at its type size. */
 export const MAX_GATE_VERSE_LENGTH = 130;
 const GATES_PER_PRAYER_REQUEST = 3;
-
-/** Maps a string to a non-negative integer, so that a random id can serve as a random seed. */
-export function hashSeed(seed: string): number {
-  let hash = 0;
-  for (const character of seed) {
-    hash = (hash * 31 + (character.codePointAt(0) ?? 0)) % 2_147_483_647;
-  }
-  return hash;
-}
-
-export function selectItem<Item>(items: Item[], index: number): Item {
-  const item = items[index % items.length];
-  if (item === undefined) {
-    throw new RangeError("items must not be empty");
-  }
-  return item;
-}
 
 /** Chooses a short verse that is not among the latest of `recentVerseIds`, which is newest first. */
 export function chooseGateVerse(
@@ -37,7 +22,7 @@ export function chooseGateVerse(
   );
   const excludedIds = new Set(recentVerseIds.slice(0, shortVerses.length / 2));
   const candidates = shortVerses.filter(({ id }) => !excludedIds.has(id));
-  return selectItem(candidates, hashSeed(seed));
+  return getCyclicItem(candidates, hashString(seed));
 }
 
 function listPrayersForHour(hour: number): string[] {
@@ -56,7 +41,7 @@ function listPrayersForHour(hour: number): string[] {
 
 export function chooseGatePrayer(seed: string, hour: number, previousPrayer?: string): string {
   const candidates = listPrayersForHour(hour).filter((prayer) => prayer !== previousPrayer);
-  return selectItem(candidates, hashSeed(seed));
+  return getCyclicItem(candidates, hashString(seed));
 }
 
 /** Returns the first request of the queue for about one seed in three. */
@@ -64,10 +49,12 @@ export function choosePrayerRequest(
   seed: string,
   requests: PrayerRequest[],
 ): PrayerRequest | undefined {
-  return hashSeed(seed) % GATES_PER_PRAYER_REQUEST === 0 ? getRequestQueue(requests)[0] : undefined;
+  return hashString(seed) % GATES_PER_PRAYER_REQUEST === 0
+    ? getRequestQueue(requests)[0]
+    : undefined;
 }
 
 /** The native shield shows one prayer for a whole day, so it never names a time of day. */
 export function getShieldPrayer(dayIndex: number): string {
-  return selectItem(gatePrayers.anyTime, dayIndex);
+  return getCyclicItem(gatePrayers.anyTime, dayIndex);
 }

@@ -17,7 +17,7 @@ export type GateWait =
   | { reason: "standard" | "quietHours"; waitSeconds: number }
   | { reason: "recentContinues"; waitSeconds: number; continueCount: number };
 
-export interface WaitFacts {
+export interface GateWaitInput {
   baseWaitSeconds: number;
   /** 0 if the increasing wait is off. */
   waitIncrementSeconds: number;
@@ -35,12 +35,12 @@ function isRecentContinue({ outcome, shownAt, waitedSeconds }: GateEvent, now: n
 }
 
 /** Returns the longest wait that applies; no other rule can exceed that of quiet hours. */
-export function getGateWait(facts: WaitFacts): GateWait {
-  const { baseWaitSeconds, waitIncrementSeconds, now } = facts;
-  if (isQuietAt(facts.quietPeriods, now)) {
+export function getGateWait(input: GateWaitInput): GateWait {
+  const { baseWaitSeconds, waitIncrementSeconds, now } = input;
+  if (isQuietAt(input.quietPeriods, now)) {
     return { reason: "quietHours", waitSeconds: QUIET_HOURS_WAIT_SECONDS };
   }
-  const continueCount = facts.appEvents.filter((event) => isRecentContinue(event, now)).length;
+  const continueCount = input.appEvents.filter((event) => isRecentContinue(event, now)).length;
   const waitSeconds = Math.min(
     baseWaitSeconds + continueCount * waitIncrementSeconds,
     MAX_WAIT_SECONDS,

@@ -12,7 +12,7 @@ export type GuardState =
   | "interrupted"
   | "active";
 
-export interface GuardFacts {
+export interface GuardStateInput {
   /** Null until the first status has been read. */
   status: GateStatus | null;
   /** Whether the latest attempt to configure the guard or to read its status failed. */
@@ -28,11 +28,11 @@ export function getMissingPermissions(status: GateStatus): GatePermission[] {
     .map(({ permission }) => permission);
 }
 
-/** Returns the first obstacle between the user and a working gate, or `active`. */
-export function getGuardState(facts: GuardFacts): GuardState {
-  const { status, ownApps } = facts;
+/** Returns the first condition that prevents enforcement, or `active`. */
+export function getGuardState(input: GuardStateInput): GuardState {
+  const { status, ownApps } = input;
   if (ownApps.length === 0) {
-    return facts.hasAppsOnOtherInstallations ? "selectionLost" : "noApps";
+    return input.hasAppsOnOtherInstallations ? "selectionLost" : "noApps";
   }
   if (!ownApps.some((app) => app.enabled)) {
     return "paused";
@@ -40,7 +40,7 @@ export function getGuardState(facts: GuardFacts): GuardState {
   if (status && getMissingPermissions(status).length > 0) {
     return "permissionMissing";
   }
-  if (facts.hasGuardError) {
+  if (input.hasGuardError) {
     return "stopped";
   }
   if (!status) {
@@ -53,7 +53,7 @@ export function getGuardState(facts: GuardFacts): GuardState {
     return status.enforcement === "stopped" ? "stopped" : "checking";
   }
   const { lastInterruptedAt } = status;
-  return lastInterruptedAt !== null && facts.now - lastInterruptedAt < DAY_MS
+  return lastInterruptedAt !== null && input.now - lastInterruptedAt < DAY_MS
     ? "interrupted"
     : "active";
 }

@@ -10,7 +10,7 @@ export interface GuardedAppDraft extends SelectedApp {
   timing: GateTiming | null;
 }
 
-export function toDraft(app: GuardedApp): GuardedAppDraft {
+export function createGuardedAppDraft(app: GuardedApp): GuardedAppDraft {
   const { platformToken, label, enabled, waitSeconds, unlockWindowMin } = app;
   return { platformToken, label, enabled, timing: { waitSeconds, unlockWindowMin } };
 }

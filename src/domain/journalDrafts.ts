@@ -1,5 +1,4 @@
 import * as v from "valibot";
-
 import { calendarDateSchema, createTextSchema, idSchema } from "contracts/fields";
 import { contentEntries, JOURNAL_KINDS, type JournalEntry } from "contracts/rows";
 import { getLocalDate } from "contracts/timeZones";
@@ -77,7 +76,7 @@ export function hasSameText(first: JournalText, second: JournalText): boolean {
   return first.body === second.body && (first.title ?? "").trim() === (second.title ?? "").trim();
 }
 
-/** Rebases a draft that outlived its save, so that its own text is not taken for a conflict. */
+/** Rebases a draft whose text is already saved, so that this text does not count as a conflict. */
 export function resumeDraft(
   draft: JournalDraft,
   entry: JournalEntry | undefined,
@@ -96,7 +95,7 @@ export function hasSameKindAndDates(first: JournalValues, second: JournalValues)
   );
 }
 
-/** Choosing a kind for a new entry that has no text yet is not a change worth keeping. */
+/** Choosing a kind for a new entry that has no text yet does not count as a change. */
 export function hasChanges({ isNew, baseValues, values }: JournalDraft): boolean {
   if (isNew && values.body === "" && values.title === "") {
     return false;

@@ -59,7 +59,7 @@ function findTermIndex(body: string, term: string): number {
 }
 
 /** Returns a short part of `body` on one line, starting just before `term` if it occurs. */
-export function getExcerpt(body: string, term?: string): string {
+export function getEntryExcerpt(body: string, term?: string): string {
   const matchIndex = term === undefined ? 0 : findTermIndex(body, term);
   const contextIndex = matchIndex - EXCERPT_CONTEXT_LENGTH;
   const startIndex =

@@ -1,5 +1,5 @@
 import type { JournalKind } from "contracts/rows";
-import { DAY_MS } from "contracts/timeZones";
+import { countDaysBetween } from "contracts/timeZones";
 import { formatCount, formatDate } from "src/domain/formatting";
 
 export const JOURNAL_KIND_LABELS: Record<JournalKind, string> = {
@@ -16,12 +16,7 @@ export function formatPrayedPeriod(
   if (prayedSince === null || answeredOn === null || prayedSince >= answeredOn) {
     return null;
   }
-  const dayCount = (Date.parse(answeredOn) - Date.parse(prayedSince)) / DAY_MS;
+  const dayCount = countDaysBetween(prayedSince, answeredOn);
   const startDate = formatDate(prayedSince, dayCount < 365 ? "MMMM D" : "MMM D, YYYY");
   return `Prayed since ${startDate} · ${formatCount(dayCount, "day")}`;
-}
-
-/** Rounds down, so that a session that ended early never reads as complete. */
-export function formatPrayerDuration(seconds: number): string {
-  return seconds < 60 ? `${seconds} sec` : `${Math.floor(seconds / 60)} min`;
 }

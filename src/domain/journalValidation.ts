@@ -1,15 +1,8 @@
 import { JOURNAL_BODY_MAX_LENGTH, JOURNAL_TITLE_MAX_LENGTH } from "contracts/rows";
-import { formatCount } from "src/domain/formatting";
 import type { JournalValues } from "src/domain/journalDrafts";
+import { getLengthError } from "src/domain/lengthError";
 
 export type JournalErrors = Record<"title" | "body" | "answeredOn", string | undefined>;
-
-function getLengthError(subject: string, text: string, maxLength: number): string | undefined {
-  const excessCount = text.length - maxLength;
-  return excessCount > 0
-    ? `${subject} is ${formatCount(excessCount, "character")} too long.`
-    : undefined;
-}
 
 function getAnsweredOnError(values: JournalValues, today: string): string | undefined {
   if (values.kind !== "answered_prayer") {

@@ -1,10 +1,10 @@
-import { DAY_MS, getUtcOffsetMs } from "contracts/timeZones";
+import { countDaysBetween, getUtcOffsetMs } from "contracts/timeZones";
 
 export type TimeOfDay = "dawn" | "day" | "dusk" | "night";
 
 /** Returns the day of the year, 1 to 366, of a calendar date (`YYYY-MM-DD`). */
 export function getDayIndex(date: string): number {
-  return (Date.parse(date) - Date.parse(`${date.slice(0, 4)}-01-01`)) / DAY_MS + 1;
+  return countDaysBetween(`${date.slice(0, 4)}-01-01`, date) + 1;
 }
 
 export function getLocalHour(instant: number, timeZone: string): number {
@@ -24,11 +24,4 @@ export function getTimeOfDay(hour: number): TimeOfDay {
     return "dawn";
   }
   return hour < 17 ? "day" : "dusk";
-}
-
-export function getGreeting(hour: number): string {
-  if (hour < 4 || hour >= 17) {
-    return "Good evening";
-  }
-  return hour < 12 ? "Good morning" : "Good afternoon";
 }

@@ -64,11 +64,6 @@ export function reducePlayback(
   }
 }
 
-/** Returns `m:ss`. */
-export function formatTimer(seconds: number): string {
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, "0")}`;
-}
-
 /** Returns the words of `step` in the order in which the player shows them. */
 export function getSpokenText(
   step: PrayerStep,

@@ -4,7 +4,8 @@ import {
   type PrayerMinutes,
   type PrayerSession,
 } from "contracts/content";
-import { DAY_MS } from "contracts/timeZones";
+import { getEpochDay } from "contracts/timeZones";
+import { getCyclicItem } from "src/domain/arrays";
 import type { TimeOfDay } from "src/domain/localTime";
 import generatedSessions from "src/generated/prayerSessions.json";
 
@@ -38,5 +39,5 @@ export function getBundledSession(focus: PrayerFocus, minutes: PrayerMinutes): P
 
 /** Returns the focus of a calendar date (`YYYY-MM-DD`). Consecutive dates never share one. */
 export function getDailyFocus(date: string): PrayerFocus {
-  return PRAYER_FOCUSES[(Date.parse(date) / DAY_MS) % PRAYER_FOCUSES.length] ?? "focus";
+  return getCyclicItem(PRAYER_FOCUSES, getEpochDay(date));
 }

@@ -1,5 +1,5 @@
 import * as v from "valibot";
-
+import { compareStrings } from "contracts/compareStrings";
 import type { PrayerFocus, PrayerSession } from "contracts/content";
 import { listPrayerSessionsResponseSchema, type LockedPrayerSession } from "contracts/library";
 import { BUNDLED_SESSIONS } from "src/domain/prayerSessions";
@@ -51,6 +51,8 @@ export function listFocusSessions(
   return groups.flatMap((group) =>
     group
       .filter((session) => session.focus === focus)
-      .sort((first, second) => first.minutes - second.minutes || (first.id < second.id ? -1 : 1)),
+      .sort(
+        (first, second) => first.minutes - second.minutes || compareStrings(first.id, second.id),
+      ),
   );
 }

@@ -10,7 +10,7 @@ import {
   MINUTE_MS,
 } from "contracts/timeZones";
 import { getActiveReminders, type LocalReminderType } from "src/domain/reminderRules";
-import { getInvitation, REMINDER_TITLES } from "src/domain/reminderTexts";
+import { getReminderBody, REMINDER_TITLES } from "src/domain/reminderTexts";
 
 /** The limit of iOS. It also bounds the work on Android. */
 export const MAX_PENDING_NOTIFICATION_COUNT = 64;
@@ -20,12 +20,12 @@ export const NOTIFICATION_ID_PREFIX = "reminder_";
 /** Two weeks and a day, so that every weekday has an occurrence that DST does not skip. */
 const PLANNED_DAY_COUNT = 15;
 
-/** An inexact alarm can be late. A plan keeps it this long, so that it is not cancelled unseen. */
+/** An inexact alarm can be late. A plan keeps it this long, so that it is not cancelled early. */
 const MAX_ALARM_DELAY_MS = 3 * HOUR_MS;
 
 /**
  * `calendar` (iOS): a trigger can repeat at a wall-clock time, but a delivery runs no code.
- * `alarm` (Android): a repeating trigger drifts across DST, but a delivery can refill the plan.
+ * `alarm` (Android): a repeating trigger drifts across DST, but a delivery can extend the plan.
  */
 export type TriggerKind = "calendar" | "alarm";
 
@@ -77,15 +77,15 @@ function getTimeSlots(reminders: Reminder[]): TimeSlot[] {
   return [...slotsByKey.values()];
 }
 
-function listOccurrences(slot: TimeSlot, after: number, timeZone: string): Occurrence[] {
-  const firstDate = getLocalDate(after, timeZone);
+function listOccurrences(slot: TimeSlot, afterInstant: number, timeZone: string): Occurrence[] {
+  const firstDate = getLocalDate(afterInstant, timeZone);
   return Array.from({ length: PLANNED_DAY_COUNT }, (_item, index) => addDays(firstDate, index))
     .filter((date) => includesWeekday(slot.days, getWeekday(date)))
     .map((date) => ({ ...slot, date, fireAt: getInstant(date, slot.time, timeZone) }))
-    .filter(({ fireAt }) => fireAt > after);
+    .filter(({ fireAt }) => fireAt > afterInstant);
 }
 
-function toNotification(
+function createNotification(
   { type, date, time, fireAt }: Occurrence,
   repeat: Repeat,
 ): PlannedNotification {
@@ -93,7 +93,7 @@ function toNotification(
     id: `${NOTIFICATION_ID_PREFIX}${type}_${repeat}_${date}_${time}_${fireAt}`,
     type,
     title: REMINDER_TITLES[type],
-    body: getInvitation(type, date, time),
+    body: getReminderBody(type, date, time),
     fireAt,
     repeat,
   };
@@ -114,19 +114,19 @@ function planRepeatingTriggers(
   return occurrences
     .filter(({ date }, index) => weekdays.indexOf(getWeekday(date)) === index)
     .slice(0, repeat === "daily" ? 1 : undefined)
-    .map((occurrence) => toNotification(occurrence, repeat));
+    .map((occurrence) => createNotification(occurrence, repeat));
 }
 
 function planSingleTriggers(
   slots: TimeSlot[],
-  after: number,
+  afterInstant: number,
   timeZone: string,
 ): PlannedNotification[] {
   return slots
-    .flatMap((slot) => listOccurrences(slot, after, timeZone))
+    .flatMap((slot) => listOccurrences(slot, afterInstant, timeZone))
     .sort((first, second) => first.fireAt - second.fireAt)
     .slice(0, MAX_PENDING_NOTIFICATION_COUNT)
-    .map((occurrence) => toNotification(occurrence, "none"));
+    .map((occurrence) => createNotification(occurrence, "none"));
 }
 
 export function planReminders(reminders: Reminder[], context: PlanContext): ReminderPlan {

@@ -1,3 +1,4 @@
+import { compareStrings } from "contracts/compareStrings";
 import { MAX_THOUGHT_REMINDER_COUNT } from "contracts/push";
 import type { Reminder, ReminderType } from "contracts/rows";
 
@@ -34,7 +35,7 @@ export function getConflictingDays(draft: ReminderDraft, reminders: Reminder[]):
     .reduce((weekdayMask, { days }) => weekdayMask | (days & draft.days), 0);
 }
 
-/** Returns the first usual time that no reminder has, so that a new form opens without a conflict. */
+/** Returns the first of `DEFAULT_TIMES` that no reminder has, so that a new form has no conflict. */
 export function getDefaultTime(reminders: Reminder[]): string {
   return (
     DEFAULT_TIMES.find((time) => reminders.every((reminder) => reminder.time !== time)) ??
@@ -46,7 +47,9 @@ export function getDefaultTime(reminders: Reminder[]): string {
 export function getActiveReminders(reminders: Reminder[]): Reminder[] {
   const enabledReminders = reminders
     .filter((reminder) => reminder.enabled)
-    .sort((first, second) => first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1));
+    .sort(
+      (first, second) => first.createdAt - second.createdAt || compareStrings(first.id, second.id),
+    );
   return [
     ...enabledReminders.filter(({ type }) => type !== "thought").slice(0, MAX_LOCAL_REMINDER_COUNT),
     ...enabledReminders

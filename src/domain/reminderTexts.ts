@@ -1,5 +1,6 @@
 import type { ReminderType } from "contracts/rows";
-import { DAY_MS } from "contracts/timeZones";
+import { getEpochDay } from "contracts/timeZones";
+import { getCyclicItem } from "src/domain/arrays";
 import { formatWeekdays } from "src/domain/formatting";
 import { getReminderLimit, type LocalReminderType } from "src/domain/reminderRules";
 
@@ -16,7 +17,7 @@ export const REMINDER_TITLES: Record<ReminderType, string> = {
 };
 
 /** A reminder can be set for any hour, so no text names a time of day. */
-const INVITATIONS: Record<LocalReminderType, string[]> = {
+const REMINDER_BODIES: Record<LocalReminderType, string[]> = {
   verse: [
     "A moment with Scripture is ready when you are.",
     "One verse, and no hurry.",
@@ -42,17 +43,16 @@ const INVITATIONS: Record<LocalReminderType, string[]> = {
 };
 
 /** Consecutive dates, and different hours of one date, give different texts. */
-export function getInvitation(type: LocalReminderType, date: string, time: string): string {
-  const invitations = INVITATIONS[type];
-  const index = (Date.parse(date) / DAY_MS + Number(time.slice(0, 2))) % invitations.length;
-  return invitations[index] ?? "";
+export function getReminderBody(type: LocalReminderType, date: string, time: string): string {
+  const hour = Number(time.slice(0, 2));
+  return getCyclicItem(REMINDER_BODIES[type], getEpochDay(date) + hour);
 }
 
-export function getLimitMessage(type: ReminderType): string {
+export function getReminderLimitMessage(type: ReminderType): string {
   const types = type === "thought" ? "thought" : "verse and prayer";
   return `Up to ${getReminderLimit(type)} ${types} reminders can be on at once. Turn one off first.`;
 }
 
-export function getConflictMessage(type: ReminderType, weekdayMask: number): string {
+export function getReminderConflictMessage(type: ReminderType, weekdayMask: number): string {
   return `You already have a ${type} reminder at this time (${formatWeekdays(weekdayMask)}). Choose another time or other days.`;
 }

@@ -22,7 +22,7 @@ export function formatThoughtCaption({ type, body }: { type: ThoughtType; body?:
   return `${label} · ${Math.ceil(body.split(/\s+/).length / WORDS_PER_MINUTE)} min`;
 }
 
-export function getExcerpt({ body }: Thought): string {
+export function getThoughtExcerpt({ body }: Thought): string {
   return getPlainParagraphs(body.slice(0, EXCERPT_MAX_LENGTH)).join(" ");
 }
 

@@ -1,5 +1,7 @@
+import { compareStrings } from "contracts/compareStrings";
 import type { GateEvent, PrayerSessionLog } from "contracts/rows";
 import { addDays, getInstant, getLocalDate } from "contracts/timeZones";
+import { sumNumbers } from "src/domain/arrays";
 import { type GateStats, getGateStats } from "src/domain/gateStats";
 import { getLocalHour } from "src/domain/localTime";
 
@@ -42,11 +44,7 @@ export interface ReviewSource {
   timeZone: string;
 }
 
-function sum(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
-}
-
-function selectWeek({ events, logs, timeZone }: ReviewSource, lastDate: string): ReviewSource {
+function filterToWeek({ events, logs, timeZone }: ReviewSource, lastDate: string): ReviewSource {
   const startAt = getInstant(addDays(lastDate, 1 - DAYS_PER_WEEK), "00:00", timeZone);
   const endAt = getInstant(addDays(lastDate, 1), "00:00", timeZone);
   return {
@@ -57,7 +55,7 @@ function selectWeek({ events, logs, timeZone }: ReviewSource, lastDate: string):
 }
 
 function summarizeWeek(source: ReviewSource, lastDate: string): WeekSummary {
-  const { events, logs, timeZone } = selectWeek(source, lastDate);
+  const { events, logs, timeZone } = filterToWeek(source, lastDate);
   const days = Array.from({ length: DAYS_PER_WEEK }, (_, index) => {
     const date = addDays(lastDate, index + 1 - DAYS_PER_WEEK);
     return { date, ...getGateStats(events, date, timeZone) };
@@ -69,9 +67,9 @@ function summarizeWeek(source: ReviewSource, lastDate: string): WeekSummary {
   return {
     days,
     shownCount: events.length,
-    continuedCount: sum(days.map((day) => day.continuedCount)),
-    putDownCount: sum(days.map((day) => day.putDownCount)),
-    prayedMinutes: Math.round(sum(logs.map((log) => log.completedSeconds)) / 60),
+    continuedCount: sumNumbers(days.map((day) => day.continuedCount)),
+    putDownCount: sumNumbers(days.map((day) => day.putDownCount)),
+    prayedMinutes: Math.round(sumNumbers(logs.map((log) => log.completedSeconds)) / 60),
     prayedDayCount: new Set(prayedDates).size,
   };
 }
@@ -92,7 +90,7 @@ export function getPeakGateHours(events: GateEvent[], timeZone: string): PeakGat
   }));
   const [peak] = candidates.sort(
     (first, second) =>
-      second.gateCount - first.gateCount || first.startTime.localeCompare(second.startTime),
+      second.gateCount - first.gateCount || compareStrings(first.startTime, second.startTime),
   );
   return peak && peak.gateCount >= MIN_PEAK_GATE_COUNT ? peak : null;
 }
@@ -101,6 +99,6 @@ export function buildWeeklyReview(source: ReviewSource, today: string): WeeklyRe
   return {
     thisWeek: summarizeWeek(source, today),
     lastWeek: summarizeWeek(source, addDays(today, -DAYS_PER_WEEK)),
-    peakGateHours: getPeakGateHours(selectWeek(source, today).events, source.timeZone),
+    peakGateHours: getPeakGateHours(filterToWeek(source, today).events, source.timeZone),
   };
 }

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
-
 import type { LocalReminderType } from "src/domain/reminderRules";
 import { useServices } from "src/hooks/useServices";
 import type { TabParamList } from "src/navigation/routes";
@@ -17,7 +16,7 @@ export function useNotificationNavigation(): void {
 
   useEffect(
     () =>
-      reminderScheduler.onTap((type) =>
+      reminderScheduler.addTapListener((type) =>
         navigation.navigate("Tabs", { screen: TABS_BY_REMINDER_TYPE[type] }, { pop: true }),
       ),
     [navigation, reminderScheduler],

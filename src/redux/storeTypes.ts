@@ -1,8 +1,7 @@
 import { addListener, type Action, type UnknownAction } from "@reduxjs/toolkit";
-
 import type { RootState } from "src/redux/rootReducer";
+import type { EnqueueTask } from "src/services/concurrency/taskQueue";
 import type { Database } from "src/services/database/Database";
-import type { EnqueueTask } from "src/services/database/taskQueue";
 import type { Services } from "src/services/Services";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 

@@ -1,5 +1,4 @@
 import type { ComponentType } from "react";
-
 import type { Appearance } from "src/services/appearance/Appearance";
 import type { AppLifecycle } from "src/services/appLifecycle/AppLifecycle";
 import type { AuthClient } from "src/services/auth/AuthClient";
@@ -20,7 +19,7 @@ import type {
 import type { KeepAwake } from "src/services/keepAwake/KeepAwake";
 import type { Links } from "src/services/links/Links";
 import type { Logger } from "src/services/logger/Logger";
-import type { NetworkStatus } from "src/services/network/NetworkStatus";
+import type { NetworkStatus } from "src/services/networkStatus/NetworkStatus";
 import type { NotificationPermission } from "src/services/notificationPermission/NotificationPermission";
 import type { OwnerPrivacy } from "src/services/ownerPrivacy/OwnerPrivacy";
 import type { PushChannel } from "src/services/pushChannel/PushChannel";
@@ -38,7 +37,7 @@ export interface NativeComponents {
   HtmlView: ComponentType<HtmlViewProps>;
 }
 
-/** Everything outside JavaScript that the app uses. The entry point passes it to `App`. */
+/** Everything outside JavaScript that the app uses. The entry point passes it to `startApp`. */
 export interface Services {
   appearance: Appearance;
   appLifecycle: AppLifecycle;

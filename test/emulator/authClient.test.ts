@@ -1,12 +1,10 @@
 import { once } from "node:events";
 import { createServer } from "node:http";
-
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth } from "firebase/auth";
-
 import { createEmulatorIdToken, fetchSignInLinks } from "dev/authEmulator";
 import { emulatorFirebaseOptions } from "dev/connectToEmulators";
-import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
+import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
 import { createSignedOutClient, createUniqueEmail } from "test/emulator/support/clients";
 
 function createAuthClient(auth = createSignedOutClient().auth) {
@@ -114,7 +112,7 @@ describe("sessions", () => {
   it("notifies a listener of the restored state, a sign-in and a sign-out", async () => {
     const authClient = createAuthClient();
     const listener = jest.fn();
-    authClient.onUserChanged(listener);
+    authClient.addUserListener(listener);
 
     const user = await authClient.signIn(buildCredential("google"));
     await authClient.signOut();

@@ -1,5 +1,5 @@
 import { EXPIRED_AUTHORIZATION_CODE } from "dev/functions/fakeAppleTokenRevoker";
-import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import {
   createAnonymousClient,
   createSignedInClient,

@@ -19,8 +19,8 @@ import {
   selectReadableThought,
 } from "src/redux/thoughts/thoughtSelectors";
 import { fetchThought } from "src/redux/thoughts/thoughtThunks";
-import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
-import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
+import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { createDatabase } from "src/services/database/Database";
 import { buildReminder } from "test/builders";
 import { firestore } from "test/emulator/support/admin";

@@ -1,5 +1,5 @@
 import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
-import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { buildGateSchedule, buildPrayerRequest } from "test/builders";
 import { firestore } from "test/emulator/support/admin";
 import {

@@ -1,5 +1,5 @@
-import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
-import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
+import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { createInterceptingClient } from "test/sync/createInterceptingClient";
 import { createSyncDevice } from "test/sync/createSyncDevice";
 

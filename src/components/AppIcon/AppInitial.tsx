@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-
 import { styles } from "src/components/AppIcon/AppIcon.styles";
 import { AppText } from "src/components/AppText/AppText";
-import { hashSeed, selectItem } from "src/domain/gateContent";
+import { getCyclicItem } from "src/domain/arrays";
 import type { SelectedApp } from "src/domain/guardedAppDrafts";
+import { hashString } from "src/domain/hashString";
 import { appTileColors } from "src/style/colors";
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 
 /** A colored tile with the first character of the app's label. */
 export function AppInitial({ app: { label, platformToken }, style }: Props): ReactElement {
-  const backgroundColor = selectItem(appTileColors, hashSeed(platformToken));
+  const backgroundColor = getCyclicItem(appTileColors, hashString(platformToken));
   return (
     <View aria-hidden style={[styles.tile, { backgroundColor }, style]}>
       <AppText variant="bodyStrong" allowFontScaling={false} style={styles.initial}>

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-
 import type { PrayerStep } from "contracts/content";
 import { AppText } from "src/components/AppText/AppText";
 import { type PlaybackStore, usePlaybackField } from "src/components/PrayerPlayer/playbackStore";
 import { createStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
 import { formatCount } from "src/domain/formatting";
-import { formatTimer, getStep } from "src/domain/prayerPlayback";
+import { getStep } from "src/domain/prayerPlayback";
+import { formatTimer } from "src/domain/prayerTexts";
 import { useStyles } from "src/hooks/useStyles";
 
 interface Props {

@@ -6,14 +6,14 @@ const NOW = Date.parse("2027-01-10T12:00:00Z");
 const CURRENT_PERIOD = { startAt: NOW - HOUR_MS, endAt: NOW + HOUR_MS };
 
 function getWait(overrides) {
-  const facts = {
+  const defaultInput = {
     baseWaitSeconds: 5,
     waitIncrementSeconds: 5,
     appEvents: [],
     quietPeriods: [],
     now: NOW,
   };
-  return getGateWait({ ...facts, ...overrides });
+  return getGateWait({ ...defaultInput, ...overrides });
 }
 
 function buildContinues(count, shownAt = NOW - MINUTE_MS) {

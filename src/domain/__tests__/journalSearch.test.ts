@@ -1,5 +1,5 @@
 import {
-  getExcerpt,
+  getEntryExcerpt,
   getSearchTerms,
   indexNextBatch,
   searchEntries,
@@ -35,18 +35,18 @@ describe("indexNextBatch", () => {
   });
 });
 
-describe("getExcerpt", () => {
+describe("getEntryExcerpt", () => {
   it("starts shortly before a match deep in the body", () => {
-    expect(getExcerpt(`${"word ".repeat(200)}Café`, "cafe")).toMatch(/^…(word ){4,6}Café$/);
+    expect(getEntryExcerpt(`${"word ".repeat(200)}Café`, "cafe")).toMatch(/^…(word ){4,6}Café$/);
   });
 
   it("finds the match in a script that normalization lengthens", () => {
     const [term] = getSearchTerms("은혜");
 
-    expect(getExcerpt(`${"사랑 ".repeat(100)}은혜`, term)).toMatch(/^…(사랑 )+은혜$/);
+    expect(getEntryExcerpt(`${"사랑 ".repeat(100)}은혜`, term)).toMatch(/^…(사랑 )+은혜$/);
   });
 
   it("does not split a surrogate pair", () => {
-    expect(getExcerpt(`a${"🙏".repeat(200)}`)).toMatch(/^a(🙏)+$/u);
+    expect(getEntryExcerpt(`a${"🙏".repeat(200)}`)).toMatch(/^a(🙏)+$/u);
   });
 });

@@ -1,4 +1,5 @@
-import { formatRequestDates, getPrayedSince } from "src/domain/prayerRequests";
+import { getPrayedSince } from "src/domain/prayerRequests";
+import { formatRequestDates } from "src/domain/prayerTexts";
 import { buildPrayerRequest } from "test/builders";
 
 const TODAY = "2027-01-10";

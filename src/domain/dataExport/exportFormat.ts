@@ -1,5 +1,4 @@
 import * as v from "valibot";
-
 import {
   type ContentByTable,
   contentEntries,
@@ -23,7 +22,7 @@ export type ExportedRow<Table extends TableName> = ContentByTable[Table] &
 
 export type ExportedTables = { [Table in TableName]: ExportedRow<Table>[] };
 
-/** The preferences that mean the same on any phone. A privacy setting is never among them. */
+/** The preferences that are independent of the device. Privacy settings are excluded. */
 export const exportedSettingsSchema = v.pick(settingsSchema, [
   "translation",
   "theme",

@@ -78,7 +78,7 @@ export const tablePlanners: { [Table in TableName]: PlanTable<Table> } = {
   gateEvents: planRows,
 };
 
-function getSettingText(settings: ExportedSettings, name: string): string {
+function serializeSetting(settings: ExportedSettings, name: string): string {
   return JSON.stringify(new Map(Object.entries(settings)).get(name));
 }
 
@@ -88,7 +88,7 @@ export function planSettings(
   storedSettings: Settings,
 ): Partial<ExportedSettings> {
   const isDefault = (settings: ExportedSettings, name: string): boolean =>
-    getSettingText(settings, name) === getSettingText(DEFAULT_SETTINGS, name);
+    serializeSetting(settings, name) === serializeSetting(DEFAULT_SETTINGS, name);
   return Object.fromEntries(
     Object.entries(fileSettings).filter(
       ([name]) => isDefault(storedSettings, name) && !isDefault(fileSettings, name),

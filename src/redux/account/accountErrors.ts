@@ -1,6 +1,6 @@
 import { AuthError, type AuthErrorCode } from "src/services/auth/AuthClient";
 import { BackendError, type BackendErrorCode } from "src/services/backend/BackendClient";
-import { limitToTimeout, TimeoutError } from "src/services/limitToTimeout";
+import { TimeoutError, waitWithTimeout } from "src/services/concurrency/timeout";
 
 export const AUTH_TIMEOUT_MS = 15_000;
 
@@ -15,5 +15,5 @@ export function getAccountErrorCode(error: unknown): AccountErrorCode {
 
 /** Firebase cannot cancel a request, so `request` may still succeed after the timeout. */
 export function limitToAuthTimeout(request: Promise<void>): Promise<void> {
-  return limitToTimeout(request, AUTH_TIMEOUT_MS);
+  return waitWithTimeout(request, AUTH_TIMEOUT_MS);
 }

@@ -1,5 +1,4 @@
 import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
-
 import { PENDING_ERASE_UID_DOCUMENT } from "src/redux/account/accountDocuments";
 import { checkSession } from "src/redux/account/checkSession";
 import { finishAccountDeletion } from "src/redux/account/deleteAccount";
@@ -15,7 +14,7 @@ import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import { deletedAccountFound, syncEnded } from "src/redux/sync/syncSlice";
-import { createTaskQueue } from "src/services/database/taskQueue";
+import { createTaskQueue } from "src/services/concurrency/taskQueue";
 import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 

@@ -4,6 +4,6 @@ import type { Unsubscribe } from "src/services/Unsubscribe";
 
 export function startAuthListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch, _getState, { authClient }) => [
-    authClient.onUserChanged((user) => dispatch(authUserChanged(user))),
+    authClient.addUserListener((user) => dispatch(authUserChanged(user))),
   ];
 }

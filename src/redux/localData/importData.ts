@@ -1,4 +1,5 @@
 import { type Row, TABLE_NAMES, type TableName } from "contracts/rows";
+import { splitIntoBatches } from "src/domain/arrays";
 import {
   type ExportContent,
   type ExportedTables,
@@ -14,7 +15,6 @@ import { rowSlices } from "src/redux/rows/rowSlices";
 import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectLastSyncedAt } from "src/redux/sync/syncSlice";
-import { splitIntoBatches } from "src/services/database/batches";
 
 const BYTES_PER_MEGABYTE = 1_000_000;
 const ROWS_PER_WRITE = 500;

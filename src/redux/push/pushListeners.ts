@@ -1,5 +1,4 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
-
 import { authUserChanged, selectIsAuthRestored } from "src/redux/auth/authSlice";
 import { isForegroundAction, networkChanged } from "src/redux/device/deviceSlice";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
@@ -14,7 +13,7 @@ import { selectAreRemindersLoaded } from "src/redux/reminders/remindersSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import { accountChoiceMade } from "src/redux/sync/syncSlice";
-import { createTaskQueue } from "src/services/database/taskQueue";
+import { createTaskQueue } from "src/services/concurrency/taskQueue";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 function isRegistrationTrigger(

@@ -1,5 +1,4 @@
 import * as v from "valibot";
-
 import type { ThoughtReminder } from "contracts/push";
 import { selectAuthUser, selectSignedInUser } from "src/redux/auth/authSlice";
 import { selectIsOnline, selectTimeZone } from "src/redux/device/deviceSlice";
@@ -12,8 +11,8 @@ import {
 import type { RootState } from "src/redux/rootReducer";
 import type { AppThunk } from "src/redux/storeTypes";
 import { SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
+import { waitWithTimeout } from "src/services/concurrency/timeout";
 import type { DocumentDefinition } from "src/services/database/documentStore";
-import { limitToTimeout } from "src/services/limitToTimeout";
 
 export const TOKEN_TIMEOUT_MS = 15_000;
 export const SIGN_OUT_TIMEOUT_MS = 3000;
@@ -57,7 +56,7 @@ function removeRegistration(
 
 function registerInstallation(cache: RegistrationCache, uid: string): AppThunk {
   return async (_dispatch, getState, { backendClient, database, pushChannel }) => {
-    const deviceToken = await limitToTimeout(pushChannel.register(), TOKEN_TIMEOUT_MS);
+    const deviceToken = await waitWithTimeout(pushChannel.register(), TOKEN_TIMEOUT_MS);
     const request = {
       ...deviceToken,
       installationId: selectInstallationId(getState()),
@@ -105,7 +104,7 @@ export function updateRegistration(cache: RegistrationCache): AppThunk {
     if (cache.uid !== null && cache.uid !== uid) {
       // The app can no longer call the server as `cache.uid`, so it invalidates the token instead.
       const invalidateToken = (): Promise<void> =>
-        limitToTimeout(pushChannel.unregister(), TOKEN_TIMEOUT_MS);
+        waitWithTimeout(pushChannel.unregister(), TOKEN_TIMEOUT_MS);
       await dispatch(removeRegistration(cache, cache.uid, invalidateToken));
     }
     if (
@@ -133,7 +132,7 @@ export function unregisterBeforeSignOut(): AppThunk {
     try {
       const { value: registeredUid } = await database.documents.read(REGISTERED_UID_DOCUMENT);
       if (registeredUid !== undefined && selectIsOnline(getState())) {
-        await limitToTimeout(dispatch(unregisterInstallation()), SIGN_OUT_TIMEOUT_MS);
+        await waitWithTimeout(dispatch(unregisterInstallation()), SIGN_OUT_TIMEOUT_MS);
       }
     } catch (error) {
       logger.logError(error);

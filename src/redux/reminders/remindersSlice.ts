@@ -1,5 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
-
+import { compareStrings } from "contracts/compareStrings";
 import { getActiveReminders } from "src/domain/reminderRules";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -46,8 +46,7 @@ export const selectAreRemindersLoaded = (state: RootState): boolean =>
 export const selectRemindersByTime = createSelector([rowSlices.reminders.selectAll], (reminders) =>
   [...reminders].sort(
     (first, second) =>
-      Number(first.time > second.time) - Number(first.time < second.time) ||
-      first.createdAt - second.createdAt,
+      compareStrings(first.time, second.time) || first.createdAt - second.createdAt,
   ),
 );
 

@@ -1,10 +1,10 @@
 import { type SyncFields, TABLE_NAMES, type TableName } from "contracts/rows";
 import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
+import { splitIntoBatches } from "src/domain/arrays";
 import { isUnsyncedRow } from "src/domain/syncRules";
 import type { AppThunk } from "src/redux/storeTypes";
 import { createSyncDocument, SYNC_DOCUMENT, type SyncDocument } from "src/redux/sync/syncDocument";
 import type { SyncSession } from "src/redux/sync/syncSession";
-import { splitIntoBatches } from "src/services/database/batches";
 import type { Database } from "src/services/database/Database";
 import type { RowLocator } from "src/services/database/TableStore";
 

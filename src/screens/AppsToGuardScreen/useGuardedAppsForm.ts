@@ -1,11 +1,10 @@
 import { useState } from "react";
-
 import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
 import {
   applySelection,
+  createGuardedAppDraft,
   type GuardedAppDraft,
   type SelectedApp,
-  toDraft,
 } from "src/domain/guardedAppDrafts";
 import { useAppSelector } from "src/hooks/store";
 import { selectOwnApps } from "src/redux/guard/guardSlice";
@@ -27,7 +26,7 @@ export interface GuardedAppsForm extends FormValues {
 
 export function useGuardedAppsForm(): GuardedAppsForm {
   const savedValues: FormValues = {
-    drafts: useAppSelector(selectOwnApps).map((app) => toDraft(app)),
+    drafts: useAppSelector(selectOwnApps).map((app) => createGuardedAppDraft(app)),
     defaultTiming: useAppSelector(selectSettings).defaultGateTiming,
   };
   const [editedValues, setEditedValues] = useState<FormValues | null>(null);

@@ -1,11 +1,10 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { Icon } from "src/components/Icon/Icon";
 import type { ThoughtAvailability } from "src/domain/thoughts";
-import { formatThoughtCaption, getExcerpt } from "src/domain/thoughtTexts";
+import { formatThoughtCaption, getThoughtExcerpt } from "src/domain/thoughtTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -64,7 +63,7 @@ export const ThoughtCard = memo(function ThoughtCard({ summary, onOpen }: Props)
       </AppText>
       <AppText variant="sectionTitle">{title}</AppText>
       <AppText variant="secondary" color="textSecondary" numberOfLines={3}>
-        {thought ? getExcerpt(thought) : MISSING_BODY_NOTES[availability]}
+        {thought ? getThoughtExcerpt(thought) : MISSING_BODY_NOTES[availability]}
       </AppText>
       {isLocked && !isSaved && (
         <View style={[styles.corner, styles.lock]}>

@@ -2,12 +2,11 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { formatCount, formatDate } from "src/domain/formatting";
-import { getGreeting } from "src/domain/localTime";
+import { getGreeting } from "src/domain/greeting";
 import { useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
 import { selectLocalHour, selectToday } from "src/redux/device/deviceSlice";

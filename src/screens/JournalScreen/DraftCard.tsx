@@ -1,12 +1,11 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { Icon } from "src/components/Icon/Icon";
 import type { JournalDraft } from "src/domain/journalDrafts";
-import { getExcerpt } from "src/domain/journalSearch";
+import { getEntryExcerpt } from "src/domain/journalSearch";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/JournalScreen/JournalScreen.styles";
 import { size } from "src/style/layout";
@@ -15,7 +14,7 @@ export function DraftCard({ draft }: { draft: JournalDraft }): ReactElement {
   const styles = useStyles(createStyles);
   const navigation = useNavigation();
   const caption = draft.isNew ? "Draft" : "Unsaved changes";
-  const excerpt = getExcerpt(draft.values.title.trim() || draft.values.body);
+  const excerpt = getEntryExcerpt(draft.values.title.trim() || draft.values.body);
 
   return (
     <Card

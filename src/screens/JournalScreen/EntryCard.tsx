@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-
 import type { JournalEntry, JournalKind } from "contracts/rows";
 import { getLocalDate } from "contracts/timeZones";
 import { AppText } from "src/components/AppText/AppText";
@@ -9,7 +8,7 @@ import { Card } from "src/components/Card/Card";
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import { PendingMarker } from "src/components/PendingMarker/PendingMarker";
 import { formatDate } from "src/domain/formatting";
-import { getExcerpt } from "src/domain/journalSearch";
+import { getEntryExcerpt } from "src/domain/journalSearch";
 import { formatPrayedPeriod, JOURNAL_KIND_LABELS } from "src/domain/journalTexts";
 import { useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
@@ -38,7 +37,7 @@ export const EntryCard = memo(function EntryCard(props: Props): ReactElement {
   const navigation = useNavigation();
   const timeZone = useAppSelector(selectTimeZone);
   const { icon, color } = KIND_APPEARANCES[entry.kind];
-  const excerpt = getExcerpt(entry.body, searchTerm);
+  const excerpt = getEntryExcerpt(entry.body, searchTerm);
   const prayedPeriod = formatPrayedPeriod(entry.prayedSince, entry.answeredOn);
 
   return (

@@ -1,13 +1,12 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-
 import { getLocalDate } from "contracts/timeZones";
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";
 import { PendingMarker } from "src/components/PendingMarker/PendingMarker";
 import { formatDate } from "src/domain/formatting";
-import { formatPrayerDuration } from "src/domain/journalTexts";
 import { PRAYER_FOCUS_LABELS } from "src/domain/prayerSessions";
+import { formatPrayerDuration } from "src/domain/prayerTexts";
 import type { TimelineItem } from "src/domain/timeline";
 import { useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";

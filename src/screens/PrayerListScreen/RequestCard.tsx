@@ -1,10 +1,9 @@
 import { memo, type ReactElement } from "react";
-
 import type { PrayerRequest } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { PendingMarker } from "src/components/PendingMarker/PendingMarker";
-import { formatRequestDates } from "src/domain/prayerRequests";
+import { formatRequestDates } from "src/domain/prayerTexts";
 import { useAppSelector } from "src/hooks/store";
 import { selectTimeZone, selectToday } from "src/redux/device/deviceSlice";
 

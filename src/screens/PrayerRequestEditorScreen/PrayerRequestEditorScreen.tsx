@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from "react";
-
 import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { DiscardChangesGuard } from "src/components/DiscardChangesGuard/DiscardChangesGuard";
@@ -7,7 +6,7 @@ import { JournalLockBoundary } from "src/components/JournalLockBoundary/JournalL
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { TextField } from "src/components/TextField/TextField";
-import { type RequestDraft, validateRequestDraft } from "src/domain/prayerRequests";
+import { type RequestDraft, validateRequestDraft } from "src/domain/prayerRequestValidation";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";

@@ -1,11 +1,10 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { ReminderIcon } from "src/components/ReminderIcon/ReminderIcon";
 import type { ReminderDraft } from "src/domain/reminderRules";
-import { getInvitation, REMINDER_TITLES } from "src/domain/reminderTexts";
+import { getReminderBody, REMINDER_TITLES } from "src/domain/reminderTexts";
 import { useAppSelector } from "src/hooks/store";
 import { selectToday } from "src/redux/device/deviceSlice";
 import { styles } from "src/screens/ReminderEditorScreen/ReminderEditorScreen.styles";
@@ -22,7 +21,7 @@ export function ReminderPreview({ draft: { type, time } }: { draft: ReminderDraf
         <AppText variant="prayer">
           {type === "thought"
             ? "Something new from the library each time."
-            : getInvitation(type, today, time)}
+            : getReminderBody(type, today, time)}
         </AppText>
       </View>
     </Card>

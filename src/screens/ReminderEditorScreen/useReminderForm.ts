@@ -1,5 +1,4 @@
 import { useState } from "react";
-
 import { ALL_WEEKDAYS } from "contracts/fields";
 import {
   exceedsReminderLimit,
@@ -7,7 +6,7 @@ import {
   getDefaultTime,
   type ReminderDraft,
 } from "src/domain/reminderRules";
-import { getConflictMessage, getLimitMessage } from "src/domain/reminderTexts";
+import { getReminderConflictMessage, getReminderLimitMessage } from "src/domain/reminderTexts";
 import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
@@ -41,9 +40,12 @@ export function useReminderForm(reminderId: string | undefined): ReminderForm {
 
   const conflictingDays = getConflictingDays(draft, reminders);
   const errors = {
-    time: conflictingDays === 0 ? undefined : getConflictMessage(draft.type, conflictingDays),
+    time:
+      conflictingDays === 0 ? undefined : getReminderConflictMessage(draft.type, conflictingDays),
     days: draft.days === 0 ? "Choose at least one day." : undefined,
-    enabled: exceedsReminderLimit(draft, reminders) ? getLimitMessage(draft.type) : undefined,
+    enabled: exceedsReminderLimit(draft, reminders)
+      ? getReminderLimitMessage(draft.type)
+      : undefined,
   };
   const isPremiumRequired = draft.type === "thought" && !hasPremium;
 

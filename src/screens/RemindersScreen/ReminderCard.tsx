@@ -1,7 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
-
 import type { Reminder } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
@@ -12,7 +11,7 @@ import { Toggle } from "src/components/Toggle/Toggle";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { formatTime, formatWeekdays } from "src/domain/formatting";
 import { exceedsReminderLimit } from "src/domain/reminderRules";
-import { getLimitMessage, REMINDER_TYPE_LABELS } from "src/domain/reminderTexts";
+import { getReminderLimitMessage, REMINDER_TYPE_LABELS } from "src/domain/reminderTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { selectHourFormat } from "src/redux/device/deviceSlice";
@@ -49,7 +48,8 @@ export function ReminderCard({ reminder, onPress }: Props): ReactElement {
   const summary = `${label} · ${formatWeekdays(reminder.days)}`;
   const note = STATUS_NOTES[status];
   const isOn = status !== "off" && status !== "premiumRequired";
-  const limitError = wasRefused && isLimitReached ? getLimitMessage(reminder.type) : undefined;
+  const limitError =
+    wasRefused && isLimitReached ? getReminderLimitMessage(reminder.type) : undefined;
   const error = save.hasFailed ? "That change couldn’t be saved. Please try again." : limitError;
 
   function handleToggle(enabled: boolean): void {

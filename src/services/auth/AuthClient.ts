@@ -1,3 +1,5 @@
+import type { Unsubscribe } from "src/services/Unsubscribe";
+
 /** The proof of identity for a sign-in or a reauthentication. */
 export type SignInCredential =
   | { provider: "email"; email: string; link: string }
@@ -44,11 +46,8 @@ export class AuthError extends Error {
 export interface AuthClient {
   /** Resolves after the persisted session is restored. */
   getCurrentUser(): Promise<AuthUser | null>;
-  /**
-   * Calls `listener` asynchronously with the restored user, then whenever the uid changes.
-   * Returns a function that unsubscribes.
-   */
-  onUserChanged(listener: (user: AuthUser | null) => void): () => void;
+  /** Calls `listener` asynchronously with the restored user, then whenever the uid changes. */
+  addUserListener(listener: (user: AuthUser | null) => void): Unsubscribe;
   sendEmailLink(email: string): Promise<void>;
   isEmailLink(url: string): boolean;
   /** Replaces the current user, including an anonymous one. */

@@ -1,14 +1,13 @@
 import * as v from "valibot";
-
 import type { Row, TableName } from "contracts/rows";
 import type { Clock } from "src/services/clock/Clock";
+import { createTaskQueue, type EnqueueTask } from "src/services/concurrency/taskQueue";
 import { createDocumentStore, type DocumentStore } from "src/services/database/documentStore";
 import { createGateEventStore, type GateEventStore } from "src/services/database/gateEventStore";
 import { createJsonStorage } from "src/services/database/jsonStorage";
 import { createRowStore } from "src/services/database/rowStore";
 import { DOCUMENT_PREFIX, FORMAT_VERSION_KEY, KEY_PREFIX } from "src/services/database/storageKeys";
 import type { DatabaseObserver, TableStore } from "src/services/database/TableStore";
-import { createTaskQueue, type EnqueueTask } from "src/services/database/taskQueue";
 import { createThoughtCache, type ThoughtCache } from "src/services/database/thoughtCache";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
@@ -16,7 +15,7 @@ import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 export const STORAGE_FORMAT_VERSION = 1;
 
 export class NewerFormatError extends Error {
-  override name = "NewerFormatError";
+  override readonly name = "NewerFormatError";
 
   constructor(formatVersion: number) {
     super(`Stored formatVersion ${formatVersion} is newer than ${STORAGE_FORMAT_VERSION}`);
@@ -41,10 +40,10 @@ export function createDatabase(
   observer: DatabaseObserver,
 ): Database {
   const jsonStorage = createJsonStorage(storage, clock, observer.onInvalidValue);
-  const taskQueue = createTaskQueue();
+  const enqueueUncheckedTask = createTaskQueue();
   let newerFormatError: NewerFormatError | undefined;
   const enqueueTask: EnqueueTask = (task) =>
-    taskQueue(() => (newerFormatError ? Promise.reject(newerFormatError) : task()));
+    enqueueUncheckedTask(() => (newerFormatError ? Promise.reject(newerFormatError) : task()));
   const context = { jsonStorage, enqueueTask, observer };
   const gateEvents = createGateEventStore(context);
 

@@ -1,6 +1,6 @@
 import type { Row, TableName } from "contracts/rows";
+import type { EnqueueTask } from "src/services/concurrency/taskQueue";
 import type { JsonStorage } from "src/services/database/jsonStorage";
-import type { EnqueueTask } from "src/services/database/taskQueue";
 
 /** Identifies a stored row. A gate event also needs `shownAt`, which determines its key. */
 export interface RowLocator {

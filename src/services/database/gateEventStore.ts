@@ -1,10 +1,9 @@
 import * as v from "valibot";
-
 import { type GateEvent, rowSchemas } from "contracts/rows";
 import { DAY_MS } from "contracts/timeZones";
-import { splitIntoBatches } from "src/services/database/batches";
+import { splitIntoBatches, sumNumbers } from "src/domain/arrays";
 import { createKeyIndex } from "src/services/database/keyIndex";
-import { planRowUpdates } from "src/services/database/rowUpdates";
+import { planRowUpdates, type RowUpdatePlan } from "src/services/database/rowUpdates";
 import {
   DIRTY_GATE_EVENT_DAYS_KEY,
   GATE_EVENT_DAY_PREFIX,
@@ -39,6 +38,23 @@ function getEventDay({ id, shownAt }: RowLocator): string {
     throw new TypeError(`shownAt is required to locate gate event ${id}`);
   }
   return getUtcDay(shownAt);
+}
+
+function groupByDay<Input extends RowLocator>(inputs: Input[]): Map<string, Input[]> {
+  const inputsByDay = new Map<string, Input[]>();
+  for (const input of inputs) {
+    const day = getEventDay(input);
+    const dayInputs = inputsByDay.get(day) ?? [];
+    dayInputs.push(input);
+    inputsByDay.set(day, dayInputs);
+  }
+  return inputsByDay;
+}
+
+function applyPlan(storedDay: StoredDay, plan: RowUpdatePlan<GateEvent>): StoredDay {
+  const replacedIds = new Set([...plan.removedIds, ...plan.changedRows.map(({ id }) => id)]);
+  const keptEvents = storedDay.events.filter(({ id }) => !replacedIds.has(id));
+  return { ...storedDay, events: [...keptEvents, ...plan.changedRows] };
 }
 
 function hasDirtyEvent({ events }: StoredDay): boolean {
@@ -84,7 +100,7 @@ export function createGateEventStore(context: StoreContext): GateEventStore {
     for (const { day, events } of uncountedDays) {
       dirtyCountsByDay.set(day, events.filter((event) => event.dirty).length);
     }
-    return days.reduce((sum, day) => sum + (dirtyCountsByDay.get(day) ?? 0), 0);
+    return sumNumbers(days.map((day) => dirtyCountsByDay.get(day) ?? 0));
   }
 
   async function writeDays(storedDays: StoredDay[]): Promise<void> {
@@ -144,30 +160,17 @@ export function createGateEventStore(context: StoreContext): GateEventStore {
 
     update: (inputs, getNextRow) =>
       enqueueTask(async () => {
-        const inputsByDay = new Map<string, typeof inputs>();
-        for (const input of inputs) {
-          const day = getEventDay(input);
-          const dayInputs = inputsByDay.get(day) ?? [];
-          dayInputs.push(input);
-          inputsByDay.set(day, dayInputs);
-        }
-
-        const storedDays = await readDays([...inputsByDay.keys()]);
+        const inputsByDay = groupByDay(inputs);
+        const plans: RowUpdatePlan<GateEvent>[] = [];
         const changedDays: StoredDay[] = [];
-        const plans = storedDays.map((storedDay) => {
+        for (const storedDay of await readDays([...inputsByDay.keys()])) {
           const dayInputs = inputsByDay.get(storedDay.day) ?? [];
           const plan = planRowUpdates("gateEvents", storedDay.events, dayInputs, getNextRow);
-          const replacedIds = new Set([
-            ...plan.removedIds,
-            ...plan.changedRows.map(({ id }) => id),
-          ]);
-          if (replacedIds.size > 0) {
-            const keptEvents = storedDay.events.filter(({ id }) => !replacedIds.has(id));
-            changedDays.push({ ...storedDay, events: [...keptEvents, ...plan.changedRows] });
+          plans.push(plan);
+          if (plan.changedRows.length > 0 || plan.removedIds.length > 0) {
+            changedDays.push(applyPlan(storedDay, plan));
           }
-          return plan;
-        });
-
+        }
         await writeDays(changedDays);
         observer.onRowsChanged("gateEvents", {
           rows: plans.flatMap(({ rows }) => rows),

@@ -1,5 +1,5 @@
 import { type Row, rowSchemas, type TableName } from "contracts/rows";
-import { splitIntoBatches } from "src/services/database/batches";
+import { splitIntoBatches } from "src/domain/arrays";
 import { createKeyIndex } from "src/services/database/keyIndex";
 import { planRowUpdates } from "src/services/database/rowUpdates";
 import { getRowIndexKey, getRowKeyPrefix } from "src/services/database/storageKeys";

@@ -8,6 +8,7 @@ export const DIRTY_GATE_EVENT_DAYS_KEY = `${KEY_PREFIX}dirtyGateEventDays`;
 export const GATE_EVENT_DAY_PREFIX = `${KEY_PREFIX}gateEvents:`;
 export const QUARANTINE_PREFIX = `${KEY_PREFIX}quarantine:`;
 export const DOCUMENT_PREFIX = `${KEY_PREFIX}document:`;
+export const THOUGHT_PREFIX = `${KEY_PREFIX}thought:`;
 
 export function getRowKeyPrefix(table: TableName): string {
   return `${KEY_PREFIX}row:${table}:`;

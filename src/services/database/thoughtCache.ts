@@ -1,13 +1,10 @@
 import * as v from "valibot";
-
 import { lockedThoughtSchema, thoughtSchema } from "contracts/content";
+import { splitIntoBatches } from "src/domain/arrays";
 import type { ListedThought } from "src/domain/thoughts";
-import { splitIntoBatches } from "src/services/database/batches";
-import { KEY_PREFIX } from "src/services/database/storageKeys";
-import type { EnqueueTask } from "src/services/database/taskQueue";
+import type { EnqueueTask } from "src/services/concurrency/taskQueue";
+import { THOUGHT_PREFIX } from "src/services/database/storageKeys";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
-
-const THOUGHT_PREFIX = `${KEY_PREFIX}thought:`;
 
 /** Bounds the time for which parsing one batch blocks the JavaScript thread. */
 const THOUGHTS_PER_BATCH = 100;

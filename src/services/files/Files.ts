@@ -6,7 +6,7 @@ export interface PickedFile {
 }
 
 export interface Files {
-  /** Joins `chunks` into one file and offers it. Resolves alike if the user cancels. */
+  /** Joins `chunks` into one file and opens the share sheet. Also resolves on cancel. */
   shareJsonFile(fileName: string, chunks: string[]): Promise<void>;
   /** Resolves with null on cancel. */
   pickFile(): Promise<PickedFile | null>;

@@ -9,9 +9,9 @@ function rejectAsUnreachable(): Promise<never> {
 
 export const unconfiguredAuthClient: AuthClient = {
   getCurrentUser: () => Promise.resolve(null),
-  onUserChanged(listener) {
-    const timer = setTimeout(() => listener(null), 0);
-    return () => clearTimeout(timer);
+  addUserListener(listener) {
+    const timeoutId = setTimeout(() => listener(null), 0);
+    return () => clearTimeout(timeoutId);
   },
   sendEmailLink: rejectAsUnreachable,
   isEmailLink: () => false,

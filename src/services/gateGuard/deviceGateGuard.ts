@@ -11,7 +11,7 @@ export function createDeviceGateGuard(): GateGuard {
     presentAppPicker: (selectedTokens) => gateGuardModule.presentAppPicker(selectedTokens),
     applyConfiguration: (configuration) => gateGuardModule.applyConfiguration(configuration),
     getPendingRequest: () => gateGuardModule.getPendingRequest(),
-    addRequestListener: (listener) => {
+    addRequestListener(listener) {
       const subscription = gateGuardModule.addListener("onRequestChange", listener);
       return () => subscription.remove();
     },

@@ -12,5 +12,5 @@ export interface ReminderScheduler {
   /** `handler` runs after a delivery; on Android also while the app has no React tree. */
   setDeliveryHandler(handler: () => Promise<void>): void;
   /** Reports each tap once, including one made before the call, as at a cold start. */
-  onTap(listener: (type: LocalReminderType) => void): Unsubscribe;
+  addTapListener(listener: (type: LocalReminderType) => void): Unsubscribe;
 }

@@ -1,4 +1,5 @@
 import type { ProductId, StorePurchase } from "contracts/storeProducts";
+import type { Unsubscribe } from "src/services/Unsubscribe";
 
 export type Store = StorePurchase["store"];
 
@@ -38,11 +39,11 @@ export const STORE_BILLING_ERROR_CODES = [
 export type StoreBillingErrorCode = (typeof STORE_BILLING_ERROR_CODES)[number];
 
 export class StoreBillingError extends Error {
+  override readonly name = "StoreBillingError";
   readonly code: StoreBillingErrorCode;
 
   constructor(code: StoreBillingErrorCode, message: string, options?: ErrorOptions) {
     super(message, options);
-    this.name = "StoreBillingError";
     this.code = code;
   }
 }
@@ -69,6 +70,6 @@ export interface StoreBilling {
    * Reports transactions that complete outside `purchaseProduct`, such as a pending one. Earlier
    * ones are not replayed: call `listTransactions` after subscribing and on each foreground.
    */
-  addTransactionListener(listener: (transaction: StoreTransaction) => void): () => void;
+  addTransactionListener(listener: (transaction: StoreTransaction) => void): Unsubscribe;
   openSubscriptionManagement(): Promise<void>;
 }

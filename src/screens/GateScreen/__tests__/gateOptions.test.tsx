@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
@@ -246,7 +245,7 @@ describe("pray for someone", () => {
     await press("Settings");
     await press("Journal lock", "switch");
     const { id: guardedAppId } = (await phone.readStoredRows("guardedApps"))[0];
-    // `hashSeed("c")` is a multiple of 3, so this gate names a request.
+    // `hashString("c")` is a multiple of 3, so this gate names a request.
     const pendingRequest = { requestId: "c", guardedAppId, requestedAt: Date.now() };
     await perform(() => phone.gateGuard.state.set({ pendingRequest }));
     expect(screen.getByText(/My neighbor/)).toBeOnTheScreen();

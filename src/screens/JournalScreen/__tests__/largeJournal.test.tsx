@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { DAY_MS } from "contracts/timeZones";
 import * as journalSearch from "src/domain/journalSearch";
 import { buildJournalEntry } from "test/builders";
@@ -59,12 +58,12 @@ it("renders no journal row for a keystroke in the editor", async () => {
   await press("New entry");
   await typeText("Entry", "A");
   await waitForAutosave();
-  // Every row calls getExcerpt when it renders.
-  const getExcerpt = jest.spyOn(journalSearch, "getExcerpt");
+  // Every row calls getEntryExcerpt when it renders.
+  const getEntryExcerpt = jest.spyOn(journalSearch, "getEntryExcerpt");
 
   await typeText("Entry", "A word");
-  expect(getExcerpt).not.toHaveBeenCalled();
+  expect(getEntryExcerpt).not.toHaveBeenCalled();
 
   await waitForAutosave();
-  expect(getExcerpt.mock.calls).toEqual([["A word"]]);
+  expect(getEntryExcerpt.mock.calls).toEqual([["A word"]]);
 });

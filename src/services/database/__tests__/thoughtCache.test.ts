@@ -1,4 +1,4 @@
-import { createTaskQueue } from "src/services/database/taskQueue";
+import { createTaskQueue } from "src/services/concurrency/taskQueue";
 import { createThoughtCache } from "src/services/database/thoughtCache";
 import { buildThought } from "test/builders";
 import { createMemoryStorage } from "test/memoryStorage";

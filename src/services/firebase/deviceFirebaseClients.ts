@@ -4,11 +4,10 @@ import { initializeApp } from "firebase/app";
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { getFunctions } from "firebase/functions";
 import * as v from "valibot";
-
 import type { AuthClient } from "src/services/auth/AuthClient";
-import { createFirebaseAuthClient } from "src/services/auth/createFirebaseAuthClient";
+import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
 import type { BackendClient } from "src/services/backend/BackendClient";
-import { createFirebaseBackendClient } from "src/services/backend/createFirebaseBackendClient";
+import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import {
   unconfiguredAuthClient,
   unconfiguredBackendClient,

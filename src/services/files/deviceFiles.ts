@@ -1,7 +1,6 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
-
 import { MINUTE_MS } from "contracts/timeZones";
 import type { Files } from "src/services/files/Files";
 
@@ -10,11 +9,11 @@ const ANDROID_RETENTION_MS = 10 * MINUTE_MS;
 
 export function createDeviceFiles(): Files {
   const directory = new Directory(Paths.cache, "exports");
-  let removalTimer: ReturnType<typeof setTimeout> | undefined;
+  let removalTimeoutId: ReturnType<typeof setTimeout> | undefined;
 
   function removeSharedFiles(): void {
-    clearTimeout(removalTimer);
-    removalTimer = undefined;
+    clearTimeout(removalTimeoutId);
+    removalTimeoutId = undefined;
     if (directory.exists) {
       directory.delete();
     }
@@ -22,7 +21,7 @@ export function createDeviceFiles(): Files {
 
   return {
     removeStaleFiles() {
-      if (removalTimer === undefined) {
+      if (removalTimeoutId === undefined) {
         removeSharedFiles();
       }
     },
@@ -41,7 +40,7 @@ export function createDeviceFiles(): Files {
         throw error;
       }
       if (Platform.OS === "android") {
-        removalTimer = setTimeout(removeSharedFiles, ANDROID_RETENTION_MS);
+        removalTimeoutId = setTimeout(removeSharedFiles, ANDROID_RETENTION_MS);
       } else {
         removeSharedFiles();
       }

@@ -2,8 +2,7 @@ import notifee, { AlarmType, EventType } from "@notifee/react-native";
 import validateAndroidNotification from "@notifee/react-native/dist/validators/validateAndroidNotification";
 import validateNotification from "@notifee/react-native/dist/validators/validateNotification";
 import validateTrigger from "@notifee/react-native/dist/validators/validateTrigger";
-
-import { createNotifeeScheduler } from "src/services/reminderScheduler/createNotifeeScheduler";
+import { createDeviceReminderScheduler } from "src/services/reminderScheduler/deviceReminderScheduler";
 
 jest.mock("@notifee/react-native", () => ({
   __esModule: true,
@@ -38,7 +37,7 @@ function createScheduler({ pendingIds = [], initialNotification = null } = {}) {
   jest.clearAllMocks();
   notifee.getTriggerNotificationIds.mockResolvedValue(pendingIds);
   notifee.getInitialNotification.mockResolvedValue(initialNotification);
-  const scheduler = createNotifeeScheduler({ now: Date.now }, { logError: jest.fn() });
+  const scheduler = createDeviceReminderScheduler({ now: Date.now }, { logError: jest.fn() });
   const [[emitBackgroundEvent]] = notifee.onBackgroundEvent.mock.calls;
   return { scheduler, emitBackgroundEvent };
 }
@@ -103,7 +102,7 @@ it("reports a cold-start tap once when it also arrives as an event", async () =>
   const listener = jest.fn();
   await jest.advanceTimersByTimeAsync(0);
 
-  scheduler.onTap(listener);
+  scheduler.addTapListener(listener);
   await emitBackgroundEvent({ type: EventType.PRESS, detail });
 
   expect(listener.mock.calls).toEqual([["prayer"]]);

@@ -1,9 +1,8 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import * as v from "valibot";
-
 import { THOUGHT_CHANNEL_ID, type ThoughtPushData, thoughtPushDataSchema } from "contracts/push";
-import { createBufferedEvent } from "src/services/bufferedEvent";
+import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import type { PushChannel } from "src/services/pushChannel/PushChannel";
 
 /** On iOS, Notifee forwards every notification but its own, so the shield's arrives here too. */

@@ -9,12 +9,11 @@ import notifee, {
 } from "@notifee/react-native";
 import { Platform } from "react-native";
 import * as v from "valibot";
-
 import { NOTIFICATION_ID_PREFIX, type PlannedNotification } from "src/domain/reminderPlan";
 import { LOCAL_REMINDER_TYPES, type LocalReminderType } from "src/domain/reminderRules";
-import { createBufferedEvent } from "src/services/bufferedEvent";
 import type { Clock } from "src/services/clock/Clock";
-import { createTaskQueue } from "src/services/database/taskQueue";
+import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
+import { createTaskQueue } from "src/services/concurrency/taskQueue";
 import type { Logger } from "src/services/logger/Logger";
 import type { ReminderScheduler } from "src/services/reminderScheduler/ReminderScheduler";
 import { lightColors } from "src/style/colors";
@@ -62,7 +61,7 @@ async function createTrigger(notification: PlannedNotification): Promise<void> {
 }
 
 /** Call it while the entry point is evaluated: Notifee does not repeat an unobserved event. */
-export function createNotifeeScheduler(clock: Clock, logger: Logger): ReminderScheduler {
+export function createDeviceReminderScheduler(clock: Clock, logger: Logger): ReminderScheduler {
   const enqueueTask = createTaskQueue();
   const tapEvent = createBufferedEvent<LocalReminderType>();
   const tappedIds = new Set<string>();
@@ -99,11 +98,10 @@ export function createNotifeeScheduler(clock: Clock, logger: Logger): ReminderSc
     }
     createdIds = new Set(pendingIds.filter((id) => createdIds.has(id)));
     for (const type of new Set(notifications.map((notification) => notification.type))) {
-      const importance = AndroidImportance.DEFAULT;
       await notifee.createChannel({
         id: type,
         name: CHANNEL_NAMES[type],
-        importance,
+        importance: AndroidImportance.DEFAULT,
         sound: "default",
       });
     }
@@ -128,6 +126,6 @@ export function createNotifeeScheduler(clock: Clock, logger: Logger): ReminderSc
     setDeliveryHandler(handler) {
       deliveryHandler = handler;
     },
-    onTap: tapEvent.subscribe,
+    addTapListener: tapEvent.subscribe,
   };
 }

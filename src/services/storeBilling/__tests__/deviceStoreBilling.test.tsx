@@ -1,8 +1,7 @@
 import { Linking, Platform } from "react-native";
-
 import { MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID } from "contracts/storeProducts";
 import { storeBillingModule } from "modules/store-billing";
-import { createDeviceStoreBilling } from "src/services/storeBilling/createDeviceStoreBilling";
+import { createDeviceStoreBilling } from "src/services/storeBilling/deviceStoreBilling";
 import {
   STORE_BILLING_ERROR_CODES,
   StoreBillingError,

@@ -7,12 +7,12 @@ export class TimeoutError extends Error {
 }
 
 /** Rejects with TimeoutError after `timeoutMs`. `request` is not cancelled and may still succeed. */
-export function limitToTimeout<Result>(
+export function waitWithTimeout<Result>(
   request: Promise<Result>,
   timeoutMs: number,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
-    void request.then(resolve, reject).finally(() => clearTimeout(timer));
+    const timeoutId = setTimeout(() => reject(new TimeoutError(timeoutMs)), timeoutMs);
+    void request.then(resolve, reject).finally(() => clearTimeout(timeoutId));
   });
 }

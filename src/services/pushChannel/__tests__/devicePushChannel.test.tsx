@@ -1,6 +1,5 @@
 import * as Notifications from "expo-notifications";
-
-import { createDevicePushChannel } from "src/services/pushChannel/createDevicePushChannel";
+import { createDevicePushChannel } from "src/services/pushChannel/devicePushChannel";
 
 jest.mock("expo-notifications", () => ({
   AndroidImportance: { DEFAULT: 5 },

@@ -16,7 +16,6 @@ import {
   signOut,
   type User,
 } from "firebase/auth";
-
 import {
   type AuthClient,
   AuthError,
@@ -25,7 +24,7 @@ import {
   type SignInCredential,
   type SignInProvider,
 } from "src/services/auth/AuthClient";
-import { createTaskQueue } from "src/services/database/taskQueue";
+import { createTaskQueue } from "src/services/concurrency/taskQueue";
 
 const PROVIDERS_BY_FIREBASE_ID: Record<string, SignInProvider> = {
   "apple.com": "apple",
@@ -101,7 +100,7 @@ export function createFirebaseAuthClient(
       const user = await getRestoredUser();
       return user && toAuthUser(user);
     },
-    onUserChanged: (listener) =>
+    addUserListener: (listener) =>
       onAuthStateChanged(auth, (user) => listener(user && toAuthUser(user))),
     sendEmailLink: (email) =>
       translateErrors(() =>

@@ -1,6 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-
-import { createDeviceFirebaseClients } from "src/services/firebase/createDeviceFirebaseClients";
+import { createDeviceFirebaseClients } from "src/services/firebase/deviceFirebaseClients";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
   require("@react-native-async-storage/async-storage/jest/async-storage-mock"),

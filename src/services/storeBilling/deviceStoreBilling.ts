@@ -1,6 +1,5 @@
 import { Linking, Platform } from "react-native";
 import * as v from "valibot";
-
 import { PRODUCT_IDS, type ProductId, storePurchaseSchema } from "contracts/storeProducts";
 import { type NativeTransaction, storeBillingModule } from "modules/store-billing";
 import {
@@ -11,6 +10,7 @@ import {
   type StoreProduct,
   type StoreTransaction,
 } from "src/services/storeBilling/StoreBilling";
+import type { Unsubscribe } from "src/services/Unsubscribe";
 
 const PLAY_SUBSCRIPTIONS_URL = "https://play.google.com/store/account/subscriptions";
 
@@ -91,7 +91,7 @@ async function finishTransaction(transactionId: string): Promise<void> {
   }
 }
 
-function addTransactionListener(listener: (transaction: StoreTransaction) => void): () => void {
+function addTransactionListener(listener: (transaction: StoreTransaction) => void): Unsubscribe {
   const subscription = storeBillingModule.addListener("onTransaction", (nativeTransaction) => {
     const transaction = parseTransaction(nativeTransaction);
     if (transaction) {

@@ -1,6 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
-
-import type { NetworkStatus } from "src/services/network/NetworkStatus";
+import type { NetworkStatus } from "src/services/networkStatus/NetworkStatus";
 
 export function createDeviceNetworkStatus(): NetworkStatus {
   // By default NetInfo polls a Google URL, also for a user who never signs in.
