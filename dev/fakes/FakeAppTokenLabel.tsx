@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Text, View } from "react-native";
 
 import { getSampleApp } from "dev/fakes/sampleApps";
-import { AppInitial } from "src/components/AppIcon/AppInitial";
+import { AppInitial } from "src/components/AppInitial/AppInitial";
 import type { AppTokenLabelProps } from "src/services/gateGuard/AppTokenLabel";
 import { typography } from "src/style/typography";
 

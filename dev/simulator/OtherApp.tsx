@@ -7,7 +7,7 @@ import { getSampleApp, SAMPLE_APPS } from "dev/fakes/sampleApps";
 import { createStyles } from "dev/simulator/Simulator.styles";
 import { useObservableState } from "dev/simulator/useObservableState";
 import { useSimulatedTime } from "dev/simulator/useSimulatedTime";
-import { AppInitial } from "src/components/AppIcon/AppInitial";
+import { AppInitial } from "src/components/AppInitial/AppInitial";
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { Touchable } from "src/components/Touchable/Touchable";

@@ -6,15 +6,15 @@ import { useServices } from "src/hooks/useServices";
 /** True for everything that the open Gate covers. */
 export const IsBelowGateContext = createContext(false);
 
-/** Replaces Android's Back with `onBack`, unless the Gate or another screen covers the caller. */
-export function useBackHandler(onBack: () => void): void {
+/** Replaces Android's Back with `onBack`, unless it is undefined or the caller is covered. */
+export function useBackHandler(onBack: (() => void) | undefined): void {
   const { appLifecycle } = useServices();
   const isFocused = useIsFocused();
   const isBelowGate = use(IsBelowGateContext);
 
   // A covered caller stays subscribed, because the newest subscription is called first.
   const handleBack = useEffectEvent((): boolean => {
-    if (!isFocused || isBelowGate) {
+    if (!onBack || !isFocused || isBelowGate) {
       return false;
     }
     onBack();

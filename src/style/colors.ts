@@ -54,7 +54,7 @@ export const sceneColors: ThemeColors = {
   accentSoft: "#EBC98F24",
 };
 
-export interface LandscapePalette {
+interface LandscapePalette {
   /** From the top to the horizon. */
   sky: [string, string, string];
   sun: string;

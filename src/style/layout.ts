@@ -7,7 +7,6 @@ export const spacing = {
   /** The screen margin. */
   xl: 20,
   xxl: 28,
-  xxxl: 40,
 };
 
 export const radius = { sm: 10, md: 14, card: 20, sheet: 28, pill: 999 };

@@ -7,21 +7,25 @@ import { Icon, type IconName } from "src/components/Icon/Icon";
 import { Landscape } from "src/components/Landscape/Landscape";
 import type { TimeOfDay } from "src/domain/localTime";
 import { landscapePalettes } from "src/style/colors";
-import { sceneTheme } from "src/style/themes";
+import { sceneTheme, useAppTheme } from "src/style/themes";
 import { ThemeProvider } from "@react-navigation/native";
 
 /** A day whose sun is near the center, where the narrow arch shows it. */
 const DAY_INDEX = 7;
 
 interface Props {
-  timeOfDay: TimeOfDay;
+  /** The default is dawn in the light theme and dusk in the dark theme. */
+  timeOfDay?: TimeOfDay;
   width: number;
   /** Drawn on the nearest hill. */
   icon?: IconName;
 }
 
 /** The illustration of onboarding and of empty states: a landscape seen through a doorway. */
-export function ArchLandscape({ timeOfDay, width, icon }: Props): ReactElement {
+export function ArchLandscape(props: Props): ReactElement {
+  const defaultTimeOfDay = useAppTheme().dark ? "dusk" : "dawn";
+  const { timeOfDay = defaultTimeOfDay, width, icon } = props;
+
   return (
     <ArchFrame width={width} backgroundColor={landscapePalettes[timeOfDay].nearHill}>
       <View style={styles.scene}>

@@ -4,7 +4,7 @@ import { AccessibilityInfo, View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { createStyles } from "src/components/Banner/Banner.styles";
-import { Button } from "src/components/Button/Button";
+import { Button, type ButtonAction } from "src/components/Button/Button";
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import { useStyles } from "src/hooks/useStyles";
 import type { ColorName } from "src/style/colors";
@@ -20,16 +20,11 @@ const TONES: Record<Tone, { icon: IconName; color: ColorName }> = {
 /** At the default text size, a message up to this length wraps beside its action. */
 const MAX_SHORT_MESSAGE_LENGTH = 60;
 
-export interface ActionProps {
-  title: string;
-  onPress: () => void;
-}
-
 interface Props {
   message: string;
   tone?: Tone;
   icon?: IconName;
-  action?: ActionProps;
+  action?: ButtonAction;
 }
 
 export function Banner({ message, tone = "info", icon, action }: Props): ReactElement {

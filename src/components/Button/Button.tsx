@@ -9,7 +9,7 @@ import { useStyles } from "src/hooks/useStyles";
 import type { ColorName } from "src/style/colors";
 import { useAppTheme } from "src/style/themes";
 
-export type ButtonVariant = "filled" | "soft" | "outlined" | "text" | "quiet" | "danger";
+type ButtonVariant = "filled" | "soft" | "outlined" | "text" | "quiet" | "danger";
 
 const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   filled: "onPrimary",
@@ -20,9 +20,13 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
   danger: "danger",
 };
 
-interface Props {
+/** A button that a parent component renders in its own variant. */
+export interface ButtonAction {
   title: string;
   onPress: () => void;
+}
+
+interface Props extends ButtonAction {
   variant?: ButtonVariant;
   size?: "large" | "small";
   icon?: IconName;
@@ -52,7 +56,7 @@ export function Button({
 
   return (
     <Touchable
-      accessibilityRole="button"
+      role="button"
       aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}

@@ -2,13 +2,12 @@ import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
-import type { ActionProps } from "src/components/Banner/Banner";
-import { Button } from "src/components/Button/Button";
+import { Button, type ButtonAction } from "src/components/Button/Button";
 import { createStyles } from "src/components/ConfirmSheet/ConfirmSheet.styles";
 import { Sheet } from "src/components/Sheet/Sheet";
 import { useStyles } from "src/hooks/useStyles";
 
-interface Choice extends ActionProps {
+interface Choice extends ButtonAction {
   variant?: "filled" | "soft" | "danger";
   disabled?: boolean;
   isLoading?: boolean;

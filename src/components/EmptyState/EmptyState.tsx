@@ -3,28 +3,25 @@ import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { ArchLandscape } from "src/components/ArchLandscape/ArchLandscape";
-import type { ActionProps } from "src/components/Banner/Banner";
-import { Button } from "src/components/Button/Button";
+import { Button, type ButtonAction } from "src/components/Button/Button";
 import { styles } from "src/components/EmptyState/EmptyState.styles";
 import type { IconName } from "src/components/Icon/Icon";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
-import { useAppTheme } from "src/style/themes";
 
 interface Props {
   icon: IconName;
   title: string;
   message?: string;
-  action?: ActionProps;
+  action?: ButtonAction;
 }
 
-/** For a screen or list that is empty, denied or failed. Place it in a container that scrolls. */
+/** For a screen or list without content. Its container must scroll. */
 export function EmptyState({ icon, title, message, action }: Props): ReactElement {
-  const timeOfDay = useAppTheme().dark ? "dusk" : "dawn";
   const illustrationWidth = useIsCompactHeight() ? 84 : 116;
 
   return (
     <View style={styles.container}>
-      <ArchLandscape timeOfDay={timeOfDay} width={illustrationWidth} icon={icon} />
+      <ArchLandscape width={illustrationWidth} icon={icon} />
       <AppText role="heading" variant="sectionTitle" align="center" style={styles.title}>
         {title}
       </AppText>

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from "react";
 
-import { EmptyState } from "src/components/EmptyState/EmptyState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 
 interface Props {
@@ -25,11 +25,10 @@ export class ErrorBoundary extends Component<Props, State> {
     }
     return (
       <Screen>
-        <EmptyState
-          icon="refresh"
+        <RetryState
           title="Something went wrong"
           message="Everything you saved is still on this phone."
-          action={{ title: "Try again", onPress: () => this.setState({ hasError: false }) }}
+          onRetry={() => this.setState({ hasError: false })}
         />
       </Screen>
     );

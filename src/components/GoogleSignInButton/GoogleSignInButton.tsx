@@ -9,7 +9,7 @@ import { useStyles } from "src/hooks/useStyles";
 export function GoogleSignInButton({ onPress }: { onPress: () => void }): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Touchable accessibilityRole="button" onPress={onPress} style={styles.button}>
+    <Touchable role="button" onPress={onPress} style={styles.button}>
       <GoogleLogo />
       <AppText variant="button" align="center" style={styles.title}>
         Continue with Google

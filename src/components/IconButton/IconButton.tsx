@@ -30,7 +30,7 @@ export function IconButton({
   const styles = useStyles(createStyles);
   return (
     <Touchable
-      accessibilityRole="button"
+      role="button"
       aria-label={label}
       disabled={disabled}
       onPress={onPress}

@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { useAppDispatch } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { retryJournalLoad } from "src/redux/journal/journalThunks";
 
-/** Takes the place of journal content that has not loaded. */
+/** Replaces journal content that has not loaded. */
 export function JournalLoadState(props: { loadStatus: "loading" | "failed" }): ReactElement {
   const dispatch = useAppDispatch();
   const retry = useAsyncAction(() => dispatch(retryJournalLoad()));
@@ -14,11 +14,11 @@ export function JournalLoadState(props: { loadStatus: "loading" | "failed" }): R
   return props.loadStatus === "loading" || retry.isRunning ? (
     <LoadingState message="Opening your journal…" />
   ) : (
-    <EmptyState
+    <RetryState
       icon="alert"
       title="Your journal didn’t open"
       message="This phone’s storage couldn’t be read. Nothing you wrote has been changed."
-      action={{ title: "Try again", onPress: retry.run }}
+      onRetry={retry.run}
     />
   );
 }

@@ -6,6 +6,7 @@ import { Banner } from "src/components/Banner/Banner";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import { ACTION_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { selectIsAppActive } from "src/redux/device/deviceSlice";
@@ -17,7 +18,7 @@ export function LockedScreen({ onBack }: { onBack?: () => void }): ReactElement 
   const isAppActive = useAppSelector(selectIsAppActive);
   const unlock = useAsyncAction(() => dispatch(unlockJournal()));
 
-  // Only navigation prompts by itself. A prompt on every foreground would interrupt the Gate, and
+  // Only navigation prompts automatically. A prompt on every foreground would interrupt the Gate, and
   // would repeat after each cancel, because the prompt itself deactivates the app.
   const promptIfActive = useEffectEvent(() => {
     if (isAppActive) {
@@ -39,7 +40,7 @@ export function LockedScreen({ onBack }: { onBack?: () => void }): ReactElement 
         message="Your journal and prayer list are locked."
         action={{ title: "Unlock", onPress: unlock.run }}
       />
-      {unlock.hasFailed && <Banner tone="error" message="That didn’t work. Please try again." />}
+      {unlock.hasFailed && <Banner tone="error" message={ACTION_FAILED_MESSAGE} />}
     </Screen>
   );
 }

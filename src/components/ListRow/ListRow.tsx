@@ -74,7 +74,7 @@ export function ListRow({
       <View style={styles.row}>
         {onPress ? (
           <Touchable
-            accessibilityRole="button"
+            role="button"
             aria-label={[title, subtitle, value].filter(Boolean).join(", ")}
             onPress={onPress}
             style={styles.content}

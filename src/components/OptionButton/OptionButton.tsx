@@ -19,7 +19,7 @@ export function OptionButton<Value>(props: SelectionProps<Value>): ReactElement 
   return (
     <>
       <Touchable
-        accessibilityRole="button"
+        role="button"
         aria-label={`${props.label}, ${selectedLabel}`}
         onPress={() => setIsOpen(true)}
         style={styles.target}

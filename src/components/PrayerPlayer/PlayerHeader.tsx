@@ -54,7 +54,7 @@ export function PlayerHeader({ session, onEnd }: Props): ReactElement {
         >
           {`${PRAYER_FOCUS_LABELS[session.focus]} · ${session.minutes} min`}
         </AppText>
-        <Touchable accessibilityRole="button" onPress={onEnd} style={styles.headerButton}>
+        <Touchable role="button" onPress={onEnd} style={styles.headerButton}>
           <AppText maxFontSizeMultiplier={MAX_FONT_SCALE}>End</AppText>
         </Touchable>
       </View>

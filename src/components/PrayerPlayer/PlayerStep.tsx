@@ -22,11 +22,14 @@ const SHORT_STEP_MAX_LENGTH = 130;
 const MEDIUM_STEP_MAX_LENGTH = 210;
 
 /** The more characters a step has, the smaller its type, so that it rarely has to scroll. */
-function getTextVariants(length: number): { regular: TextVariant; compact: TextVariant } {
-  if (length <= SHORT_STEP_MAX_LENGTH) {
+function getTextVariants(characterCount: number): { regular: TextVariant; compact: TextVariant } {
+  if (characterCount <= SHORT_STEP_MAX_LENGTH) {
     return { regular: "display", compact: "verse" };
   }
-  return { regular: "verse", compact: length <= MEDIUM_STEP_MAX_LENGTH ? "sectionTitle" : "body" };
+  return {
+    regular: "verse",
+    compact: characterCount <= MEDIUM_STEP_MAX_LENGTH ? "sectionTitle" : "body",
+  };
 }
 
 interface Props {
@@ -44,9 +47,8 @@ export function PlayerStep({ step, caption, isRunning }: Props): ReactElement {
   const requestNames = areHidden ? [] : requests.map(({ name }) => name);
   const spokenText = getSpokenText(step, translation, requestNames);
   const { hasSpeechFailed } = useStepSpeech(spokenText, isRunning);
-  const textVariant = getTextVariants(spokenText.length)[
-    useIsCompactHeight() ? "compact" : "regular"
-  ];
+  const textVariants = getTextVariants(spokenText.length);
+  const textVariant = useIsCompactHeight() ? textVariants.compact : textVariants.regular;
 
   useEffect(() => haptics.playTap(), [haptics]);
 

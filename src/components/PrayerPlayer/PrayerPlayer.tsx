@@ -29,7 +29,7 @@ interface Props {
   session: PrayerSession;
   /** Whether another screen or the Gate hides the player, which pauses it. */
   isCovered?: boolean;
-  /** Follows the last step, End and Android's Back, once the PrayerSessionLog is saved. */
+  /** Called after the last step, End or Android's Back, once the PrayerSessionLog is saved. */
   onFinish: (result: PrayerResult) => void;
 }
 
@@ -76,7 +76,7 @@ export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): 
 
   useBackHandler(endSession);
 
-  const position = `Step ${stepIndex + 1} of ${session.steps.length}`;
+  const stepLabel = `Step ${stepIndex + 1} of ${session.steps.length}`;
 
   return (
     <PrayerScene
@@ -86,7 +86,7 @@ export function PrayerPlayer({ isCovered = false, onFinish, ...props }: Props): 
       <PlayerStep
         key={stepIndex}
         step={getStep(session.steps, stepIndex)}
-        caption={isPaused ? `${position} · Paused` : position}
+        caption={isPaused ? `${stepLabel} · Paused` : stepLabel}
         isRunning={isRunning}
       />
       {finalSave.hasFailed ? (

@@ -6,6 +6,7 @@ import { AppText } from "src/components/AppText/AppText";
 import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { createStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
+import { ACTION_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { useAppDispatch } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useStyles } from "src/hooks/useStyles";
@@ -31,7 +32,7 @@ export function StepRequests({ requests, areHidden }: Props): ReactElement {
           title="Unlock your prayer list"
           onPress={unlock.run}
         />
-        {unlock.hasFailed && <Banner tone="error" message="That didn’t work. Please try again." />}
+        {unlock.hasFailed && <Banner tone="error" message={ACTION_FAILED_MESSAGE} />}
       </>
     );
   }

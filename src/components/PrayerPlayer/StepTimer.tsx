@@ -23,8 +23,13 @@ export function StepTimer({ steps, store, children }: Props): ReactElement {
   const elapsedSeconds = usePlaybackField(store, "stepElapsedSeconds");
   const { seconds } = getStep(steps, stepIndex);
   const remainingSeconds = seconds - elapsedSeconds;
-  const getFilledFraction = (index: number): number =>
-    index === stepIndex ? elapsedSeconds / seconds : Number(index < stepIndex);
+
+  function getFilledFraction(index: number): number {
+    if (index === stepIndex) {
+      return elapsedSeconds / seconds;
+    }
+    return index < stepIndex ? 1 : 0;
+  }
 
   return (
     <>

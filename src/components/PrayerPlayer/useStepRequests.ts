@@ -6,7 +6,7 @@ import { selectIsJournalCovered } from "src/redux/journalLock/journalLockSlice";
 import { selectRequestQueue } from "src/redux/prayer/prayerSelectors";
 import { markRequestsPrayed } from "src/redux/prayer/prayerThunks";
 
-/** A name that is skipped sooner keeps its position in the queue. */
+/** A request that is visible for less than this keeps its position in the queue. */
 const MIN_VISIBLE_MS = 3000;
 
 /** Returns the first `requestCount` requests of the queue as it was at mount. */

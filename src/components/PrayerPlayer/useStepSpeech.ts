@@ -5,7 +5,7 @@ import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectSettings } from "src/redux/settings/settingsSlice";
 
-/** While `isRunning`, reads `text` aloud or, if that setting is off, hands it to a screen reader. */
+/** While `isRunning`, reads `text` aloud or, if that setting is off, announces it to a screen reader. */
 export function useStepSpeech(text: string, isRunning: boolean): { hasSpeechFailed: boolean } {
   const { logger, speech } = useServices();
   const isReadAloudEnabled = useAppSelector((state) => selectSettings(state).isReadAloudEnabled);

@@ -8,7 +8,7 @@ import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-cont
 import { createStyles } from "src/components/Screen/Screen.styles";
 import { useStyles } from "src/hooks/useStyles";
 
-/** Below this ratio of window height to font scale, a fixed footer would crowd out the content. */
+/** Below this ratio of window height to font scale, a fixed footer would hide too much content. */
 const MIN_HEIGHT_FOR_FIXED_FOOTER = 400;
 
 interface Props {
@@ -37,8 +37,10 @@ export function Screen({
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isAboveTabBar = use(TabBarLayoutContext) !== undefined;
-  const isCrowded = useSafeAreaFrame().height / useFontScale() < MIN_HEIGHT_FOR_FIXED_FOOTER;
-  const isFooterInline = layout === "scroll" && (footerPosition === "inline" || isCrowded);
+  const isHeightInsufficient =
+    useSafeAreaFrame().height / useFontScale() < MIN_HEIGHT_FOR_FIXED_FOOTER;
+  const isFooterInline =
+    layout === "scroll" && (footerPosition === "inline" || isHeightInsufficient);
 
   return (
     <View

@@ -10,7 +10,7 @@ import { useStyles } from "src/hooks/useStyles";
 
 const MAX_DIGIT_COUNT = 3;
 const MAX_VALUE_FONT_SCALE = 1.3;
-/** With less room than this at the default text size, the controls move below the label. */
+/** With less width than this at the default text size, the controls move below the label. */
 const MIN_LABEL_WIDTH = 90;
 
 interface Props {
@@ -28,8 +28,9 @@ export function Stepper({ label, unit, value, range, error, onChange }: Props): 
   const styles = useStyles(createStyles);
   const flexBasis = MIN_LABEL_WIDTH * useFontScale();
 
-  function stepBy(step: number): void {
-    onChange(Math.min(Math.max((value || 0) + step, range.minimum), range.maximum));
+  function adjustValue(increment: number): void {
+    const currentValue = Number.isNaN(value) ? 0 : value;
+    onChange(Math.min(Math.max(currentValue + increment, range.minimum), range.maximum));
   }
 
   function changeText(text: string): void {
@@ -48,7 +49,7 @@ export function Stepper({ label, unit, value, range, error, onChange }: Props): 
             color="accent"
             label={`Decrease ${label}`}
             disabled={value <= range.minimum}
-            onPress={() => stepBy(-1)}
+            onPress={() => adjustValue(-1)}
           />
           <TextInput
             role="spinbutton"
@@ -74,7 +75,7 @@ export function Stepper({ label, unit, value, range, error, onChange }: Props): 
             color="accent"
             label={`Increase ${label}`}
             disabled={value >= range.maximum}
-            onPress={() => stepBy(1)}
+            onPress={() => adjustValue(1)}
           />
         </View>
       </View>

@@ -8,7 +8,6 @@ import type { IconName } from "src/components/Icon/Icon";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/AccountScreen/AccountScreen.styles";
-import { useAppTheme } from "src/style/themes";
 
 interface Props {
   icon: IconName;
@@ -18,12 +17,11 @@ interface Props {
 
 export function AccountSummary({ icon, title, message }: Props): ReactElement {
   const styles = useStyles(createStyles);
-  const timeOfDay = useAppTheme().dark ? "dusk" : "dawn";
   const illustrationWidth = useIsCompactHeight() ? 52 : 68;
 
   return (
     <Card style={styles.summary}>
-      <ArchLandscape timeOfDay={timeOfDay} width={illustrationWidth} icon={icon} />
+      <ArchLandscape width={illustrationWidth} icon={icon} />
       <View style={styles.summaryTexts}>
         <AppText role="heading" variant="sectionTitle">
           {title}

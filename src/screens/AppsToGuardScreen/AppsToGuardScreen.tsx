@@ -28,7 +28,7 @@ export function AppsToGuardScreen({ navigation }: RootScreenProps<"AppsToGuard">
   const form = useGuardedAppsForm();
   const installedApps = useInstalledApps();
   const { isSaved, markSaved } = useLeaveAfterSave();
-  const [isListOpen, setIsListOpen] = useState(false);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const excessAppCount = usesSystemPicker ? form.drafts.length - MAX_SYSTEM_PICKER_APP_COUNT : 0;
 
   const pickApps = useAsyncAction(async () => {
@@ -77,13 +77,13 @@ export function AppsToGuardScreen({ navigation }: RootScreenProps<"AppsToGuard">
   return (
     <>
       {form.hasChanges && !isSaved && <DiscardChangesGuard />}
-      {isListOpen ? (
+      {isPickerOpen ? (
         <InstalledAppPicker
           installedApps={installedApps}
           initialSelection={form.drafts}
           onDone={(apps) => {
             form.selectApps(apps);
-            setIsListOpen(false);
+            setIsPickerOpen(false);
           }}
         />
       ) : (
@@ -94,7 +94,7 @@ export function AppsToGuardScreen({ navigation }: RootScreenProps<"AppsToGuard">
           <GuardedAppsContent
             form={form}
             installedApps={installedApps.apps}
-            onChooseApps={usesSystemPicker ? pickApps.run : () => setIsListOpen(true)}
+            onChooseApps={usesSystemPicker ? pickApps.run : () => setIsPickerOpen(true)}
           />
         </Screen>
       )}

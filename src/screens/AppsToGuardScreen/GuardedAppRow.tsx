@@ -3,7 +3,7 @@ import { typography } from "src/style/typography";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { AppIcon } from "src/components/AppIcon/AppIcon";
+import { AppIcon } from "src/screens/AppsToGuardScreen/AppIcon";
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { GateTimingFields } from "src/components/GateTimingFields/GateTimingFields";
@@ -50,7 +50,7 @@ export function GuardedAppRow(props: Props): ReactElement {
     <View>
       <View style={styles.row}>
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-expanded={isExpanded}
           onPress={() => setIsOpen(!isOpen)}
           style={styles.rowContent}

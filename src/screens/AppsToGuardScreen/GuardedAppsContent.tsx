@@ -5,6 +5,7 @@ import { GateTimingFields } from "src/components/GateTimingFields/GateTimingFiel
 import { ListRow } from "src/components/ListRow/ListRow";
 import { ListSection } from "src/components/ListSection/ListSection";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { selectGateStatus, selectHasGuardError } from "src/redux/guard/guardSlice";
 import { configureGuard } from "src/redux/guard/guardThunks";
@@ -27,11 +28,10 @@ export function GuardedAppsContent({ form, installedApps, onChooseApps }: Props)
 
   if (!status) {
     return hasGuardError ? (
-      <EmptyState
-        icon="refresh"
+      <RetryState
         title="The gate isn’t responding"
         message="If trying again doesn’t help, restart your phone."
-        action={{ title: "Try again", onPress: () => void dispatch(configureGuard()) }}
+        onRetry={() => void dispatch(configureGuard())}
       />
     ) : (
       <LoadingState message="Checking your gate…" />

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from "react";
 import { FlatList } from "react-native";
 
-import { AppIcon } from "src/components/AppIcon/AppIcon";
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { Icon } from "src/components/Icon/Icon";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { SearchField } from "src/components/SearchField/SearchField";
@@ -15,6 +15,7 @@ import type { SelectedApp } from "src/domain/guardedAppDrafts";
 import { normalizeSearchText } from "src/domain/searchText";
 import { useBackHandler } from "src/hooks/useBackHandler";
 import { useStyles } from "src/hooks/useStyles";
+import { AppIcon } from "src/screens/AppsToGuardScreen/AppIcon";
 import { createStyles } from "src/screens/AppsToGuardScreen/AppsToGuardScreen.styles";
 import type { InstalledApps } from "src/screens/AppsToGuardScreen/useInstalledApps";
 import type { InstalledApp } from "src/services/gateGuard/GateGuard";
@@ -26,16 +27,12 @@ interface Props {
   onDone: (selectedApps: SelectedApp[]) => void;
 }
 
-function ListPlaceholder({ loadStatus, retry }: InstalledApps): ReactElement {
+function ListPlaceholder({ loadStatus, retryLoad }: InstalledApps): ReactElement {
   if (loadStatus === "loading") {
     return <LoadingState message="Finding your apps…" />;
   }
   return loadStatus === "failed" ? (
-    <EmptyState
-      icon="refresh"
-      title="Your apps couldn’t be listed"
-      action={{ title: "Try again", onPress: retry }}
-    />
+    <RetryState title="Your apps couldn’t be listed" onRetry={retryLoad} />
   ) : (
     <EmptyState icon="search" title="No app by that name" message="Try a shorter search." />
   );

@@ -9,7 +9,7 @@ import type { InstalledApp } from "src/services/gateGuard/GateGuard";
 export interface InstalledApps {
   apps: InstalledApp[];
   loadStatus: LoadStatus;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 /** Loads the installed apps on Android. On iOS the list stays empty. */
@@ -34,5 +34,5 @@ export function useInstalledApps(): InstalledApps {
     }
   }, [canListApps, gateGuard, loadStatus, logger]);
 
-  return { apps, loadStatus, retry: () => setLoadStatus("loading") };
+  return { apps, loadStatus, retryLoad: () => setLoadStatus("loading") };
 }

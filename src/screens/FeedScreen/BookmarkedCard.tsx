@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { IconButton } from "src/components/IconButton/IconButton";
 import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
+import { SAVE_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/FeedScreen/FeedScreen.styles";
@@ -23,7 +24,7 @@ interface Props {
 export function BookmarkedCard({ title, isSaved, onToggle, theme, children }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const screenTheme = useAppTheme();
-  const toggle = useAsyncAction(onToggle);
+  const toggleBookmark = useAsyncAction(onToggle);
 
   return (
     <View style={styles.bookmarkedCard}>
@@ -33,11 +34,11 @@ export function BookmarkedCard({ title, isSaved, onToggle, theme, children }: Pr
           icon={isSaved ? "bookmark" : "bookmark-outline"}
           color={isSaved ? "accent" : "textSecondary"}
           label={`${isSaved ? "Unsave" : "Save"} ${title}`}
-          onPress={toggle.run}
+          onPress={toggleBookmark.run}
           style={styles.corner}
         />
       </ThemeProvider>
-      <RetryBanner action={toggle} message="That couldn’t be saved." />
+      <RetryBanner action={toggleBookmark} message={SAVE_FAILED_MESSAGE} />
     </View>
   );
 }

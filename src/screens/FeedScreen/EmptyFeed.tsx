@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { useAppSelector } from "src/hooks/store";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
 import { selectFeedStatus } from "src/redux/thoughts/thoughtSelectors";
@@ -23,11 +24,11 @@ export function EmptyFeed({ onRetry }: { onRetry: () => void }): ReactElement {
     return <LoadingState message="Loading thoughts…" />;
   }
   return status === "refreshFailed" ? (
-    <EmptyState
+    <RetryState
       icon="cloud-offline-outline"
       title="The library can’t be reached"
       message="Check your connection and try again."
-      action={{ title: "Try again", onPress: onRetry }}
+      onRetry={onRetry}
     />
   ) : (
     <EmptyState

@@ -28,12 +28,12 @@ export function FeedList({ onOpen }: { onOpen: (thoughtId: string) => void }): R
   const today = useAppSelector(selectToday);
   const lastVisibleThoughtRef = useRef<ListedThought>(undefined);
 
-  const refresh = useCallback(
+  const refreshList = useCallback(
     () => dispatch(refreshFeed(() => lastVisibleThoughtRef.current)),
     [dispatch],
   );
-  const manualRefresh = useAsyncAction(refresh);
-  useEffect(() => void refresh(), [refresh, accessKey, isOnline, today]);
+  const manualRefresh = useAsyncAction(refreshList);
+  useEffect(() => void refreshList(), [refreshList, accessKey, isOnline, today]);
 
   // FlatList reports its end once per length, and may do so while a refresh is still running.
   const [countAtEndReached, setCountAtEndReached] = useState<number>();
@@ -51,7 +51,7 @@ export function FeedList({ onOpen }: { onOpen: (thoughtId: string) => void }): R
     [],
   );
 
-  const showsRefreshError = status === "refreshFailed" && thoughts.length > 0;
+  const isRefreshErrorVisible = status === "refreshFailed" && thoughts.length > 0;
   return (
     <FlatList
       aria-label="Latest thoughts"
@@ -71,7 +71,7 @@ export function FeedList({ onOpen }: { onOpen: (thoughtId: string) => void }): R
         />
       }
       ListHeaderComponent={
-        showsRefreshError ? (
+        isRefreshErrorVisible ? (
           <Banner
             message="The library can’t be reached."
             action={{ title: "Retry", onPress: manualRefresh.run }}

@@ -5,6 +5,7 @@ import { ChipGroup } from "src/components/ChipGroup/ChipGroup";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
 import type { Option } from "src/components/Option";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { screenContentStyle } from "src/components/Screen/Screen.styles";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useOpenThought } from "src/hooks/useOpenThought";
@@ -41,11 +42,11 @@ function EmptySavedItems({ filter, onBrowse }: Props & { filter: Filter }): Reac
   }
   if (status === "failed") {
     return (
-      <EmptyState
+      <RetryState
         icon="alert-circle-outline"
         title="What you saved couldn’t be loaded"
         message="Nothing has been lost."
-        action={{ title: "Try again", onPress: () => void dispatch(loadDeferredTables()) }}
+        onRetry={() => void dispatch(loadDeferredTables())}
       />
     );
   }

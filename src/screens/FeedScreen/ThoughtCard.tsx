@@ -32,7 +32,9 @@ export const ThoughtCard = memo(function ThoughtCard({ summary, onOpen }: Props)
   const dispatch = useAppDispatch();
   const thought = useAppSelector((state) => selectReadableThought(state, id));
   const availability = useAppSelector((state) => selectAvailability(state, id));
-  const isSaved = useAppSelector((state) => !!rowSlices.savedThoughts.selectById(state, id));
+  const isSaved = useAppSelector(
+    (state) => rowSlices.savedThoughts.selectById(state, id) !== undefined,
+  );
 
   const { title } = thought ?? summary;
   const caption = formatThoughtCaption(thought ?? summary);

@@ -7,6 +7,7 @@ import { ListSection } from "src/components/ListSection/ListSection";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { Toggle } from "src/components/Toggle/Toggle";
+import { SAVE_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { MAX_WAIT_SECONDS, WAIT_INCREMENT_SECONDS } from "src/domain/gatePolicy";
 import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
 import type { Settings } from "src/domain/settings";
@@ -75,7 +76,7 @@ export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">
         unsavedChanges && (
           <Banner
             tone="error"
-            message="That couldn’t be saved."
+            message={SAVE_FAILED_MESSAGE}
             action={{ title: "Retry", onPress: () => saveChanges({}) }}
           />
         )

@@ -5,6 +5,7 @@ import { Banner } from "src/components/Banner/Banner";
 import { ListRow } from "src/components/ListRow/ListRow";
 import { ListSection } from "src/components/ListSection/ListSection";
 import { Toggle } from "src/components/Toggle/Toggle";
+import { REPEAT_SAVE_MESSAGE } from "src/domain/failureTexts";
 import { formatTimeRange, formatWeekdays } from "src/domain/formatting";
 import { QUIET_HOURS_DESCRIPTION } from "src/domain/gatePolicy";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
@@ -20,8 +21,8 @@ export function QuietHoursSection(): ReactElement {
   const schedules = [...useAppSelector(rowSlices.gateSchedules.selectAll)].sort(
     (first, second) => first.createdAt - second.createdAt,
   );
-  const setEnabled = useAsyncAction((id: string, changes: { enabled: boolean }) =>
-    dispatch(patchRows("gateSchedules", [id], changes)),
+  const toggleSchedule = useAsyncAction((id: string, enabled: boolean) =>
+    dispatch(patchRows("gateSchedules", [id], { enabled })),
   );
 
   return (
@@ -39,7 +40,7 @@ export function QuietHoursSection(): ReactElement {
                 <Toggle
                   label={`Quiet hours ${title}`}
                   isOn={schedule.enabled}
-                  onChange={(enabled) => setEnabled.run(schedule.id, { enabled })}
+                  onChange={(enabled) => toggleSchedule.run(schedule.id, enabled)}
                 />
               }
             />
@@ -52,9 +53,7 @@ export function QuietHoursSection(): ReactElement {
           onPress={() => navigation.navigate("QuietHoursEditor", {})}
         />
       </ListSection>
-      {setEnabled.hasFailed && (
-        <Banner tone="error" message="That couldn’t be saved. Please try again." />
-      )}
+      {toggleSchedule.hasFailed && <Banner tone="error" message={REPEAT_SAVE_MESSAGE} />}
     </>
   );
 }

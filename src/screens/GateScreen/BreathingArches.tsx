@@ -2,8 +2,8 @@ import { type ReactElement, useEffect, useState } from "react";
 import { Animated, Easing, StyleSheet, View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
-import { DoorwayArches } from "src/components/DoorwayArches/DoorwayArches";
 import { useReduceMotion } from "src/hooks/useReduceMotion";
+import { DoorwayArches } from "src/screens/GateScreen/DoorwayArches";
 import { styles } from "src/screens/GateScreen/GateScreen.styles";
 
 const HALF_BREATH_MS = 4000;

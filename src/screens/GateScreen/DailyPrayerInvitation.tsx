@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { Button } from "src/components/Button/Button";
 import { Screen } from "src/components/Screen/Screen";
 import { VerseCard } from "src/components/VerseCard/VerseCard";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useBackHandler } from "src/hooks/useBackHandler";
+import { useContentWidth } from "src/hooks/useContentWidth";
 import { selectTimeOfDay } from "src/redux/device/deviceSlice";
 import type { OpenGate } from "src/redux/gate/gateSlice";
 import { resolveGate } from "src/redux/gate/resolveGate";
@@ -14,7 +14,6 @@ import { selectDailyVerse } from "src/redux/verses/verseSelectors";
 import { GateError } from "src/screens/GateScreen/GateError";
 import { GateHeading } from "src/screens/GateScreen/GateHeading";
 import { styles } from "src/screens/GateScreen/GateScreen.styles";
-import { spacing } from "src/style/layout";
 
 interface Props {
   gate: OpenGate;
@@ -25,7 +24,7 @@ export function DailyPrayerInvitation({ gate, onBegin }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const verse = useAppSelector(selectDailyVerse);
   const timeOfDay = useAppSelector(selectTimeOfDay);
-  const cardWidth = useSafeAreaFrame().width - 2 * spacing.xl;
+  const cardWidth = useContentWidth();
 
   useBackHandler(() => void dispatch(resolveGate("dismiss", 0)));
 

@@ -21,7 +21,7 @@ interface Props {
   isVisible: boolean;
 }
 
-/** Holds the countdown, so that a tick re-renders only the buttons. */
+/** Owns the countdown state, so that a tick re-renders only the buttons. */
 export function GateButtons({ gate, waitSeconds, isVisible }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();

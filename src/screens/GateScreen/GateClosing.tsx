@@ -3,13 +3,13 @@ import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
-import { DoorwayArches } from "src/components/DoorwayArches/DoorwayArches";
 import { FadeIn } from "src/components/FadeIn/FadeIn";
 import { Screen } from "src/components/Screen/Screen";
 import { formatCount } from "src/domain/formatting";
 import { useAppDispatch } from "src/hooks/store";
 import { useBackHandler } from "src/hooks/useBackHandler";
 import { gateClosed, type OpenGate } from "src/redux/gate/gateSlice";
+import { DoorwayArches } from "src/screens/GateScreen/DoorwayArches";
 import { styles } from "src/screens/GateScreen/GateScreen.styles";
 
 interface Props {

@@ -34,7 +34,7 @@ export function GatePause({ gate }: { gate: OpenGate }): ReactElement {
   const isAppActive = useAppSelector(selectIsAppActive);
   const wait = useAppSelector((state) => selectGateWait(state, gate));
   const requestName = useGateRequestName(gate);
-  const isVerseLarge = !isCompact && gate.verse.text.length <= MAX_DISPLAY_VERSE_LENGTH;
+  const regularVariant = gate.verse.text.length <= MAX_DISPLAY_VERSE_LENGTH ? "display" : "verse";
 
   return (
     <Screen
@@ -54,10 +54,7 @@ export function GatePause({ gate }: { gate: OpenGate }): ReactElement {
     >
       <BreathingArches />
       <View style={styles.texts}>
-        <AppText
-          variant={isVerseLarge ? "display" : isCompact ? "sectionTitle" : "verse"}
-          align="center"
-        >
+        <AppText variant={isCompact ? "sectionTitle" : regularVariant} align="center">
           {gate.verse.text}
         </AppText>
         <AppText variant="caption" color="accent" align="center">

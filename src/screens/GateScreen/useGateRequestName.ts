@@ -11,8 +11,8 @@ export function useGateRequestName(gate: OpenGate): string | undefined {
   const dispatch = useAppDispatch();
   const isAppActive = useAppSelector(selectIsAppActive);
   const requestName = useAppSelector((state) => selectGateRequestName(state, gate));
-  const isPrayed = isAppActive && requestName !== undefined && !gate.isPractice;
-  const prayedRequestId = isPrayed ? gate.prayerRequestId : null;
+  const shouldMarkPrayed = isAppActive && requestName !== undefined && !gate.isPractice;
+  const prayedRequestId = shouldMarkPrayed ? gate.prayerRequestId : null;
 
   useEffect(() => {
     if (prayedRequestId !== null) {

@@ -1,15 +1,16 @@
 import { type ReactElement, useRef } from "react";
 import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "src/components/AppText/AppText";
 import { Icon, type IconName } from "src/components/Icon/Icon";
 import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { VerseCard } from "src/components/VerseCard/VerseCard";
+import { SAVE_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { getSavedVerseId } from "src/domain/verses";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { useContentWidth } from "src/hooks/useContentWidth";
 import { useServices } from "src/hooks/useServices";
 import { useStyles } from "src/hooks/useStyles";
 import { selectTimeOfDay } from "src/redux/device/deviceSlice";
@@ -17,7 +18,6 @@ import { rowSlices } from "src/redux/rows/rowSlices";
 import { selectDailyVerse } from "src/redux/verses/verseSelectors";
 import { toggleSavedVerse } from "src/redux/verses/verseThunks";
 import { createStyles } from "src/screens/HomeScreen/HomeScreen.styles";
-import { spacing } from "src/style/layout";
 
 const SHARED_CARD_WIDTH = 360;
 
@@ -30,12 +30,7 @@ interface VerseActionProps {
 function VerseAction({ icon, title, onPress }: VerseActionProps): ReactElement {
   const styles = useStyles(createStyles);
   return (
-    <Touchable
-      accessibilityRole="button"
-      aria-label={title}
-      onPress={onPress}
-      style={styles.verseAction}
-    >
+    <Touchable role="button" aria-label={title} onPress={onPress} style={styles.verseAction}>
       <Icon name={icon} />
       <AppText variant="label">{title}</AppText>
     </Touchable>
@@ -50,9 +45,9 @@ export function DailyVerse(): ReactElement {
   const timeOfDay = useAppSelector(selectTimeOfDay);
   const savedVerseId = getSavedVerseId(verse);
   const isSaved = useAppSelector(
-    (state) => !!rowSlices.savedVerses.selectById(state, savedVerseId),
+    (state) => rowSlices.savedVerses.selectById(state, savedVerseId) !== undefined,
   );
-  const cardWidth = useSafeAreaFrame().width - 2 * spacing.xl;
+  const cardWidth = useContentWidth();
   const sharedCardRef = useRef<View>(null);
 
   const save = useAsyncAction(() => dispatch(toggleSavedVerse(savedVerseId)));
@@ -70,7 +65,7 @@ export function DailyVerse(): ReactElement {
           />
         </View>
       </VerseCard>
-      <RetryBanner action={save} message="That couldn’t be saved." />
+      <RetryBanner action={save} message={SAVE_FAILED_MESSAGE} />
       <RetryBanner action={share} message="The verse couldn’t be shared." />
       {/* The shared image: the same card off screen, with a margin and without buttons. */}
       <View ref={sharedCardRef} aria-hidden collapsable={false} style={styles.sharedCard}>

@@ -23,8 +23,8 @@ export function HomeHeader(): ReactElement {
   const today = useAppSelector(selectToday);
   const hour = useAppSelector(selectLocalHour);
   const isGuarding = useAppSelector(selectGuardState) === "active";
-  const appCount = formatCount(useAppSelector(selectEnabledApps).length, "app");
-  const guardLabel = `${appCount} guarded`;
+  const appCountLabel = formatCount(useAppSelector(selectEnabledApps).length, "app");
+  const guardLabel = `${appCountLabel} guarded`;
   const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH;
 
   return (
@@ -39,7 +39,7 @@ export function HomeHeader(): ReactElement {
       </View>
       {isGuarding && (
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={guardLabel}
           onPress={() => navigation.navigate("AppsToGuard")}
           style={styles.guardTarget}
@@ -47,7 +47,7 @@ export function HomeHeader(): ReactElement {
           <View style={styles.guardChip}>
             <Icon name="shield-checkmark" color="success" size={size.iconSm} />
             <AppText variant="badge" color="success">
-              {isWide ? guardLabel : appCount}
+              {isWide ? guardLabel : appCountLabel}
             </AppText>
           </View>
         </Touchable>

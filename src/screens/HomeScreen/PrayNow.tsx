@@ -32,7 +32,7 @@ export function PrayNow(): ReactElement {
           Pray now
         </AppText>
         <Touchable
-          accessibilityRole="button"
+          role="button"
           aria-label={`Kind of prayer: ${PRAYER_FOCUS_LABELS[focus]}`}
           onPress={() => setIsSheetOpen(true)}
           style={styles.focusButton}

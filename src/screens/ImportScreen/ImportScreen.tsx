@@ -84,7 +84,7 @@ export function ImportScreen({ navigation }: RootScreenProps<"Import">): ReactEl
         <Button
           title={step.name === "start" ? "Choose a file" : "Choose another file"}
           isLoading={chooseFile.isRunning}
-          onPress={() => chooseFile.run()}
+          onPress={chooseFile.run}
         />
       </>
     );

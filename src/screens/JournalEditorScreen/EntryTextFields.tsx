@@ -26,7 +26,7 @@ interface InputProps extends TextInputProps {
 }
 
 /** Borderless, and as tall as its text. It has no `maxLength`, which would cut a paste silently. */
-function GrowingInput({ variant, ...inputProps }: InputProps): ReactElement {
+function AutoHeightInput({ variant, ...inputProps }: InputProps): ReactElement {
   const styles = useStyles(createStyles);
   const { colors } = useAppTheme();
 
@@ -48,15 +48,15 @@ export function EntryTextFields({ editor }: { editor: JournalEditorState }): Rea
   const styles = useStyles(createStyles);
   const { draft, errors, isClosing, changeValues } = editor;
   const date = getLocalDate(draft.createdAt, useAppSelector(selectTimeZone));
-  const bodyInput = useRef<TextInput>(null);
-  const focusBody = (): void => bodyInput.current?.focus();
+  const bodyInputRef = useRef<TextInput>(null);
+  const focusBody = (): void => bodyInputRef.current?.focus();
 
   return (
     <>
       <AppText variant="caption" color="accent" style={styles.date}>
         {formatDate(date, "dddd, MMMM D, YYYY")}
       </AppText>
-      <GrowingInput
+      <AutoHeightInput
         variant="display"
         aria-label="Title"
         placeholder="Title (optional)"
@@ -68,8 +68,8 @@ export function EntryTextFields({ editor }: { editor: JournalEditorState }): Rea
         onSubmitEditing={focusBody}
       />
       <FieldError message={errors.title} />
-      <GrowingInput
-        ref={bodyInput}
+      <AutoHeightInput
+        ref={bodyInputRef}
         variant="journal"
         aria-label="Entry"
         placeholder={BODY_PLACEHOLDERS[draft.values.kind]}

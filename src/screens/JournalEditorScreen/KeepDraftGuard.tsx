@@ -25,12 +25,12 @@ export function KeepDraftGuard({ onKeep, onDiscard }: Props): ReactElement | nul
     navigation.dispatch(action);
   }
 
-  const keep = useAsyncAction(async (action: NavigationAction) => {
+  const keepDraft = useAsyncAction(async (action: NavigationAction) => {
     await onKeep();
     leaveEditor(action);
   });
-  // Failing storage must not trap the user in the editor. A draft that remains is listed as usual.
-  const discard = useAsyncAction(async (action: NavigationAction) => {
+  // A storage error must not block leaving the editor. A draft that remains is listed as usual.
+  const discardDraft = useAsyncAction(async (action: NavigationAction) => {
     await onDiscard().catch((error: unknown) => logger.logError(error));
     leaveEditor(action);
   });
@@ -39,7 +39,7 @@ export function KeepDraftGuard({ onKeep, onDiscard }: Props): ReactElement | nul
     setBlockedAction(data.action);
     // The lock hides the sheet, so it could not be answered.
     if (isJournalLocked) {
-      keep.run(data.action);
+      keepDraft.run(data.action);
     }
   });
 
@@ -49,17 +49,17 @@ export function KeepDraftGuard({ onKeep, onDiscard }: Props): ReactElement | nul
         title="Finish this later?"
         message="A draft waits at the top of your Journal, on this phone only."
         choices={[
-          { title: "Keep draft", onPress: () => keep.run(blockedAction) },
+          { title: "Keep draft", onPress: () => keepDraft.run(blockedAction) },
           {
             title: "Discard changes",
             variant: "danger",
-            onPress: () => discard.run(blockedAction),
+            onPress: () => discardDraft.run(blockedAction),
           },
         ]}
         cancelTitle="Keep writing"
         onCancel={() => setBlockedAction(null)}
       >
-        {keep.hasFailed && (
+        {keepDraft.hasFailed && (
           <Banner tone="error" message="The draft couldn’t be kept. Your words are still here." />
         )}
       </ConfirmSheet>

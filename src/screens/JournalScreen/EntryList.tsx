@@ -52,8 +52,8 @@ export function EntryList({ query }: { query: string }): ReactElement {
   const isSearching = terms.length > 0;
 
   const matches = useMemo(() => {
-    const found = terms.length > 0 ? searchEntries(indexedEntries ?? [], terms) : entries;
-    return kind ? found.filter((entry) => entry.kind === kind) : found;
+    const searchResults = terms.length > 0 ? searchEntries(indexedEntries ?? [], terms) : entries;
+    return kind ? searchResults.filter((entry) => entry.kind === kind) : searchResults;
   }, [entries, indexedEntries, kind, terms]);
   const items: (JournalDraft | JournalEntry)[] = isSearching ? matches : [...drafts, ...matches];
 

@@ -29,12 +29,13 @@ export function Timeline(): ReactElement {
   const styles = useStyles(createStyles);
   const months = useAppSelector(selectTimelineMonths);
   const currentYear = Number(useAppSelector(selectToday).slice(0, 4));
-  const [jump, setJump] = useState({ year: Infinity, count: 0 });
+  // `maxYear` is Infinity while the list starts at the newest year, so that it includes a new one.
+  const [jump, setJump] = useState({ maxYear: Infinity, count: 0 });
   const [scrolledYear, setScrolledYear] = useState<number>();
 
   const years = [...new Set(months.map(({ year }) => year))];
   // A deletion can empty the chosen year and every year before it.
-  const startYear = years.find((year) => year <= jump.year) ?? years.at(-1) ?? currentYear;
+  const startYear = years.find((year) => year <= jump.maxYear) ?? years.at(-1) ?? currentYear;
   const newerYear = years[years.indexOf(startYear) - 1];
 
   const trackScrolledYear = useCallback((info: { viewableItems: TimelineViewToken[] }) => {
@@ -42,7 +43,7 @@ export function Timeline(): ReactElement {
   }, []);
 
   function jumpToYear(year: number): void {
-    setJump({ year: year === years[0] ? Infinity : year, count: jump.count + 1 });
+    setJump({ maxYear: year === years[0] ? Infinity : year, count: jump.count + 1 });
     setScrolledYear(undefined);
   }
 

@@ -11,14 +11,14 @@ export function useIndexedEntries(entries: JournalEntry[]): JournalEntry[] | nul
   const [indexedEntries, setIndexedEntries] = useState<JournalEntry[] | null>(null);
 
   useEffect(() => {
-    let timer = setTimeout(function continueIndexing() {
+    let timeoutId = setTimeout(function continueIndexing() {
       if (indexNextBatch(entries)) {
-        timer = setTimeout(continueIndexing, 0);
+        timeoutId = setTimeout(continueIndexing, 0);
       } else {
         setIndexedEntries(entries);
       }
     }, 0);
-    return () => clearTimeout(timer);
+    return () => clearTimeout(timeoutId);
   }, [entries]);
 
   return indexedEntries;

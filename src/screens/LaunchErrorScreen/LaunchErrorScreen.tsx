@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 
 import { EmptyState } from "src/components/EmptyState/EmptyState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { useAppDispatch } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
@@ -19,11 +20,10 @@ export function LaunchErrorScreen({ status }: { status: "failed" | "newerFormat"
           message="Your journal was saved by a newer version. It is untouched, and will open once you update."
         />
       ) : (
-        <EmptyState
-          icon="refresh"
+        <RetryState
           title="Doorpost couldn’t open your data"
           message="Nothing has been changed. Try again, and if your phone is low on storage, free some space first."
-          action={{ title: "Try again", onPress: retry.run }}
+          onRetry={retry.run}
         />
       )}
     </Screen>

@@ -17,7 +17,7 @@ interface Props extends PageProps {
 export function GatePermissionPage({ onNext, ...pageProps }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const status = useAppSelector(selectGateStatus);
-  const request = useAsyncAction((permission: GatePermission) =>
+  const requestPermission = useAsyncAction((permission: GatePermission) =>
     dispatch(requestGatePermission(permission)),
   );
   const permission = status && getMissingPermissions(status)[0];
@@ -43,13 +43,13 @@ export function GatePermissionPage({ onNext, ...pageProps }: Props): ReactElemen
   return (
     <OnboardingPage
       {...pageProps}
-      hasError={pageProps.hasError || request.hasFailed}
+      hasError={pageProps.hasError || requestPermission.hasFailed}
       timeOfDay="dawn"
       icon="shield"
       title={title}
       message={explanation}
       privacyNote={privacyNote}
-      action={{ title: requestTitle, onPress: () => request.run(permission) }}
+      action={{ title: requestTitle, onPress: () => requestPermission.run(permission) }}
       onDecline={onNext}
     />
   );

@@ -4,12 +4,13 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { AppText } from "src/components/AppText/AppText";
 import { ArchLandscape } from "src/components/ArchLandscape/ArchLandscape";
-import { type ActionProps, Banner } from "src/components/Banner/Banner";
-import { Button } from "src/components/Button/Button";
+import { Banner } from "src/components/Banner/Banner";
+import { Button, type ButtonAction } from "src/components/Button/Button";
 import { FadeIn } from "src/components/FadeIn/FadeIn";
 import type { IconName } from "src/components/Icon/Icon";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import { ACTION_FAILED_MESSAGE } from "src/domain/failureTexts";
 import type { TimeOfDay } from "src/domain/localTime";
 import { useBackHandler } from "src/hooks/useBackHandler";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
@@ -21,7 +22,8 @@ const PAGE_COUNT = 3;
 export interface PageProps {
   pageIndex: number;
   hasError: boolean;
-  onBack: () => void;
+  /** Undefined on the first page. */
+  onBack: (() => void) | undefined;
   onSkip: () => void;
 }
 
@@ -32,28 +34,25 @@ interface Props extends PageProps {
   message: string;
   /** On a short screen it replaces the illustration, so that it is visible above the action. */
   privacyNote?: string;
-  action: ActionProps;
+  action: ButtonAction;
   /** Adds "Not now" below the action. */
   onDecline?: () => void;
-}
-
-function BackHandler({ onBack }: Pick<Props, "onBack">): null {
-  useBackHandler(onBack);
-  return null;
 }
 
 export function OnboardingPage(props: Props): ReactElement {
   const { pageIndex, privacyNote, onBack, onDecline } = props;
   const styles = useStyles(createStyles);
   const isCompact = useIsCompactHeight();
-  const heightShare = (onDecline ? 0.18 : 0.28) - (isCompact ? 0.05 : 0);
-  const illustrationWidth = Math.round(useSafeAreaFrame().height * heightShare);
+  const heightFraction = (onDecline ? 0.18 : 0.28) - (isCompact ? 0.05 : 0);
+  const illustrationWidth = Math.round(useSafeAreaFrame().height * heightFraction);
+
+  useBackHandler(onBack);
 
   return (
     <Screen
       header={
         <ScreenHeader
-          onBack={pageIndex > 0 ? onBack : undefined}
+          onBack={onBack}
           actions={
             <Button
               variant="quiet"
@@ -67,7 +66,7 @@ export function OnboardingPage(props: Props): ReactElement {
       }
       footer={
         <>
-          {props.hasError && <Banner tone="error" message="That didn’t work. Please try again." />}
+          {props.hasError && <Banner tone="error" message={ACTION_FAILED_MESSAGE} />}
           <View
             accessible
             role="img"
@@ -88,7 +87,6 @@ export function OnboardingPage(props: Props): ReactElement {
         </>
       }
     >
-      {pageIndex > 0 && <BackHandler onBack={onBack} />}
       <FadeIn key={props.title} durationMs={300} style={styles.page}>
         {!(isCompact && privacyNote) && (
           <ArchLandscape timeOfDay={props.timeOfDay} icon={props.icon} width={illustrationWidth} />

@@ -32,7 +32,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
 
   const pageProps = {
     pageIndex,
-    onBack: () => setPageIndex(pageIndex - 1),
+    onBack: pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined,
     onSkip: skip.run,
     hasError: skip.hasFailed || allowNotifications.hasFailed,
   };

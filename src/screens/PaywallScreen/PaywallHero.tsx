@@ -6,11 +6,9 @@ import { ArchLandscape } from "src/components/ArchLandscape/ArchLandscape";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/PaywallScreen/PaywallScreen.styles";
-import { useAppTheme } from "src/style/themes";
 
 export function PaywallHero(): ReactElement {
   const styles = useStyles(createStyles);
-  const timeOfDay = useAppTheme().dark ? "dusk" : "dawn";
   const isCompact = useIsCompactHeight();
 
   return (
@@ -23,7 +21,7 @@ export function PaywallHero(): ReactElement {
           The gate, the daily verse and your journal are always free.
         </AppText>
       </View>
-      <ArchLandscape timeOfDay={timeOfDay} width={isCompact ? 68 : 108} />
+      <ArchLandscape width={isCompact ? 68 : 108} />
     </View>
   );
 }

@@ -75,7 +75,9 @@ export function PaywallScreen({ navigation }: RootScreenProps<"Paywall">): React
       return <Button title="View subscription" onPress={() => navigation.popTo("Subscription")} />;
     }
     if (!product) {
-      return catalog.status === "failed" && <Button title="Try again" onPress={catalog.retry} />;
+      return (
+        catalog.status === "failed" && <Button title="Try again" onPress={catalog.retryLoad} />
+      );
     }
     return (
       <Button

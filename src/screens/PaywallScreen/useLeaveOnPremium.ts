@@ -11,13 +11,13 @@ export function useLeaveOnPremium(): void {
   const { haptics } = useServices();
   const isFocused = useIsFocused();
   const hasPremium = useAppSelector(selectHasPremium);
-  const wasLockedRef = useRef(false);
+  const wasFreeTierRef = useRef(false);
 
   useEffect(() => {
     if (!hasPremium) {
-      wasLockedRef.current = true;
-    } else if (wasLockedRef.current && isFocused) {
-      wasLockedRef.current = false;
+      wasFreeTierRef.current = true;
+    } else if (wasFreeTierRef.current && isFocused) {
+      wasFreeTierRef.current = false;
       haptics.playSuccess();
       navigation.goBack();
     }

@@ -4,6 +4,7 @@ import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
 import { getBillingErrorCode } from "src/redux/entitlement/purchaseThunks";
+import type { Services } from "src/services/Services";
 import type { StoreBillingErrorCode, StoreProduct } from "src/services/storeBilling/StoreBilling";
 
 type ProductsResult =
@@ -11,7 +12,18 @@ type ProductsResult =
   | { status: "loaded"; products: StoreProduct[] }
   | { status: "failed"; errorCode: StoreBillingErrorCode };
 
-export type StoreProducts = ProductsResult & { retry: () => void };
+export type StoreProducts = ProductsResult & { retryLoad: () => void };
+
+async function loadProducts(
+  storeBilling: Services["storeBilling"],
+  logger: Services["logger"],
+): Promise<ProductsResult> {
+  try {
+    return { status: "loaded", products: await storeBilling.listProducts() };
+  } catch (error) {
+    return { status: "failed", errorCode: getBillingErrorCode(logger, error) };
+  }
+}
 
 /** Loads the store's products, and loads them again when connectivity changes. */
 export function useStoreProducts(): StoreProducts {
@@ -22,22 +34,20 @@ export function useStoreProducts(): StoreProducts {
 
   useEffect(() => {
     let isCurrent = true;
-    void storeBilling
-      .listProducts()
-      .then<ProductsResult, ProductsResult>(
-        (products) => ({ status: "loaded", products }),
-        (error: unknown) => ({ status: "failed", errorCode: getBillingErrorCode(logger, error) }),
-      )
-      .then((nextResult) => isCurrent && setResult(nextResult));
+    void loadProducts(storeBilling, logger).then((nextResult) => {
+      if (isCurrent) {
+        setResult(nextResult);
+      }
+    });
     return () => {
       isCurrent = false;
     };
   }, [isOnline, logger, retryCount, storeBilling]);
 
-  function retry(): void {
+  function retryLoad(): void {
     setResult({ status: "loading" });
     setRetryCount(retryCount + 1);
   }
 
-  return { ...result, retry };
+  return { ...result, retryLoad };
 }

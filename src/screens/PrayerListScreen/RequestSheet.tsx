@@ -26,12 +26,12 @@ export function RequestSheet({ request, onClose }: Props): ReactElement {
   const today = useAppSelector(selectToday);
   const timeZone = useAppSelector(selectTimeZone);
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
-  const write = useAsyncAction(async (thunk: AppThunk) => {
+  const updateRequest = useAsyncAction(async (thunk: AppThunk) => {
     await dispatch(thunk);
     onClose();
   });
   const isActive = request.status === "active";
-  const errorBanner = write.hasFailed && (
+  const errorBanner = updateRequest.hasFailed && (
     <Banner tone="error" message="That change couldn’t be saved. Please try again." />
   );
 
@@ -54,7 +54,7 @@ export function RequestSheet({ request, onClose }: Props): ReactElement {
 
   function toggleActiveStatus(): void {
     const status = isActive ? "archived" : "active";
-    write.run(patchRows("prayerRequests", [request.id], { status }));
+    updateRequest.run(patchRows("prayerRequests", [request.id], { status }));
   }
 
   if (isConfirmingDelete) {
@@ -66,8 +66,8 @@ export function RequestSheet({ request, onClose }: Props): ReactElement {
           {
             title: "Delete",
             variant: "danger",
-            isLoading: write.isRunning,
-            onPress: () => write.run(deleteRows("prayerRequests", [request.id])),
+            isLoading: updateRequest.isRunning,
+            onPress: () => updateRequest.run(deleteRows("prayerRequests", [request.id])),
           },
         ]}
         onCancel={() => setIsConfirmingDelete(false)}

@@ -1,7 +1,6 @@
 import { ThemeProvider } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { PRAYER_FOCUSES, type PrayerFocus } from "contracts/content";
 import { AppText } from "src/components/AppText/AppText";
@@ -10,12 +9,12 @@ import { Landscape } from "src/components/Landscape/Landscape";
 import { PRAYER_FOCUS_LABELS, PRAYER_FOCUS_SCENES } from "src/domain/prayerSessions";
 import { listFocusSessions } from "src/domain/publishedSessions";
 import { useAppSelector } from "src/hooks/store";
+import { useContentWidth } from "src/hooks/useContentWidth";
 import { useStyles } from "src/hooks/useStyles";
 import { selectPublishedSessions } from "src/redux/prayer/publishedSessionsSlice";
 import { createStyles } from "src/screens/PrayerScreen/PrayerScreen.styles";
 import { SessionTile } from "src/screens/PrayerScreen/SessionTile";
 import { landscapePalettes } from "src/style/colors";
-import { spacing } from "src/style/layout";
 import { sceneTheme } from "src/style/themes";
 
 const LANDSCAPE_ASPECT_RATIO = 2.5;
@@ -29,7 +28,7 @@ const FOCUS_DESCRIPTIONS: Record<PrayerFocus, string> = {
 
 export function FocusCard({ focus }: { focus: PrayerFocus }): ReactElement {
   const styles = useStyles(createStyles);
-  const width = useSafeAreaFrame().width - 2 * spacing.xl;
+  const width = useContentWidth();
   const sessions = listFocusSessions(focus, useAppSelector(selectPublishedSessions));
   const timeOfDay = PRAYER_FOCUS_SCENES[focus];
 

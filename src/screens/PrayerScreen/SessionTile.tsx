@@ -35,7 +35,7 @@ export function SessionTile({ session }: { session: ListedSession }): ReactEleme
 
   return (
     <Touchable
-      accessibilityRole="button"
+      role="button"
       aria-label={`${session.title}, ${session.minutes} minutes${needsPremium ? ", Premium" : ""}`}
       onPress={openSession}
       style={[styles.tile, { minWidth }]}

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
@@ -19,11 +19,11 @@ export function SessionUnavailable({ onBack }: { onBack: () => void }): ReactEle
       {isLoading ? (
         <LoadingState message="Getting this session…" />
       ) : (
-        <EmptyState
+        <RetryState
           icon="cloud-download-outline"
           title="This session isn’t on your phone"
           message="Connect to the internet to get it, or choose another."
-          action={{ title: "Try again", onPress: () => void dispatch(refreshPublishedSessions()) }}
+          onRetry={() => void dispatch(refreshPublishedSessions())}
         />
       )}
     </Screen>

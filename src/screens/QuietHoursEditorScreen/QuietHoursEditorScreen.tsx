@@ -11,6 +11,7 @@ import { ListSection } from "src/components/ListSection/ListSection";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { WeekdayPicker } from "src/components/WeekdayPicker/WeekdayPicker";
+import { REPEAT_SAVE_MESSAGE } from "src/domain/failureTexts";
 import { QUIET_HOURS_DESCRIPTION } from "src/domain/gatePolicy";
 import { crossesMidnight, type ScheduleFields, validateSchedule } from "src/domain/quietHours";
 import { useAppDispatch } from "src/hooks/store";
@@ -48,7 +49,7 @@ export function QuietHoursEditorScreen({
     haptics.playSuccess();
     markSaved();
   });
-  const remove = useAsyncAction(async () => {
+  const deleteSchedule = useAsyncAction(async () => {
     await dispatch(deleteRows("gateSchedules", [row.id]));
     markSaved();
   });
@@ -58,8 +59,8 @@ export function QuietHoursEditorScreen({
       header={<ScreenHeader title="Quiet hours" onBack={() => navigation.goBack()} />}
       footer={
         <>
-          {(save.hasFailed || remove.hasFailed) && (
-            <Banner tone="error" message="That couldn’t be saved. Please try again." />
+          {(save.hasFailed || deleteSchedule.hasFailed) && (
+            <Banner tone="error" message={REPEAT_SAVE_MESSAGE} />
           )}
           <Button
             title="Save"
@@ -98,7 +99,7 @@ export function QuietHoursEditorScreen({
         onChange={(days) => setRow({ ...row, days })}
       />
       {schedule && (
-        <Button variant="danger" title="Remove these quiet hours" onPress={remove.run} />
+        <Button variant="danger" title="Remove these quiet hours" onPress={deleteSchedule.run} />
       )}
     </Screen>
   );

@@ -48,7 +48,7 @@ export function ReminderEditorScreen({
     markSaved();
   });
 
-  const remove = useAsyncAction(async () => {
+  const deleteReminder = useAsyncAction(async () => {
     await dispatch(deleteRows("reminders", [draft.id]));
     setIsConfirmingDelete(false);
     markSaved();
@@ -136,13 +136,13 @@ export function ReminderEditorScreen({
             {
               title: "Delete",
               variant: "danger",
-              isLoading: remove.isRunning,
-              onPress: remove.run,
+              isLoading: deleteReminder.isRunning,
+              onPress: deleteReminder.run,
             },
           ]}
           onCancel={() => setIsConfirmingDelete(false)}
         >
-          {remove.hasFailed && (
+          {deleteReminder.hasFailed && (
             <Banner tone="error" message="It couldn’t be deleted. Please try again." />
           )}
         </ConfirmSheet>

@@ -39,7 +39,7 @@ export function ReminderCard({ reminder, onPress }: Props): ReactElement {
   const isLimitReached = useAppSelector((state) =>
     exceedsReminderLimit({ ...reminder, enabled: true }, rowSlices.reminders.selectAll(state)),
   );
-  const [wasRefused, setWasRefused] = useState(false);
+  const [wasToggleRejected, setWasToggleRejected] = useState(false);
   const save = useAsyncAction((enabled: boolean) =>
     dispatch(saveReminder({ ...reminder, enabled })),
   );
@@ -49,14 +49,14 @@ export function ReminderCard({ reminder, onPress }: Props): ReactElement {
   const note = STATUS_NOTES[status];
   const isOn = status !== "off" && status !== "premiumRequired";
   const limitError =
-    wasRefused && isLimitReached ? getReminderLimitMessage(reminder.type) : undefined;
+    wasToggleRejected && isLimitReached ? getReminderLimitMessage(reminder.type) : undefined;
   const error = save.hasFailed ? "That change couldn’t be saved. Please try again." : limitError;
 
   function handleToggle(enabled: boolean): void {
     if (status === "premiumRequired") {
       navigation.navigate("Paywall");
     } else if (enabled && isLimitReached) {
-      setWasRefused(true);
+      setWasToggleRejected(true);
     } else {
       save.run(enabled);
     }
@@ -65,7 +65,7 @@ export function ReminderCard({ reminder, onPress }: Props): ReactElement {
   return (
     <Card style={styles.card}>
       <View style={styles.row}>
-        <Touchable accessibilityRole="button" onPress={onPress} style={styles.rowContent}>
+        <Touchable role="button" onPress={onPress} style={styles.rowContent}>
           <ReminderIcon type={reminder.type} />
           <View style={styles.rowTexts}>
             <AppText variant="verse" color={isOn ? "text" : "textSecondary"}>

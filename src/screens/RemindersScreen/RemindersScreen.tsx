@@ -4,6 +4,7 @@ import { FlatList } from "react-native";
 import { Button } from "src/components/Button/Button";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { screenContentStyle } from "src/components/Screen/Screen.styles";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
@@ -27,11 +28,11 @@ export function RemindersScreen({ navigation }: RootScreenProps<"Reminders">): R
         {loadStatus === "loading" ? (
           <LoadingState message="Loading your reminders…" />
         ) : (
-          <EmptyState
+          <RetryState
             icon="alert-circle"
             title="Your reminders couldn’t load"
             message="Nothing has been changed."
-            action={{ title: "Try again", onPress: () => void dispatch(loadDeferredTables()) }}
+            onRetry={() => void dispatch(loadDeferredTables())}
           />
         )}
       </Screen>

@@ -1,6 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useMemo } from "react";
-import { useWindowDimensions } from "react-native";
 
 import type { Thought } from "contracts/content";
 import { Banner } from "src/components/Banner/Banner";
@@ -9,11 +8,13 @@ import { IconButton } from "src/components/IconButton/IconButton";
 import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import { SAVE_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { buildThoughtHtml } from "src/domain/thoughtHtml";
 import { isHttpsUrl } from "src/domain/thoughtMarkdown";
 import { formatSharedText } from "src/domain/thoughtTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { useFontScale } from "src/hooks/useFontScale";
 import { useServices } from "src/hooks/useServices";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { toggleSavedThought } from "src/redux/thoughts/thoughtThunks";
@@ -24,10 +25,10 @@ export function ThoughtReader({ thought }: { thought: Thought }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const theme = useAppTheme();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = useFontScale();
   const { components, links, sharing } = useServices();
   const isSaved = useAppSelector(
-    (state) => !!rowSlices.savedThoughts.selectById(state, thought.id),
+    (state) => rowSlices.savedThoughts.selectById(state, thought.id) !== undefined,
   );
   const bodyHtml = useMemo(() => buildThoughtHtml(thought), [thought]);
 
@@ -58,7 +59,7 @@ export function ThoughtReader({ thought }: { thought: Thought }): ReactElement {
   );
   const footer = (
     <>
-      <RetryBanner action={save} message="That couldn’t be saved." />
+      <RetryBanner action={save} message={SAVE_FAILED_MESSAGE} />
       <RetryBanner action={share} message="The thought couldn’t be shared." />
       {openLink.hasFailed && <Banner tone="error" message="That link couldn’t be opened." />}
       <Button title="Journal about this" icon="create-outline" onPress={openJournalEditor} />

@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { useAppSelector } from "src/hooks/store";
@@ -14,13 +15,13 @@ interface Props {
 }
 
 function RemoteThought({ thoughtId }: Props): ReactElement {
-  const { hasFailed, retry } = useThoughtRequest(thoughtId);
+  const { hasFailed, retryRequest } = useThoughtRequest(thoughtId);
   return hasFailed ? (
-    <EmptyState
+    <RetryState
       icon="cloud-offline-outline"
       title="This thought couldn’t be loaded"
       message="Check your connection and try again."
-      action={{ title: "Try again", onPress: retry }}
+      onRetry={retryRequest}
     />
   ) : (
     <LoadingState message="Opening the thought…" />

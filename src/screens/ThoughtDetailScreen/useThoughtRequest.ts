@@ -10,7 +10,7 @@ import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 interface ThoughtRequest {
   /** Whether the latest request has settled. A success unmounts the caller. */
   hasFailed: boolean;
-  retry: () => void;
+  retryRequest: () => void;
 }
 
 /** Fetches the thought, and again after the connection, uid or entitlement changes. */
@@ -19,7 +19,7 @@ export function useThoughtRequest(thoughtId: string): ThoughtRequest {
   const { logger } = useServices();
   const accessKey = useAppSelector(selectAccessKey);
   const isOnline = useAppSelector(selectIsOnline);
-  const [retryCount, retry] = useReducer((count: number) => count + 1, 0);
+  const [retryCount, retryRequest] = useReducer((count: number) => count + 1, 0);
   const [settledRequestKey, setSettledRequestKey] = useState<string>();
   const requestKey = JSON.stringify([accessKey, isOnline, retryCount]);
 
@@ -39,5 +39,5 @@ export function useThoughtRequest(thoughtId: string): ThoughtRequest {
     };
   }, [accessKey, dispatch, logger, requestKey, thoughtId]);
 
-  return { hasFailed: settledRequestKey === requestKey, retry };
+  return { hasFailed: settledRequestKey === requestKey, retryRequest };
 }

@@ -7,7 +7,7 @@ import type { WeeklyReview } from "src/domain/weeklyReview";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/WeeklyReviewScreen/WeeklyReviewScreen.styles";
 
-const MEASURES = [
+const METRICS = [
   { key: "putDownCount", label: "Put down" },
   { key: "continuedCount", label: "Continued" },
   { key: "prayedMinutes", label: "Minutes prayed" },
@@ -36,7 +36,7 @@ export function WeekComparison({
           </AppText>
         ))}
       </View>
-      {MEASURES.map(({ key, label }) => (
+      {METRICS.map(({ key, label }) => (
         <View
           key={key}
           accessible

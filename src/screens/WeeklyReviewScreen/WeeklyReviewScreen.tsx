@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
+import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import type { RootScreenProps } from "src/navigation/routes";
@@ -11,15 +12,14 @@ import { useWeeklyReview } from "src/screens/WeeklyReviewScreen/useWeeklyReview"
 import { WeekComparison } from "src/screens/WeeklyReviewScreen/WeekComparison";
 
 function ReviewContent({ onPray }: { onPray: () => void }): ReactElement {
-  const { review, hasFailed, retry } = useWeeklyReview();
+  const { review, hasFailed, retryLoad } = useWeeklyReview();
 
   if (!review) {
     return hasFailed ? (
-      <EmptyState
-        icon="refresh"
+      <RetryState
         title="Your week couldn’t be read"
         message="Nothing has been lost."
-        action={{ title: "Try again", onPress: retry }}
+        onRetry={retryLoad}
       />
     ) : (
       <LoadingState message="Gathering your week…" />

@@ -13,7 +13,7 @@ interface WeeklyReviewResult {
   /** Null while loading and after a failure. */
   review: WeeklyReview | null;
   hasFailed: boolean;
-  retry: () => void;
+  retryLoad: () => void;
 }
 
 export function useWeeklyReview(): WeeklyReviewResult {
@@ -48,7 +48,7 @@ export function useWeeklyReview(): WeeklyReviewResult {
   return {
     review,
     hasFailed: hasReadFailed || logStatus === "failed",
-    retry() {
+    retryLoad() {
       setHasReadFailed(false);
       void dispatch(loadDeferredTables());
     },

@@ -51,7 +51,7 @@ export function DeleteDataSheet({ exportAction, onClose }: Props): ReactElement 
           variant: "soft",
           disabled: deletion.isRunning,
           isLoading: exportAction.isRunning,
-          onPress: () => exportAction.run(),
+          onPress: exportAction.run,
         },
         {
           title: "Delete everything",
@@ -59,7 +59,7 @@ export function DeleteDataSheet({ exportAction, onClose }: Props): ReactElement 
           // An export that overlaps the deletion would miss rows.
           disabled: exportAction.isRunning,
           isLoading: deletion.isRunning,
-          onPress: () => deletion.run(),
+          onPress: deletion.run,
         },
       ]}
       onCancel={onClose}

@@ -33,7 +33,7 @@ export function YourDataScreen({ navigation }: RootScreenProps<"YourData">): Rea
               ? "Preparing your file…"
               : "Journal, prayers, gate history and settings in one JSON file"
           }
-          onPress={() => exportAction.run()}
+          onPress={exportAction.run}
         />
         <ListRow
           icon="download-outline"

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { Image } from "react-native";
 
-import { styles } from "src/components/AppIcon/AppIcon.styles";
-import { AppInitial } from "src/components/AppIcon/AppInitial";
+import { AppInitial } from "src/components/AppInitial/AppInitial";
 import type { SelectedApp } from "src/domain/guardedAppDrafts";
 import { useServices } from "src/hooks/useServices";
+import { styles } from "src/screens/AppsToGuardScreen/AppIcon.styles";
 import { useAppTheme } from "src/style/themes";
 
 interface Props {

@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import { styles } from "src/components/AppIcon/AppIcon.styles";
+
+import { styles } from "src/components/AppInitial/AppInitial.styles";
 import { AppText } from "src/components/AppText/AppText";
 import { getCyclicItem } from "src/domain/arrays";
 import type { SelectedApp } from "src/domain/guardedAppDrafts";
