@@ -1,6 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import { createBrowserPhone } from "dev/browser/createBrowserPhone";
+import { ignoreNativeDriverWarning } from "dev/browser/ignoreNativeDriverWarning";
 import { loadSystemFont } from "dev/browser/loadSystemFont";
 import { styleTextInputs } from "dev/browser/styleTextInputs";
 import { simulateTextScale } from "dev/browser/textScale";
@@ -10,6 +11,7 @@ import { startApp } from "src/app/startApp";
 
 const phone = createBrowserPhone(new URLSearchParams(location.search).get("phone") ?? "1");
 const runtime = startApp(phone);
+ignoreNativeDriverWarning();
 loadSystemFont();
 styleTextInputs();
 simulateTextScale(phone.display);

@@ -16,6 +16,7 @@ import { useObservableState } from "dev/simulator/useObservableState";
 import { useSimulatedTime } from "dev/simulator/useSimulatedTime";
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";
+import { formatDate } from "src/domain/formatting";
 import { useStyles } from "src/hooks/useStyles";
 import { sceneTheme } from "src/style/themes";
 
@@ -28,6 +29,7 @@ interface Props {
 export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const { foregroundApp } = useObservableState(phone.appLifecycle.state);
+  const { uses24HourClock } = useObservableState(phone.clock.state);
   const localTime = useSimulatedTime(phone.clock);
   const isAppVisible = foregroundApp === DOORPOST || foregroundApp === APP_SWITCHER;
 
@@ -45,7 +47,7 @@ export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Pro
         {insets.top > 0 && (
           <View aria-hidden style={[styles.statusBar, { height: insets.top }]}>
             <AppText variant="bodyStrong" style={styles.statusTime}>
-              {localTime.slice(11).replace(/^0/, "")}
+              {formatDate(localTime, uses24HourClock ? "HH:mm" : "h:mm")}
             </AppText>
             <Icon name="wifi" size={16} />
             <Icon name="battery-full" />

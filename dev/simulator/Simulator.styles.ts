@@ -46,6 +46,7 @@ export const createStyles = ({ colors }: AppTheme) =>
     },
     statusTime: { flex: 1 },
     otherApp: {
+      userSelect: "none",
       position: "absolute",
       inset: 0,
       justifyContent: "center",

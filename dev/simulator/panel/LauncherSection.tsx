@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { pressSystemBack } from "dev/browser/pressSystemBack";
 import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { SAMPLE_APPS } from "dev/fakes/sampleApps";
 import { PanelButton, PanelSection, type SectionProps } from "dev/simulator/panel/PanelControls";
@@ -34,7 +35,13 @@ export function LauncherSection({
           }}
         />
       ))}
-      <PanelButton title="Press Back" onPress={() => appLifecycle.pressBack()} />
+      <PanelButton
+        title="Press Back"
+        onPress={() => {
+          pressSystemBack(appLifecycle);
+          onOpenApp();
+        }}
+      />
     </PanelSection>
   );
 }
