@@ -19,7 +19,7 @@ const ACCENT_COLOR = { light: "#8A5A1C", dark: "#E0B570" };
 const ICON_BACKGROUND_COLOR = "#0F1626";
 const FACE_ID_TEXT = "Doorpost uses Face ID to unlock your journal.";
 
-// Libraries declare these. DETECT_SCREEN_CAPTURE must stay: expo-screen-capture uses it at launch.
+// Dependencies declare these permissions. DETECT_SCREEN_CAPTURE must stay: expo-screen-capture uses it at launch.
 const BLOCKED_ANDROID_PERMISSIONS = [
   "ACCESS_NOTIFICATION_POLICY",
   "READ_EXTERNAL_STORAGE",
@@ -131,7 +131,7 @@ function createPlugins(environment: Environment, appId: string): Plugins {
       "expo-notifications",
       { icon: "./assets/icons/notification-icon.png", color: ACCENT_COLOR.light },
     ],
-    // The library's backup rules would leave out the journal; withAndroidStorage replaces them.
+    // The library's backup rules would exclude the journal; withAndroidStorage replaces them.
     ["expo-secure-store", { faceIDPermission: FACE_ID_TEXT, configureAndroidBackup: false }],
     [
       "expo-splash-screen",

@@ -24,6 +24,15 @@ const nodeOptions = {
   },
 };
 
+/** Returns the project of the tests in test/<suiteName>/. */
+function createSuiteProject(suiteName) {
+  return {
+    ...nodeOptions,
+    displayName: suiteName,
+    testMatch: [`<rootDir>/test/${suiteName}/**/*.test.ts`],
+  };
+}
+
 module.exports = {
   testTimeout: 60_000,
   projects: [
@@ -42,25 +51,9 @@ module.exports = {
       displayName: "node",
       testMatch: ["<rootDir>/**/__tests__/**/*.test.ts"],
     },
-    {
-      ...nodeOptions,
-      displayName: "emulator",
-      testMatch: ["<rootDir>/test/emulator/**/*.test.ts"],
-    },
-    {
-      ...nodeOptions,
-      displayName: "native",
-      testMatch: ["<rootDir>/test/native/**/*.test.ts"],
-    },
-    {
-      ...nodeOptions,
-      displayName: "bundle",
-      testMatch: ["<rootDir>/test/bundle/**/*.test.ts"],
-    },
-    {
-      ...nodeOptions,
-      displayName: "e2e",
-      testMatch: ["<rootDir>/test/e2e/**/*.test.ts"],
-    },
+    createSuiteProject("emulator"),
+    createSuiteProject("native"),
+    createSuiteProject("bundle"),
+    createSuiteProject("e2e"),
   ],
 };

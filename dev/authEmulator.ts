@@ -1,8 +1,8 @@
 import * as v from "valibot";
 
-import { AUTH_EMULATOR_URL, EMULATOR_PROJECT_ID } from "dev/connectToEmulators";
+import { AUTH_EMULATOR_URL, EMULATOR_PROJECT_ID } from "dev/emulatorConfig";
 
-const inboxSchema = v.object({
+const oobCodesResponseSchema = v.object({
   oobCodes: v.array(v.object({ email: v.string(), oobLink: v.string() })),
 });
 
@@ -16,6 +16,6 @@ export async function fetchSignInLinks(): Promise<Map<string, string>> {
   const response = await fetch(
     `${AUTH_EMULATOR_URL}/emulator/v1/projects/${EMULATOR_PROJECT_ID}/oobCodes`,
   );
-  const { oobCodes } = v.parse(inboxSchema, await response.json());
+  const { oobCodes } = v.parse(oobCodesResponseSchema, await response.json());
   return new Map(oobCodes.map(({ email, oobLink }) => [email, oobLink]));
 }

@@ -6,8 +6,8 @@ import { Asset } from "expo-asset";
 const FONTS_BY_WEIGHT = { 400: Inter_400Regular, 500: Inter_500Medium, 600: Inter_600SemiBold };
 
 /**
- * Makes Inter stand in for a phone's system font. react-native-web's font stack reaches "Segoe UI"
- * on every computer that lacks Apple's font.
+ * Substitutes Inter for the system font. react-native-web's font stack falls back to "Segoe UI" on
+ * every computer that lacks Apple's font.
  */
 export function loadSystemFont(): void {
   for (const [weight, font] of Object.entries(FONTS_BY_WEIGHT)) {

@@ -1,6 +1,6 @@
 import { createObservableState, type CreateState } from "dev/fakes/observableState";
 
-/** The operating system's state outlives a reload, which is the app's cold start. */
+/** Persists the simulated operating system's state across a page reload, which is a cold start. */
 export function createPersistedStateFactory(keyPrefix: string): CreateState {
   return (name, initialState) => {
     const key = `${keyPrefix}:${name}`;

@@ -6,7 +6,7 @@ export interface SystemPrompt {
   cancelTitle?: string;
 }
 
-/** What the operating system shows on an app's behalf. The simulator draws it; tests mock it. */
+/** The operating system's dialogs. The simulator renders them; tests mock them. */
 export interface SystemUi {
   /** Resolves with whether the user confirmed. */
   showPrompt(prompt: SystemPrompt): Promise<boolean>;

@@ -29,8 +29,8 @@ import type { CreateState } from "dev/fakes/observableState";
 import type { SystemUi } from "dev/fakes/SystemUi";
 import type { Services } from "src/services/Services";
 
-/** What differs between the browser and a test. */
-export interface FakePhoneOptions extends Pick<
+/** The dependencies that differ between the browser and a test. */
+interface FakePhoneOptions extends Pick<
   Services,
   "authClient" | "backendClient" | "components" | "files" | "logger" | "storage"
 > {

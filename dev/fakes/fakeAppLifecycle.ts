@@ -1,4 +1,8 @@
-import { createObservableState, type ObservableState } from "dev/fakes/observableState";
+import {
+  createObservableState,
+  type ObservableState,
+  subscribeToValue,
+} from "dev/fakes/observableState";
 import type { AppLifecycle, LifecycleState } from "src/services/appLifecycle/AppLifecycle";
 
 export const DOORPOST = "doorpost";
@@ -30,15 +34,7 @@ export function createFakeAppLifecycle(): FakeAppLifecycle {
     showApp: (foregroundApp) => state.set({ foregroundApp }),
     pressBack: () => backListeners.some((listener) => listener()),
     getState,
-    addStateListener(listener) {
-      let previousState = getState();
-      return state.subscribe(() => {
-        if (getState() !== previousState) {
-          previousState = getState();
-          listener(previousState);
-        }
-      });
-    },
+    addStateListener: (listener) => subscribeToValue(state, getState, listener),
     addBackListener(listener) {
       backListeners = [listener, ...backListeners];
       return () => {

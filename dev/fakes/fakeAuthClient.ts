@@ -8,7 +8,7 @@ import {
 
 const EMAIL_LINK_PREFIX = "https://auth.example.com/sign-in?code=";
 
-export interface FakeAuthClient extends AuthClient {
+interface FakeAuthClient extends AuthClient {
   /** Every link that `sendEmailLink` issued, oldest first. Each is valid once. */
   readonly sentLinks: { email: string; link: string }[];
   setUser(user: AuthUser | null): void;

@@ -7,7 +7,7 @@ type Handlers = {
   ) => CallableResponse<Name> | Promise<CallableResponse<Name>>;
 };
 
-export interface FakeBackendClient extends BackendClient {
+interface FakeBackendClient extends BackendClient {
   /** A callable without a handler rejects with the code "unreachable". */
   setHandler<Name extends CallableName>(name: Name, handler: Handlers[Name]): void;
 }

@@ -1,6 +1,6 @@
 import type { Files } from "src/services/files/Files";
 
-export interface FakeFiles extends Files {
+interface FakeFiles extends Files {
   sharedFiles: { fileName: string; text: string }[];
   /** The contents of the file that the user picks, or null to cancel the picker. */
   pickedBytes: Uint8Array | null;

@@ -24,7 +24,7 @@ export const PLATFORM_PERMISSIONS: Record<SimulatedPlatform, GatePermission[]> =
   ios: ["screenTime"],
 };
 
-export interface FakeGateState {
+interface FakeGateState {
   platform: SimulatedPlatform;
   permissions: Record<GatePermission, GatePermissionStatus["state"]>;
   isStopped: boolean;
@@ -43,11 +43,11 @@ export interface FakeGateDependencies {
   identifiers: Identifiers;
 }
 
-/** What the native code does by itself, whether or not the app is running. */
+/** Simulates the native enforcement, which runs independently of the JavaScript runtime. */
 export interface FakeGateEnforcement {
   state: ObservableState<FakeGateState>;
   hasPermissions: () => boolean;
-  /** The foreground app, if it is behind the shield. */
+  /** The foreground app, if it is shielded. */
   getShieldedApp: () => ShieldedApp | undefined;
   getShieldText: () => ShieldText | undefined;
   pressShieldPutDown: () => void;
@@ -121,7 +121,7 @@ export function createFakeGateEnforcement(dependencies: FakeGateDependencies): F
       closePendingRequest("dismissed");
     }
     hiddenAt = appLifecycle.getState() === "background" ? (hiddenAt ?? clock.now()) : null;
-    // Android goes straight to the Gate; iOS stays on the shield until a button is pressed.
+    // Android launches the Gate immediately; iOS shows the shield until a button is pressed.
     if (state.get().platform === "android" && getShieldedApp()) {
       openGate();
     }

@@ -5,6 +5,7 @@ import {
   type FakeGateEnforcement,
   PLATFORM_PERMISSIONS,
 } from "dev/fakes/fakeGateEnforcement";
+import { subscribeToValue } from "dev/fakes/observableState";
 import { SAMPLE_APPS } from "dev/fakes/sampleApps";
 import type { SystemUi } from "dev/fakes/SystemUi";
 import type {
@@ -34,21 +35,21 @@ export function createFakeGateGuard(
   function getStatus(): GateStatus {
     const { platform, permissions, configuration, isStopped, lastInterruptedAt, hasInvalidTokens } =
       state.get();
-    const isNeeded = enforcement.hasPermissions() && Boolean(configuration?.apps.length);
-    const neededEnforcement = isStopped ? "stopped" : "active";
+    const shouldEnforce = enforcement.hasPermissions() && Boolean(configuration?.apps.length);
+    const serviceState = isStopped ? "stopped" : "active";
     return {
       selectionMode: platform === "ios" ? "systemPicker" : "installedApps",
       permissions: PLATFORM_PERMISSIONS[platform].map((permission) => ({
         permission,
         state: permissions[permission],
       })),
-      enforcement: isNeeded ? neededEnforcement : "idle",
+      enforcement: shouldEnforce ? serviceState : "idle",
       lastInterruptedAt,
       hasInvalidTokens,
     };
   }
 
-  async function askForPermission(permission: GatePermission): Promise<void> {
+  async function promptForPermission(permission: GatePermission): Promise<void> {
     const isGranted = await systemUi.showPrompt({
       title: PERMISSION_NAMES[permission],
       message: "Allow this for Doorpost?",
@@ -60,9 +61,9 @@ export function createFakeGateGuard(
     });
   }
 
-  async function visitSettings(visit: () => Promise<unknown>): Promise<void> {
+  async function runInSystemSettings(action: () => Promise<unknown>): Promise<void> {
     appLifecycle.showApp(LAUNCHER);
-    await visit();
+    await action();
     appLifecycle.showApp(DOORPOST);
   }
 
@@ -94,13 +95,14 @@ export function createFakeGateGuard(
     ...enforcement,
     getStatus: () => Promise.resolve(getStatus()),
     async requestPermission(permission) {
-      await askForPermission(permission);
+      await promptForPermission(permission);
       return getStatus();
     },
-    openPermissionSettings: (permission) => visitSettings(() => askForPermission(permission)),
+    openPermissionSettings: (permission) =>
+      runInSystemSettings(() => promptForPermission(permission)),
     openBatterySettings() {
       state.set({ lastInterruptedAt: null });
-      return visitSettings(() =>
+      return runInSystemSettings(() =>
         systemUi.showPrompt({
           title: "Battery",
           message: "Doorpost: unrestricted",
@@ -121,15 +123,8 @@ export function createFakeGateGuard(
       return Promise.resolve();
     },
     getPendingRequest: () => Promise.resolve(state.get().pendingRequest),
-    addRequestListener(listener) {
-      let previousRequest = state.get().pendingRequest;
-      return state.subscribe(() => {
-        if (state.get().pendingRequest !== previousRequest) {
-          previousRequest = state.get().pendingRequest;
-          listener();
-        }
-      });
-    },
+    addRequestListener: (listener) =>
+      subscribeToValue(state, () => state.get().pendingRequest, listener),
     resolveRequest: (requestId, resolution) =>
       Promise.resolve(resolveRequest(requestId, resolution)),
     readQueuedEvents: () => Promise.resolve(state.get().queuedEvents),

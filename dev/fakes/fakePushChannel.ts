@@ -1,5 +1,9 @@
 import type { PushPlatform, ThoughtPushData } from "contracts/push";
-import type { CreateState, ObservableState } from "dev/fakes/observableState";
+import {
+  type CreateState,
+  type ObservableState,
+  subscribeToValue,
+} from "dev/fakes/observableState";
 import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import type { PushChannel } from "src/services/pushChannel/PushChannel";
 
@@ -13,7 +17,7 @@ interface PushState {
 export interface FakePushChannel extends PushChannel {
   /** Setting `token` notifies the token listeners. */
   state: ObservableState<PushState>;
-  /** Plays a push that the user taps. */
+  /** Simulates a tap on a push notification. */
   emitMessage(data: ThoughtPushData): void;
 }
 
@@ -43,15 +47,7 @@ export function createFakePushChannel(
       await simulateRequest();
       state.set({ isRegistered: false });
     },
-    onToken(listener) {
-      let previousToken = state.get().token;
-      return state.subscribe(() => {
-        if (state.get().token !== previousToken) {
-          previousToken = state.get().token;
-          listener(previousToken);
-        }
-      });
-    },
+    onToken: (listener) => subscribeToValue(state, () => state.get().token, listener),
     onMessage: messageEvent.subscribe,
   };
 }

@@ -56,7 +56,7 @@ const INITIAL_STATE: StoreState = {
 
 export interface FakeStoreBilling extends StoreBilling {
   state: ObservableState<StoreState>;
-  /** Gives the store account a new subscription without notifying the app. */
+  /** Adds a subscription to the store account without notifying the app. */
   addSubscription(productId: ProductId): StoreTransaction;
   approvePurchase(): void;
   /** Sends the latest purchase to the transaction listeners. */

@@ -33,3 +33,19 @@ export function createObservableState<State extends object>(
     },
   };
 }
+
+/** Calls `listener` after each change of `state` that changes the result of `getValue`. */
+export function subscribeToValue<Value>(
+  state: Pick<ObservableState<object>, "subscribe">,
+  getValue: () => Value,
+  listener: (value: Value) => void,
+): Unsubscribe {
+  let previousValue = getValue();
+  return state.subscribe(() => {
+    const value = getValue();
+    if (value !== previousValue) {
+      previousValue = value;
+      listener(value);
+    }
+  });
+}

@@ -6,7 +6,7 @@ import { PUSH_PLATFORMS, thoughtPushDataSchema } from "contracts/push";
 
 export const fakeSubscriptionSchema = v.strictObject({
   purchaseToken: v.string(),
-  /** `invalid`: the store does not know the token. `unreachable`: every request to it fails. */
+  /** `invalid`: the store has no such token. `unreachable`: every request to it fails. */
   status: v.picklist(["active", "expired", "refunded", "suspended", "invalid", "unreachable"]),
   /** Defaults to one billing period from now, or to now if the status is not `active`. */
   expiresAt: v.nullish(timestampSchema),

@@ -16,17 +16,17 @@ function getSubscriptionDocument(purchaseToken: string): DocumentReference {
   return getFirestore().collection("fakeSubscriptions").doc(id);
 }
 
-/** Sets the store's answer for a token, and makes the check of its entitlements due. */
+/** Sets the store's response for a token, and makes the check of its entitlements due. */
 export async function saveFakeSubscription(subscription: FakeSubscription): Promise<void> {
   const { purchaseToken } = subscription;
   await getSubscriptionDocument(purchaseToken).set(subscription);
   const holders = await getEntitlementCollection().where("purchaseId", "==", purchaseToken).get();
-  // runThoughtReminders can leave checkedAt in the future, which would discard the new answer.
+  // runThoughtReminders can leave checkedAt in the future, which would discard the new response.
   await Promise.all(holders.docs.map(({ ref }) => ref.update({ checkedAt: 0, nextCheckAt: 0 })));
 }
 
 /**
- * Serves both stores. A token without a saved answer is active. The product is yearly if the token
+ * Serves both stores. A token without a saved response is active. The product is yearly if the token
  * contains the yearly product id.
  */
 const fakePurchaseVerifier: PurchaseVerifier = {

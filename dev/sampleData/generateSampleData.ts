@@ -12,8 +12,8 @@ import { getEditFields } from "src/domain/rowEdits";
 import { getSavedVerseId, listVerses } from "src/domain/verses";
 import starterThoughts from "src/generated/starterThoughts.json";
 
-export const SAMPLE_SIZES = {
-  fewWeeks: { dayCount: 21, entryCount: 18, logCount: 16, eventCount: 260, verseCount: 4 },
+const SAMPLE_SIZES = {
+  threeWeeks: { dayCount: 21, entryCount: 18, logCount: 16, eventCount: 260, verseCount: 4 },
   oneMonth: { dayCount: 30, entryCount: 42, logCount: 30, eventCount: 820, verseCount: 6 },
   oneYear: { dayCount: 365, entryCount: 500, logCount: 365, eventCount: 10_000, verseCount: 30 },
   tenYears: {
@@ -28,7 +28,7 @@ export const SAMPLE_SIZES = {
 export type SampleSize = keyof typeof SAMPLE_SIZES;
 export type SampleData = { [Table in TableName]: Row<Table>[] };
 
-export interface SampleDataOptions {
+interface SampleDataOptions {
   size: SampleSize;
   /** No row is later than this instant. */
   now: number;
@@ -38,7 +38,7 @@ export interface SampleDataOptions {
 }
 
 const APP_LABELS = ["Instagram", "YouTube", "News"];
-/** Entries take these kinds in turn, so that any screenful shows all three. */
+/** Assigned round-robin, so that a few consecutive entries include all three kinds. */
 const ENTRY_KINDS = [
   "reflection",
   "answered_prayer",
@@ -47,15 +47,15 @@ const ENTRY_KINDS = [
   "prayer_note",
   "reflection",
 ] as const;
-const WEEKDAYS = 0b011_1110;
-const FIRST_WAKING_HOUR = 6;
-const LAST_WAKING_HOUR = 23;
+const MONDAY_TO_FRIDAY = 0b011_1110;
+const EARLIEST_HOUR = 6;
+const LATEST_HOUR = 23;
 
 function createRow<Content>(id: string, updatedAt: number, content: Content): Content & SyncFields {
   return { id, ...content, ...getEditFields(undefined, updatedAt), deleted: false };
 }
 
-/** Returns `count` instants in waking hours, spread evenly over the days of the sample. */
+/** Returns `count` instants from EARLIEST_HOUR to LATEST_HOUR, distributed evenly over the days. */
 function generateInstants(
   count: number,
   { size, now, timeZone }: SampleDataOptions,
@@ -67,7 +67,7 @@ function generateInstants(
     const instant =
       midnight -
       dayOffset * DAY_MS +
-      random.getInteger(FIRST_WAKING_HOUR * HOUR_MS, LAST_WAKING_HOUR * HOUR_MS);
+      random.getInteger(EARLIEST_HOUR * HOUR_MS, LATEST_HOUR * HOUR_MS);
     return instant > now ? instant - DAY_MS : instant;
   });
 }
@@ -79,7 +79,7 @@ function generateEntry(
   random: SeededRandom,
 ): ContentByTable["journalEntries"] {
   const kind = ENTRY_KINDS[index % ENTRY_KINDS.length] ?? "reflection";
-  const { title, opening } = random.pickItem(ENTRY_TEXTS[kind]);
+  const { title, firstSentence } = random.pickItem(ENTRY_TEXTS[kind]);
   const sentences = Array.from({ length: random.getInteger(1, 6) }, () =>
     random.pickItem(ENTRY_SENTENCES),
   );
@@ -87,7 +87,7 @@ function generateEntry(
   return {
     kind,
     title,
-    body: [opening, ...new Set(sentences)].join(" "),
+    body: [firstSentence, ...new Set(sentences)].join(" "),
     prayedSince: answeredOn && addDays(answeredOn, -random.getInteger(3, 200)),
     answeredOn,
     linkedThoughtId: null,
@@ -151,7 +151,7 @@ export function generateSampleData(options: SampleDataOptions): SampleData {
       ),
     reminders: [
       { ...reminderFields, type: "verse" as const, time: "07:30", days: ALL_WEEKDAYS },
-      { ...reminderFields, type: "prayer" as const, time: "21:00", days: WEEKDAYS },
+      { ...reminderFields, type: "prayer" as const, time: "21:00", days: MONDAY_TO_FRIDAY },
     ].map((reminder) => createRow(`sample-reminder-${reminder.type}`, createdAt, reminder)),
     guardedApps,
     gateSchedules: [

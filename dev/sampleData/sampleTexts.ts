@@ -2,30 +2,51 @@ import type { JournalKind } from "contracts/rows";
 
 interface EntryText {
   title: string | null;
-  opening: string;
+  firstSentence: string;
 }
 
 export const ENTRY_TEXTS: Record<JournalKind, EntryText[]> = {
   reflection: [
-    { title: "Before the house woke up", opening: "Read by the window while the kettle boiled." },
-    { title: "On waiting", opening: "Still no news. I noticed how often I check for it." },
-    { title: "A walk without my phone", opening: "Took the long way home and heard the birds." },
-    { title: "Enough for today", opening: "The list is longer than the day. I did three things." },
-    { title: "Sunday", opening: "One line of the last hymn has followed me all afternoon." },
-    { title: "At the café", opening: "Ten minutes early for once, so I read today’s verse again." },
-    { title: null, opening: "I was short with everyone at dinner, and went back to say sorry." },
-    { title: null, opening: "Put the phone down at the gate and called my sister instead." },
+    {
+      title: "Before the house woke up",
+      firstSentence: "Read by the window while the kettle boiled.",
+    },
+    { title: "On waiting", firstSentence: "Still no news. I noticed how often I check for it." },
+    {
+      title: "A walk without my phone",
+      firstSentence: "Took the long way home and heard the birds.",
+    },
+    {
+      title: "Enough for today",
+      firstSentence: "The list is longer than the day. I did three things.",
+    },
+    { title: "Sunday", firstSentence: "One line of the last hymn has followed me all afternoon." },
+    {
+      title: "At the café",
+      firstSentence: "Ten minutes early for once, so I read today’s verse again.",
+    },
+    {
+      title: null,
+      firstSentence: "I was short with everyone at dinner, and went back to say sorry.",
+    },
+    { title: null, firstSentence: "Put the phone down at the gate and called my sister instead." },
   ],
   answered_prayer: [
-    { title: "The results came back clear", opening: "The clinic called just after lunch." },
-    { title: "A place to live", opening: "We signed the lease today, two streets from church." },
-    { title: "We are talking again", opening: "A short message, then an hour on the phone." },
-    { title: "Work at last", opening: "The offer arrived the week I had stopped expecting it." },
+    { title: "The results came back clear", firstSentence: "The clinic called just after lunch." },
+    {
+      title: "A place to live",
+      firstSentence: "We signed the lease today, two streets from church.",
+    },
+    { title: "We are talking again", firstSentence: "A short message, then an hour on the phone." },
+    {
+      title: "Work at last",
+      firstSentence: "The offer arrived the week I had stopped expecting it.",
+    },
   ],
   prayer_note: [
-    { title: null, opening: "Restless for the first few minutes, then it grew quiet." },
-    { title: null, opening: "Prayed for my parents. I should visit this month." },
-    { title: null, opening: "More to be thankful for than I thought when I sat down." },
+    { title: null, firstSentence: "Restless for the first few minutes, then it grew quiet." },
+    { title: null, firstSentence: "Prayed for my parents. I should visit this month." },
+    { title: null, firstSentence: "More to be thankful for than I thought when I sat down." },
   ],
 };
 

@@ -30,7 +30,7 @@ export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Pro
   const styles = useStyles(createStyles);
   const { foregroundApp } = useObservableState(phone.appLifecycle.state);
   const { uses24HourClock } = useObservableState(phone.clock.state);
-  const localTime = useSimulatedTime(phone.clock);
+  const { date, time } = useSimulatedTime(phone.clock);
   const isAppVisible = foregroundApp === DOORPOST || foregroundApp === APP_SWITCHER;
 
   return (
@@ -47,7 +47,7 @@ export function PhoneScreen({ phone, metrics: { frame, insets }, children }: Pro
         {insets.top > 0 && (
           <View aria-hidden style={[styles.statusBar, { height: insets.top }]}>
             <AppText variant="bodyStrong" style={styles.statusTime}>
-              {formatDate(localTime, uses24HourClock ? "HH:mm" : "h:mm")}
+              {formatDate(`${date}T${time}`, uses24HourClock ? "HH:mm" : "h:mm")}
             </AppText>
             <Icon name="wifi" size={16} />
             <Icon name="battery-full" />

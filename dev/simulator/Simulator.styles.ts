@@ -6,7 +6,7 @@ import type { AppTheme } from "src/style/themes";
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
-    desk: {
+    window: {
       flex: 1,
       flexDirection: "row",
       alignItems: "center",
@@ -14,10 +14,10 @@ export const createStyles = ({ colors }: AppTheme) =>
       gap: spacing.xxl,
       backgroundColor: colors.border,
     },
-    phoneBody: { overflow: "hidden", boxShadow: "0 12px 40px #00000040" },
+    phoneFrame: { overflow: "hidden", boxShadow: "0 12px 40px #00000040" },
     roundedCorners: { borderRadius: 36 },
     sidePanel: { width: 320, maxHeight: "96%", overflow: "hidden", borderRadius: radius.card },
-    coveringPanel: { position: "absolute", inset: 0 },
+    fullScreenPanel: { position: "absolute", inset: 0 },
     panelButton: {
       position: "absolute",
       top: "40%",

@@ -18,7 +18,7 @@ interface Props {
   children: ReactNode;
 }
 
-/** Plays the phone around the app: its screen, its other apps and a panel of controls. */
+/** Renders the app in a simulated phone, with a control panel. */
 export function Simulator({ phone, children }: Props): ReactElement {
   const theme = useColorScheme() === "dark" ? darkTheme : lightTheme;
   const styles = createStyles(theme);
@@ -29,17 +29,17 @@ export function Simulator({ phone, children }: Props): ReactElement {
 
   return (
     <ThemeProvider value={theme}>
-      <View style={styles.desk}>
+      <View style={styles.window}>
         <View
           testID="phone"
-          style={!fillsWindow && [styles.phoneBody, size === "standard" && styles.roundedCorners]}
+          style={!fillsWindow && [styles.phoneFrame, size === "standard" && styles.roundedCorners]}
         >
           <PhoneScreen phone={phone} metrics={getPhoneMetrics(windowSize, size)}>
             {children}
           </PhoneScreen>
         </View>
         {(isPanelOpen || !fillsWindow) && (
-          <View testID="panel" style={fillsWindow ? styles.coveringPanel : styles.sidePanel}>
+          <View testID="panel" style={fillsWindow ? styles.fullScreenPanel : styles.sidePanel}>
             <SimulatorPanel phone={phone} onOpenApp={() => setIsPanelOpen(false)} />
           </View>
         )}

@@ -7,11 +7,11 @@ interface Size {
 
 export type PhoneSize = "standard" | "small";
 
-const MIN_DESK_WIDTH = 760;
-const DESK_MARGIN = 16;
+const MIN_DESKTOP_WIDTH = 760;
+const WINDOW_MARGIN = 16;
 
 export function isPhoneSizedWindow({ width }: Size): boolean {
-  return width < MIN_DESK_WIDTH;
+  return width < MIN_DESKTOP_WIDTH;
 }
 
 function buildMetrics(size: Size, topInset: number, bottomInset: number): Metrics {
@@ -28,6 +28,6 @@ export function getPhoneMetrics(windowSize: Size, phoneSize: PhoneSize): Metrics
   if (phoneSize === "small") {
     return buildMetrics({ width: 320, height: 568 }, 20, 0);
   }
-  const height = Math.min(844, windowSize.height - 2 * DESK_MARGIN);
+  const height = Math.min(844, windowSize.height - 2 * WINDOW_MARGIN);
   return buildMetrics({ width: 390, height }, 47, 28);
 }

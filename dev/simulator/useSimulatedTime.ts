@@ -1,16 +1,24 @@
 import { useEffect, useState } from "react";
 
-import { getUtcOffsetMs } from "contracts/timeZones";
+import { getLocalDate } from "contracts/timeZones";
+import { formatLocalTime } from "dev/simulator/formatLocalTime";
 import type { Clock } from "src/services/clock/Clock";
 
-function readLocalTime(clock: Clock): string {
-  const now = clock.now();
-  return new Date(now + getUtcOffsetMs(now, clock.getTimeZone())).toISOString().slice(0, 16);
+interface LocalDateTime {
+  /** `YYYY-MM-DD` */
+  date: string;
+  /** `HH:mm` */
+  time: string;
 }
 
-/** Returns the phone's local time as `YYYY-MM-DDTHH:mm`. */
-export function useSimulatedTime(clock: Clock): string {
-  const [localTime, setLocalTime] = useState(() => readLocalTime(clock));
-  useEffect(() => clock.addTickListener(() => setLocalTime(readLocalTime(clock))), [clock]);
-  return localTime;
+function readLocalDateTime(clock: Clock): LocalDateTime {
+  const now = clock.now();
+  const timeZone = clock.getTimeZone();
+  return { date: getLocalDate(now, timeZone), time: formatLocalTime(now, timeZone) };
+}
+
+export function useSimulatedTime(clock: Clock): LocalDateTime {
+  const [dateTime, setDateTime] = useState(() => readLocalDateTime(clock));
+  useEffect(() => clock.addTickListener(() => setDateTime(readLocalDateTime(clock))), [clock]);
+  return dateTime;
 }

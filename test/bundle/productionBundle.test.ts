@@ -17,7 +17,7 @@ function containsText(bytecode, text) {
   return bytecode.includes(text, 0, "utf8") || bytecode.includes(text, 0, "utf16le");
 }
 
-// A quote is left out: its body is Scripture, which may also be one of the daily verses.
+// A quote is excluded: its body is Scripture, which may also be one of the daily verses.
 const thoughts = readLibrary(CONTENT_DIRECTORY)
   .thoughts.map(({ item }) => item)
   .filter(({ type }) => type !== "quote");

@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto";
-
+import { createUniqueEmail } from "test/createUniqueEmail";
 import {
   openAccount,
   openEmailLink,
@@ -9,10 +8,6 @@ import {
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
 
 const openPhone = setUpBrowser();
-
-function createUniqueEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 async function openHome() {
   const simulator = await openPhone();

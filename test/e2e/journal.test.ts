@@ -73,3 +73,18 @@ it("jumps to a year in ten years of entries", async () => {
   const yearButton = await phone.getByRole("button", { name: /^Jump to a year/ }).boundingBox();
   expect(Math.abs(heading.y - yearButton.y)).toBeLessThan(2 * yearButton.height);
 });
+
+it("locks the journal after the app was left", async () => {
+  const simulator = await openPhone();
+  await simulator.tap("Skip");
+  await simulator.tap("Settings", "tab");
+  await simulator.tap("Journal lock", "switch");
+  await simulator.tap("Recognize me");
+  await simulator.tapInPanel("Launcher");
+  await simulator.tapInPanel("Doorpost");
+
+  await simulator.tap("Journal", "tab");
+  await simulator.tap("Cancel");
+
+  expect(await simulator.showsText("Your journal and prayer list are locked.")).toBe(true);
+});

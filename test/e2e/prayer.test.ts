@@ -1,16 +1,16 @@
 import { addRequest } from "test/e2e/support/prayerSteps";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
 
-const openSimulator = setUpBrowser();
+const openPhone = setUpBrowser();
 
 async function openPrayerTab() {
-  const simulator = await openSimulator();
+  const simulator = await openPhone();
   await simulator.tap("Skip");
   await simulator.tap("Prayer", "tab");
   return simulator;
 }
 
-it("shows a finished session and its note in the Timeline (acceptance check 7)", async () => {
+it("shows a finished session and its note in the Timeline", async () => {
   const { page, phone, showsText, tap } = await openPrayerTab();
   await page.clock.install();
   const currentMonth = new Date().toLocaleString("en-US", {
@@ -32,18 +32,29 @@ it("shows a finished session and its note in the Timeline (acceptance check 7)",
   expect(await showsText("Thankful for the light.")).toBe(true);
 });
 
-it("names a request in an intercession session and reads it aloud", async () => {
+async function startIntercession(requestName) {
   const simulator = await openPrayerTab();
-  const { panel, showsText, tap } = simulator;
-  await addRequest(simulator, "My sister");
-  await simulator.phone.getByRole("button", { name: /^My sister/ }).waitFor();
-  await tap("Back");
+  await addRequest(simulator, requestName);
+  await simulator.phone.getByRole("button", { name: new RegExp(`^${requestName}`) }).waitFor();
+  await simulator.tap("Back");
+  await simulator.tap("Someone on Your Heart, 2 minutes");
+  return simulator;
+}
 
-  await tap("Someone on Your Heart, 2 minutes");
-  await tap("Read aloud", "switch");
+it("names a request in an intercession session", async () => {
+  const { showsText, tap } = await startIntercession("My sister");
+
   await tap("Skip step");
 
   expect(await showsText("My sister")).toBe(true);
+});
+
+it("reads the name of a request aloud", async () => {
+  const { panel, tap } = await startIntercession("My sister");
+
+  await tap("Read aloud", "switch");
+  await tap("Skip step");
+
   expect(await panel.getByText(/Who is on your heart/).textContent()).toContain("My sister.");
 });
 

@@ -1,7 +1,7 @@
-import { randomUUID } from "node:crypto";
-
+import { createUniqueEmail } from "test/createUniqueEmail";
 import { signIn } from "test/e2e/support/accountSteps";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+import { waitForCallable } from "test/e2e/support/waitForCallable";
 
 const openPhone = setUpBrowser();
 
@@ -13,7 +13,7 @@ async function openOnboardedPhone() {
 
 async function openSignedInPhone() {
   const simulator = await openOnboardedPhone();
-  await signIn(simulator, `${randomUUID()}@example.com`);
+  await signIn(simulator, createUniqueEmail());
   return simulator;
 }
 
@@ -33,19 +33,26 @@ describe.each([
   ["signed out", openOnboardedPhone],
   ["signed in", openSignedInPhone],
 ])("a free user who is %s", (_state, openFreePhone) => {
-  it("reads a locked thought and enables a thought reminder after a purchase", async () => {
+  it("reads a locked thought after a purchase", async () => {
     const simulator = await openFreePhone();
-    const { page, phone, tap } = simulator;
 
     const title = await buyFromLockedThought(simulator);
-    expect(await phone.frameLocator("iframe").locator("h1").textContent()).toBe(title);
+
+    expect(await simulator.phone.frameLocator("iframe").locator("h1").textContent()).toBe(title);
+  });
+
+  it("enables a thought reminder after a purchase", async () => {
+    const simulator = await openFreePhone();
+    const { page, phone, tap } = simulator;
+    await buyFromLockedThought(simulator);
+    await phone.frameLocator("iframe").locator("h1").waitFor();
 
     await tap("Back");
     await tap("Settings", "tab");
     await tap(/^Reminders/);
     await tap("Add a reminder");
     await tap("Thought", "tab");
-    const registration = page.waitForResponse(/\/registerInstallation$/);
+    const registration = waitForCallable(page, "registerInstallation");
     await tap("Save");
     await tap("Allow");
     expect((await registration).ok()).toBe(true);
@@ -55,7 +62,7 @@ describe.each([
 
 it("keeps premium for 3 days after an unconfirmed renewal, across a restart", async () => {
   const { page, showsText, tap, tapInPanel } = await openOnboardedPhone();
-  const verification = page.waitForResponse(/\/verifyPurchase$/);
+  const verification = waitForCallable(page, "verifyPurchase");
   await tapInPanel("Renewal due");
   await verification;
   await tapInPanel("Store unreachable", "switch");

@@ -1,4 +1,5 @@
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+import { waitForCallable } from "test/e2e/support/waitForCallable";
 
 const openPhone = setUpBrowser();
 
@@ -34,20 +35,13 @@ it("opens the prayer list when a prayer reminder starts the app", async () => {
   expect(await showsText("Intercession")).toBe(true);
 });
 
-function waitForCall(page, callableName) {
-  return page.waitForResponse(
-    (response) =>
-      response.url().endsWith(`/${callableName}`) && response.request().method() === "POST",
-  );
-}
-
 async function addThoughtReminder() {
   const simulator = await openNewReminder("Thought");
   const { page, tap, tapInPanel } = simulator;
-  const verification = waitForCall(page, "verifyPurchase");
+  const verification = waitForCallable(page, "verifyPurchase");
   await tapInPanel("Active");
   await verification;
-  const registration = waitForCall(page, "registerInstallation");
+  const registration = waitForCallable(page, "registerInstallation");
   await tap("Save");
   await tap("Allow");
   await registration;
@@ -68,7 +62,7 @@ it("sends no thought after a lapse", async () => {
   const { page, panel, tapInPanel } = await addThoughtReminder();
   await tapInPanel("Send the next thought reminder");
   await panel.getByText(/^Pushed:/).waitFor();
-  const verification = waitForCall(page, "verifyPurchase");
+  const verification = waitForCallable(page, "verifyPurchase");
   await tapInPanel("Lapsed");
   await verification;
 

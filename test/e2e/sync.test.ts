@@ -1,5 +1,4 @@
-import { randomUUID } from "node:crypto";
-
+import { createUniqueEmail } from "test/createUniqueEmail";
 import { openAccount, signIn } from "test/e2e/support/accountSteps";
 import type { Simulator } from "test/e2e/support/browser";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
@@ -39,7 +38,7 @@ function waitForText(simulator: Simulator, text: string) {
 }
 
 it("shows 3 entries that were written while signed out on a second phone", async () => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createUniqueEmail();
   const secondPhone = await openPhoneWithEntries([]);
   await signInAndOpenJournal(secondPhone, email);
   const firstPhone = await openPhoneWithEntries(["Morning 1", "Morning 2", "Morning 3"]);
@@ -52,7 +51,7 @@ it("shows 3 entries that were written while signed out on a second phone", async
 
 it("marks an edit in airplane mode as pending, and syncs it on reconnecting", async () => {
   const simulator = await openPhoneWithEntries(["A quiet morning."]);
-  await signInAndOpenJournal(simulator, `${randomUUID()}@example.com`);
+  await signInAndOpenJournal(simulator, createUniqueEmail());
   await locateText(simulator, "Waiting to sync").waitFor({ state: "hidden" });
 
   await simulator.tapInPanel("Airplane mode", "switch");
@@ -67,7 +66,7 @@ it("marks an edit in airplane mode as pending, and syncs it on reconnecting", as
 });
 
 it("removes a deleted entry from the Journal and the Timeline of a second phone", async () => {
-  const email = `${randomUUID()}@example.com`;
+  const email = createUniqueEmail();
   const firstPhone = await openPhoneWithEntries(["A quiet morning."]);
   await signInAndOpenJournal(firstPhone, email);
   const secondPhone = await openPhoneWithEntries([]);

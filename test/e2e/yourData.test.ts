@@ -1,10 +1,10 @@
 import { ENTRY_SENTENCES } from "dev/sampleData/sampleTexts";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
 
-const openSimulator = setUpBrowser();
+const openPhone = setUpBrowser();
 
 it("restores the apps and the journal from an export after all local data was deleted", async () => {
-  const { page, showsText, tap, tapInPanel } = await openSimulator();
+  const { page, showsText, tap, tapInPanel } = await openPhone();
   await tapInPanel("Load a few weeks");
   await tap("Settings", "tab");
   await tap(/^Your data/);

@@ -3,9 +3,10 @@ import { createServer } from "node:http";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth } from "firebase/auth";
 import { createEmulatorIdToken, fetchSignInLinks } from "dev/authEmulator";
-import { emulatorFirebaseOptions } from "dev/connectToEmulators";
+import { emulatorFirebaseOptions } from "dev/emulatorConfig";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
-import { createSignedOutClient, createUniqueEmail } from "test/emulator/support/clients";
+import { createUniqueEmail } from "test/createUniqueEmail";
+import { createSignedOutClient } from "test/emulator/support/clients";
 
 function createAuthClient(auth = createSignedOutClient().auth) {
   return createFirebaseAuthClient(auth, { url: "http://localhost" });

@@ -23,7 +23,7 @@ describe("createFirebaseBackendClient", () => {
     ["permission-denied", createAnonymousClient, null],
     ["invalid-request", createSignedInClient, ""],
     ["server-error", createSignedInClient, EXPIRED_AUTHORIZATION_CODE],
-  ])("reports a refusal as %s", async (expectedCode, createClient, authorizationCode) => {
+  ])("maps a server error to %s", async (expectedCode, createClient, authorizationCode) => {
     const response = callDeleteAccount(await createClient(), authorizationCode);
 
     await expect(response).rejects.toHaveProperty("code", expectedCode);

@@ -5,7 +5,7 @@ function getAccountStatus(uid) {
   return createSignedOutClient().call("getAccountStatus", { uid });
 }
 
-it("reports an existing account and nothing else about it", async () => {
+it("reports an existing account with no other field", async () => {
   const { uid } = await createSignedInClient();
 
   expect(await getAccountStatus(uid)).toEqual({ isDeleted: false });
@@ -29,7 +29,7 @@ it("reports the deletion after which Firebase ends another device's session", as
   expect(await getAccountStatus(tablet.uid)).toEqual({ isDeleted: true });
 });
 
-it("refuses an email address as the uid", async () => {
+it("rejects an email address as the uid", async () => {
   await expect(getAccountStatus("name@example.com")).rejects.toHaveProperty(
     "code",
     "functions/invalid-argument",

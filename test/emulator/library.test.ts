@@ -11,9 +11,9 @@ import { firestore } from "test/emulator/support/isolatedFirestore";
 import {
   buildPublishedSession,
   buildPublishedThought,
-  createMockVerifier,
-  publishItems,
-} from "test/emulator/support/premiumFixtures";
+} from "test/emulator/support/publishedContent";
+import { createMockVerifier } from "test/emulator/support/purchases";
+import { writeDocuments } from "test/emulator/support/writeDocuments";
 
 const getVerifier = () => createMockVerifier();
 
@@ -53,14 +53,14 @@ describe("listThoughts", () => {
   it.each([1, 5, 24])(
     "skips and repeats nothing over equal publishedAt with pageSize %i",
     async (pageSize) => {
-      await publishItems("thoughts", thoughts);
+      await writeDocuments("thoughts", thoughts);
 
       expect(await listAllIds({ pageSize })).toEqual(getIds(thoughts));
     },
   );
 
   it("filters every page by type", async () => {
-    await publishItems("thoughts", thoughts);
+    await writeDocuments("thoughts", thoughts);
 
     const ids = await listAllIds({ type: "story", pageSize: 5 });
 
@@ -68,13 +68,13 @@ describe("listThoughts", () => {
   });
 
   it("returns no nextCursor with a full last page", async () => {
-    await publishItems("thoughts", thoughts);
+    await writeDocuments("thoughts", thoughts);
 
     expect(await listThoughts({ pageSize: thoughts.length })).toHaveProperty("nextCursor", null);
   });
 
   it("continues after a cursor whose thought was withdrawn", async () => {
-    await publishItems(
+    await writeDocuments(
       "thoughts",
       ["c", "b", "a"].map((id) => buildPublishedThought({ id })),
     );
@@ -88,7 +88,7 @@ describe("listThoughts", () => {
 
   it("hides a future thought, also from a later cursor", async () => {
     const publishedAt = Date.now() + HOUR_MS;
-    await publishItems("thoughts", [buildPublishedThought({ publishedAt })]);
+    await writeDocuments("thoughts", [buildPublishedThought({ publishedAt })]);
 
     const page = await listThoughts({ cursor: { publishedAt: publishedAt + 1, id: "a" } });
 
@@ -103,14 +103,14 @@ describe("listThoughts", () => {
 describe("getThought", () => {
   it("returns a free thought to a signed-out caller", async () => {
     const thought = buildPublishedThought();
-    await publishItems("thoughts", [thought]);
+    await writeDocuments("thoughts", [thought]);
 
     expect(await getThought(thought.id)).toEqual({ status: "available", thought });
   });
 
   it("returns not_found for a future thought", async () => {
     const thought = buildPublishedThought({ publishedAt: Date.now() + HOUR_MS });
-    await publishItems("thoughts", [thought]);
+    await writeDocuments("thoughts", [thought]);
 
     expect(await getThought(thought.id)).toEqual({ status: "not_found" });
   });
@@ -125,7 +125,7 @@ describe("listPrayerSessions", () => {
     const sessions = Array.from({ length: PRAYER_SESSION_PAGE_SIZE + 1 }, () =>
       buildPublishedSession(),
     );
-    await publishItems("prayerSessions", sessions);
+    await writeDocuments("prayerSessions", sessions);
     const listPrayerSessions = createListPrayerSessions(getVerifier);
 
     const first = await listPrayerSessions.run({ data: { cursor: null } });

@@ -1,12 +1,12 @@
 import { processDueDocuments } from "functions/src/processDueDocuments";
 import { firestore } from "test/emulator/support/isolatedFirestore";
-import { publishItems } from "test/emulator/support/premiumFixtures";
+import { writeDocuments } from "test/emulator/support/writeDocuments";
 
 const DOCUMENT_COUNT = 201;
 const collection = firestore.collection("tasks");
 
 beforeEach(() =>
-  publishItems(
+  writeDocuments(
     "tasks",
     Array.from({ length: DOCUMENT_COUNT }, (_, index) => ({ id: `task-${index}`, dueAt: 1 })),
   ),

@@ -18,12 +18,19 @@ const firestore = getFirestore(app);
 
 let content;
 
-function runNpm(...npmArguments) {
+function runPublishScript(...npmArguments) {
   return spawnSync("npm", ["run", "-s", "content:publish", ...npmArguments], { encoding: "utf8" });
 }
 
-function runPublish(...options) {
-  return runNpm("--", "--project", PROJECT_ID, "--content-directory", content.path, ...options);
+function publishTestContent(...options) {
+  return runPublishScript(
+    "--",
+    "--project",
+    PROJECT_ID,
+    "--content-directory",
+    content.path,
+    ...options,
+  );
 }
 
 async function readSnapshots() {
@@ -64,7 +71,7 @@ it("stores exactly the fields of every item in content/", async () => {
   const { thoughts, prayerSessions } = readLibrary(CONTENT_DIRECTORY);
   const items = [...getActiveItems(thoughts), ...getActiveItems(prayerSessions)];
 
-  const { status } = runNpm("--", "--project", PROJECT_ID);
+  const { status } = runPublishScript("--", "--project", PROJECT_ID);
 
   const snapshots = await readSnapshots();
   expect(status).toBe(0);
@@ -74,20 +81,20 @@ it("stores exactly the fields of every item in content/", async () => {
 });
 
 it("writes nothing on a second run", async () => {
-  runPublish();
+  publishTestContent();
   const updateTimes = await readUpdateTimes();
 
-  const { stdout } = runPublish();
+  const { stdout } = publishTestContent();
 
   expect(stdout).toContain("create 0, update 0, withdraw 0, unchanged 2");
   expect(await readUpdateTimes()).toEqual(updateTimes);
 });
 
 it("updates only the item that changed", async () => {
-  runPublish();
+  publishTestContent();
   content.write("thoughts/morning.md", THOUGHT_FILE.replace("Morning", "Dawn"));
 
-  const { stdout } = runPublish();
+  const { stdout } = publishTestContent();
 
   const snapshot = await firestore.doc("thoughts/morning").get();
   expect(snapshot.get("title")).toBe("Dawn");
@@ -95,14 +102,14 @@ it("updates only the item that changed", async () => {
 });
 
 it("lists the changes of a dry run without writing them", async () => {
-  const { stdout } = runPublish("--dry-run");
+  const { stdout } = publishTestContent("--dry-run");
 
   expect(stdout).toContain("create thoughts/morning\ncreate prayerSessions/evening\n");
   expect(await readPaths()).toEqual([]);
 });
 
-it("honors a --dry-run that npm consumes", async () => {
-  const { stdout } = runNpm("--dry-run", "--", "--project", PROJECT_ID);
+it("applies a --dry-run that npm consumes", async () => {
+  const { stdout } = runPublishScript("--dry-run", "--", "--project", PROJECT_ID);
 
   expect(stdout).toContain("Dry run");
   expect(await readPaths()).toEqual([]);
@@ -111,7 +118,7 @@ it("honors a --dry-run that npm consumes", async () => {
 it("publishes nothing if one file is invalid", async () => {
   content.write("publishedPrayerSessions/noon.yaml", SESSION_FILE.replace("thanks", "praise"));
 
-  const { status, stderr } = runPublish();
+  const { status, stderr } = publishTestContent();
 
   expect(status).toBe(1);
   expect(stderr).toContain("noon.yaml: focus: ");
@@ -119,34 +126,34 @@ it("publishes nothing if one file is invalid", async () => {
 });
 
 it("deletes the documents of withdrawn items", async () => {
-  runPublish();
+  publishTestContent();
   content.write("thoughts/morning.md", THOUGHT_FILE.replace("type:", "withdrawn: true\ntype:"));
   content.write("publishedPrayerSessions/evening.yaml", `withdrawn: true\n${SESSION_FILE}`);
 
-  const { stdout } = runPublish();
+  const { stdout } = publishTestContent();
 
   expect(stdout).toContain("withdraw 2");
   expect(await readPaths()).toEqual([]);
 });
 
 it("keeps and reports a document whose file is absent", async () => {
-  runPublish();
+  publishTestContent();
   rmSync(path.join(content.path, "thoughts/morning.md"));
 
-  const { stdout } = runPublish();
+  const { stdout } = publishTestContent();
 
   expect(stdout).toContain("untracked thoughts/morning");
   expect(await readPaths()).toContain("thoughts/morning");
 });
 
 it("requires --project", () => {
-  expect(runNpm()).toMatchObject({
+  expect(runPublishScript()).toMatchObject({
     status: 1,
     stderr: expect.stringContaining("--project is required"),
   });
 });
 
 it("rejects a misspelled option before it writes", async () => {
-  expect(runPublish("--dryrun").status).toBe(1);
+  expect(publishTestContent("--dryrun").status).toBe(1);
   expect(await readPaths()).toEqual([]);
 });

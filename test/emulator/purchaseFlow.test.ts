@@ -2,6 +2,7 @@
 import { MONTHLY_PRODUCT_ID } from "contracts/storeProducts";
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { createEmulatorIdToken } from "dev/authEmulator";
+import { waitUntil } from "dev/waitUntil";
 import { startApp } from "src/app/startApp";
 import {
   ENTITLEMENT_DOCUMENT,
@@ -23,21 +24,21 @@ import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
 import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { createDatabase } from "src/services/database/Database";
 import { buildReminder } from "test/builders";
+import { createUniqueEmail } from "test/createUniqueEmail";
 import { firestore } from "test/emulator/support/admin";
 import {
   createAnonymousClient,
   createSignedInClient,
   createSignedOutClient,
-  createUniqueEmail,
 } from "test/emulator/support/clients";
-import { buildPublishedThought, publishItems } from "test/emulator/support/premiumFixtures";
-import { waitUntil } from "test/emulator/support/waitUntil";
+import { buildPublishedThought } from "test/emulator/support/publishedContent";
+import { writeDocuments } from "test/emulator/support/writeDocuments";
 import { createHeadlessPhone } from "test/headlessPhone";
 
 const thought = buildPublishedThought({ premium: true, body: "Text for subscribers only" });
 const runtimes = [];
 
-beforeAll(() => publishItems("thoughts", [thought]));
+beforeAll(() => writeDocuments("thoughts", [thought]));
 afterEach(() => {
   for (const runtime of runtimes.splice(0)) {
     runtime.stopListeners();
@@ -118,7 +119,7 @@ it("moves a signed-out purchase to the account at sign-in", async () => {
   expect(await subscriber.client.call("getEntitlement", null)).toMatchObject({ premium: true });
 });
 
-it("gives premium to the account on a phone without the purchase", async () => {
+it("grants premium to the account on a phone without the purchase", async () => {
   const { client } = await createSubscriber(createSignedInClient);
 
   const store = await launchStore(await createPhone(() => createSignedInClient(client.email)));
@@ -127,7 +128,7 @@ it("gives premium to the account on a phone without the purchase", async () => {
   expect(await fetchBody(store)).toBe(thought.body);
 });
 
-it.each(["expired", "refunded"])("allows no grace if the store answers %s", async (status) => {
+it.each(["expired", "refunded"])("allows no grace if the store returns %s", async (status) => {
   const subscriber = await createSubscriber();
 
   await setSubscription(subscriber, { status });

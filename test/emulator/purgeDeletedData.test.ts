@@ -11,7 +11,7 @@ const EXPIRED_AGE_MS = DELETED_ROW_RETENTION_MS + HOUR_MS;
 
 let client;
 
-function pushInThePast(rows, ageMs) {
+function pushWithAge(rows, ageMs) {
   return pushRows(createFirestoreRowStore(client.uid), buildPushRequest(rows), Date.now() - ageMs);
 }
 
@@ -27,7 +27,7 @@ beforeEach(async () => {
 describe("purgeDeletedData", () => {
   it("removes the text of every row that was deleted over 30 days ago", async () => {
     const rows = buildPushedEntries(MAX_BATCH_ROW_COUNT + 1, { deleted: true, body: "private" });
-    await pushInThePast(rows, EXPIRED_AGE_MS);
+    await pushWithAge(rows, EXPIRED_AGE_MS);
 
     await purgeDeletedData.run();
 
@@ -37,16 +37,16 @@ describe("purgeDeletedData", () => {
   });
 
   it("still reports a purged row to a device that has not pulled the delete", async () => {
-    await pushInThePast([buildPushedEntry({ deleted: true })], EXPIRED_AGE_MS);
+    await pushWithAge([buildPushedEntry({ deleted: true })], EXPIRED_AGE_MS);
 
     await purgeDeletedData.run();
 
     expect(await pullRowContents()).toEqual([null]);
   });
 
-  it("counts the 30 days from the push, whatever updatedAt says", async () => {
+  it("counts the 30 days from the push, independently of updatedAt", async () => {
     const rows = [buildPushedEntry({ deleted: true, updatedAt: 0 })];
-    await pushInThePast(rows, DELETED_ROW_RETENTION_MS - HOUR_MS);
+    await pushWithAge(rows, DELETED_ROW_RETENTION_MS - HOUR_MS);
 
     await purgeDeletedData.run();
 
@@ -54,8 +54,8 @@ describe("purgeDeletedData", () => {
   });
 
   it("keeps a row that was restored", async () => {
-    await pushInThePast([buildPushedEntry({ deleted: true })], EXPIRED_AGE_MS);
-    await pushInThePast([buildPushedEntry({ serverVersion: 1 })], EXPIRED_AGE_MS);
+    await pushWithAge([buildPushedEntry({ deleted: true })], EXPIRED_AGE_MS);
+    await pushWithAge([buildPushedEntry({ serverVersion: 1 })], EXPIRED_AGE_MS);
 
     await purgeDeletedData.run();
 
@@ -63,7 +63,7 @@ describe("purgeDeletedData", () => {
   });
 
   it("completes an interrupted account deletion", async () => {
-    await pushInThePast([buildPushedEntry()], 0);
+    await pushWithAge([buildPushedEntry()], 0);
     await firestore.doc(`deletionMarkers/${client.uid}`).set({ completedAt: null });
 
     await purgeDeletedData.run();

@@ -10,7 +10,7 @@ import {
   buildPurchase,
   buildSubscription,
   createMockVerifier,
-} from "test/emulator/support/premiumFixtures";
+} from "test/emulator/support/purchases";
 
 const PURCHASED_AT = Date.parse("2027-01-01T00:00:00Z");
 const EXPIRES_AT = Date.parse("2027-02-01T06:00:00Z");
@@ -31,7 +31,7 @@ function grantSubscription({
   return grantPurchase(user, { store: "google", purchaseId, subscription }, now);
 }
 
-function mockStoreAnswer(overrides) {
+function mockStoreResponse(overrides) {
   verifier.fetchSubscription.mockResolvedValue(
     buildSubscription({ expiresAt: EXPIRES_AT, ...overrides }),
   );
@@ -57,7 +57,7 @@ describe("recheckDueEntitlements", () => {
 
   it("records a refund at the daily check", async () => {
     await grantSubscription();
-    mockStoreAnswer({ lapseReason: "refunded" });
+    mockStoreResponse({ lapseReason: "refunded" });
 
     await recheckDueEntitlements(getVerifier, PURCHASED_AT + DAY_MS);
 
@@ -66,7 +66,7 @@ describe("recheckDueEntitlements", () => {
 
   it("records a renewal at expiresAt", async () => {
     await grantSubscription({ now: EXPIRES_AT - MINUTE_MS });
-    mockStoreAnswer({ expiresAt: EXPIRES_AT + 30 * DAY_MS });
+    mockStoreResponse({ expiresAt: EXPIRES_AT + 30 * DAY_MS });
 
     await recheckDueEntitlements(getVerifier, EXPIRES_AT);
 
@@ -75,7 +75,7 @@ describe("recheckDueEntitlements", () => {
 
   it("restores a suspended subscription after its payment succeeds", async () => {
     await grantSubscription({ now: EXPIRES_AT, lapseReason: "suspended" });
-    mockStoreAnswer({ expiresAt: EXPIRES_AT + 30 * DAY_MS });
+    mockStoreResponse({ expiresAt: EXPIRES_AT + 30 * DAY_MS });
 
     await recheckDueEntitlements(getVerifier, EXPIRES_AT + DAY_MS);
 
@@ -84,7 +84,7 @@ describe("recheckDueEntitlements", () => {
 
   it("schedules no further check 180 days after expiry", async () => {
     await grantSubscription();
-    mockStoreAnswer({ lapseReason: "expired" });
+    mockStoreResponse({ lapseReason: "expired" });
 
     await recheckDueEntitlements(getVerifier, EXPIRES_AT + 180 * DAY_MS);
 
@@ -103,7 +103,7 @@ describe("recheckDueEntitlements", () => {
     expect(await readRecord()).toBeUndefined();
   });
 
-  it("does not overwrite a newer answer with that of a slower request", async () => {
+  it("does not overwrite a newer response with that of a slower request", async () => {
     await grantSubscription();
     verifier.fetchSubscription.mockImplementation(async () => {
       await grantSubscription({ now: EXPIRES_AT + 1, lapseReason: "refunded" });
@@ -117,21 +117,21 @@ describe("recheckDueEntitlements", () => {
 });
 
 describe("loadEntitlement", () => {
-  it("gives no grace period if the store answers expired", async () => {
+  it("grants no grace period if the store returns expired", async () => {
     await grantSubscription({ now: EXPIRES_AT - MINUTE_MS });
-    mockStoreAnswer({ lapseReason: "expired" });
+    mockStoreResponse({ lapseReason: "expired" });
 
     expect(await isPremiumUser(getVerifier, USER, EXPIRES_AT)).toBe(false);
   });
 
-  it("gives no grace period if the store no longer knows the purchase", async () => {
+  it("grants no grace period if the store no longer has the purchase", async () => {
     await grantSubscription();
     verifier.fetchSubscription.mockResolvedValue(null);
 
     expect(await isPremiumUser(getVerifier, USER, EXPIRES_AT)).toBe(false);
   });
 
-  it("gives exactly 3 days of grace while the store is unreachable", async () => {
+  it("grants exactly 3 days of grace while the store is unreachable", async () => {
     await grantSubscription();
     verifier.fetchSubscription.mockRejectedValue(new Error("timeout"));
 
@@ -152,7 +152,7 @@ describe("loadEntitlement", () => {
   it("applies a refund to every holder of the purchase", async () => {
     await grantSubscription({ user: ANONYMOUS_USER });
     await grantSubscription();
-    mockStoreAnswer({ lapseReason: "refunded" });
+    mockStoreResponse({ lapseReason: "refunded" });
 
     await loadEntitlement(getVerifier, USER.uid, PURCHASED_AT + DAY_MS);
 

@@ -2,17 +2,15 @@ import { ALL_WEEKDAYS } from "contracts/fields";
 import { HOUR_MS } from "contracts/timeZones";
 import { MAX_INSTALLATION_COUNT, saveInstallation } from "functions/src/push/installations";
 import { firestore } from "test/emulator/support/admin";
+import { buildRegistration } from "test/emulator/support/buildRegistration";
 import {
   createAnonymousClient,
   createSignedInClient,
   createSignedOutClient,
 } from "test/emulator/support/clients";
-import {
-  buildPublishedThought,
-  buildPurchase,
-  buildRegistration,
-  publishItems,
-} from "test/emulator/support/premiumFixtures";
+import { buildPublishedThought } from "test/emulator/support/publishedContent";
+import { buildPurchase } from "test/emulator/support/purchases";
+import { writeDocuments } from "test/emulator/support/writeDocuments";
 
 async function readInstallations({ uid }) {
   const { docs } = await firestore.collection(`users/${uid}/installations`).get();
@@ -104,7 +102,7 @@ describe("unregisterInstallation", () => {
 describe("a subscriber with a due reminder", () => {
   const thought = buildPublishedThought();
 
-  beforeAll(() => publishItems("thoughts", [thought]));
+  beforeAll(() => writeDocuments("thoughts", [thought]));
   afterAll(() => firestore.doc(`thoughts/${thought.id}`).delete());
 
   async function createNotifiedSubscriber() {

@@ -5,14 +5,11 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from "contracts/timeZones";
 import { grantPurchase } from "functions/src/purchases/grantPurchase";
 import { saveInstallation } from "functions/src/push/installations";
 import { sendDueReminders } from "functions/src/push/sendDueReminders";
+import { buildRegistration } from "test/emulator/support/buildRegistration";
 import { firestore } from "test/emulator/support/isolatedFirestore";
-import {
-  buildPublishedThought,
-  buildRegistration,
-  buildSubscription,
-  createMockVerifier,
-  publishItems,
-} from "test/emulator/support/premiumFixtures";
+import { buildPublishedThought } from "test/emulator/support/publishedContent";
+import { buildSubscription, createMockVerifier } from "test/emulator/support/purchases";
+import { writeDocuments } from "test/emulator/support/writeDocuments";
 
 const UID = "user";
 /** A Monday, at the time of the default reminder. */
@@ -25,7 +22,7 @@ function runScheduler(now) {
   return sendDueReminders(() => verifier, { send }, now);
 }
 
-async function register({ uid = UID, now = DUE_AT - HOUR_MS, ...overrides } = {}) {
+async function registerInstallation({ uid = UID, now = DUE_AT - HOUR_MS, ...overrides } = {}) {
   const registration = buildRegistration(overrides);
   await saveInstallation(uid, registration, now);
   return registration;
@@ -51,7 +48,7 @@ beforeEach(async () => {
   send = jest.fn().mockResolvedValue("sent");
   const purchase = { store: "apple", purchaseId: "purchase", subscription: buildSubscription() };
   await grantPurchase({ uid: UID, isAnonymous: false }, purchase, 0);
-  await publishItems("thoughts", [
+  await writeDocuments("thoughts", [
     buildPublishedThought({ id: "older", publishedAt: 1000 }),
     buildPublishedThought({ id: "newer", publishedAt: 2000, title: "Rest", premium: true }),
     buildPublishedThought({ id: "future", publishedAt: Date.parse("2099-01-01") }),
@@ -66,7 +63,7 @@ describe("schedule", () => {
     ["01:30", "2027-11-07", "2027-11-07T05:30:00.000Z"],
   ])("sends one push for %s New York time on %s", async (time, date, expectedTime) => {
     const startAt = Date.parse(`${date}T04:00:00Z`);
-    await register({
+    await registerInstallation({
       now: startAt,
       timeZone: "America/New_York",
       reminders: [{ time, days: ALL_WEEKDAYS }],
@@ -78,7 +75,10 @@ describe("schedule", () => {
   });
 
   it("sends only on the weekdays of the reminder's time zone", async () => {
-    await register({ timeZone: "Asia/Tokyo", reminders: [{ time: "08:00", days: 0b10 }] });
+    await registerInstallation({
+      timeZone: "Asia/Tokyo",
+      reminders: [{ time: "08:00", days: 0b10 }],
+    });
     const startAt = Date.parse("2027-02-01T23:00:00Z");
 
     const sendTimes = await collectSendTimes(startAt, startAt + 13 * DAY_MS, DAY_MS);
@@ -87,7 +87,7 @@ describe("schedule", () => {
   });
 
   it("sends one push when two runs are concurrent", async () => {
-    await register();
+    await registerInstallation();
 
     await Promise.all([runScheduler(DUE_AT), runScheduler(DUE_AT + 1)]);
 
@@ -98,7 +98,7 @@ describe("schedule", () => {
     [HOUR_MS, 1],
     [HOUR_MS + 1, 0],
   ])("with a delay of %i ms sends %i pushes", async (delayMs, pushCount) => {
-    await register();
+    await registerInstallation();
 
     await runScheduler(DUE_AT + delayMs);
 
@@ -106,7 +106,7 @@ describe("schedule", () => {
   });
 
   it("sends today's reminder after yesterday's was missed", async () => {
-    await register();
+    await registerInstallation();
 
     await runScheduler(DUE_AT + DAY_MS);
 
@@ -114,8 +114,8 @@ describe("schedule", () => {
   });
 
   it("keeps a due reminder when the installation registers again before the run", async () => {
-    await register();
-    await register({ now: DUE_AT + 1 });
+    await registerInstallation();
+    await registerInstallation({ now: DUE_AT + 1 });
 
     await runScheduler(DUE_AT + 2);
 
@@ -123,9 +123,9 @@ describe("schedule", () => {
   });
 
   it("does not resend when a registration that started before the run commits after it", async () => {
-    await register();
+    await registerInstallation();
     await runScheduler(DUE_AT);
-    await register({ now: DUE_AT - 1 });
+    await registerInstallation({ now: DUE_AT - 1 });
 
     await runScheduler(DUE_AT + MINUTE_MS);
 
@@ -133,9 +133,12 @@ describe("schedule", () => {
   });
 
   it("reads only the installations that are due", async () => {
-    await register();
-    await register({ installationId: "later", reminders: [{ time: "08:01", days: ALL_WEEKDAYS }] });
-    await register({ installationId: "unscheduled", reminders: [] });
+    await registerInstallation();
+    await registerInstallation({
+      installationId: "later",
+      reminders: [{ time: "08:01", days: ALL_WEEKDAYS }],
+    });
+    await registerInstallation({ installationId: "unscheduled", reminders: [] });
     const spies = [jest.spyOn(Query.prototype, "get"), jest.spyOn(Transaction.prototype, "get")];
 
     await runScheduler(DUE_AT);
@@ -152,7 +155,7 @@ describe("schedule", () => {
 
 describe("content", () => {
   it("sends the id and title of the thought and no other part of it", async () => {
-    const { token } = await register();
+    const { token } = await registerInstallation();
 
     await runScheduler(DUE_AT);
 
@@ -167,7 +170,7 @@ describe("content", () => {
   });
 
   it("repeats a thought only after every published one was sent", async () => {
-    await register();
+    await registerInstallation();
 
     await collectSendTimes(DUE_AT, DUE_AT + 3 * DAY_MS, DAY_MS);
 
@@ -175,9 +178,9 @@ describe("content", () => {
   });
 
   it("sends a backdated thought before it repeats another", async () => {
-    await register();
+    await registerInstallation();
     await collectSendTimes(DUE_AT, DUE_AT + DAY_MS, DAY_MS);
-    await publishItems("thoughts", [buildPublishedThought({ id: "backdated", publishedAt: 1 })]);
+    await writeDocuments("thoughts", [buildPublishedThought({ id: "backdated", publishedAt: 1 })]);
 
     await runScheduler(DUE_AT + 2 * DAY_MS);
 
@@ -185,11 +188,11 @@ describe("content", () => {
   });
 
   it("does not repeat a thought after the subscriber's uid changes", async () => {
-    const { token } = await register();
+    const { token } = await registerInstallation();
     await runScheduler(DUE_AT);
     const purchase = { store: "apple", purchaseId: "purchase", subscription: buildSubscription() };
     await grantPurchase({ uid: "anonymous", isAnonymous: true }, purchase, DUE_AT + HOUR_MS);
-    await register({ uid: "anonymous", now: DUE_AT + HOUR_MS, token });
+    await registerInstallation({ uid: "anonymous", now: DUE_AT + HOUR_MS, token });
 
     await runScheduler(DUE_AT + DAY_MS);
 
@@ -197,8 +200,8 @@ describe("content", () => {
   });
 
   it("sends the same thought to two installations of a user", async () => {
-    await register();
-    await register({ installationId: "tablet" });
+    await registerInstallation();
+    await registerInstallation({ installationId: "tablet" });
 
     await runScheduler(DUE_AT);
 
@@ -208,15 +211,15 @@ describe("content", () => {
 
 describe("recipients", () => {
   it("sends nothing to a free user", async () => {
-    await register({ uid: "free" });
+    await registerInstallation({ uid: "free" });
 
     await runScheduler(DUE_AT);
 
     expect(send).not.toHaveBeenCalled();
   });
 
-  it.each(["expired", "refunded"])("sends nothing if the store answers %s", async (lapseReason) => {
-    await register();
+  it.each(["expired", "refunded"])("sends nothing if the store returns %s", async (lapseReason) => {
+    await registerInstallation();
     verifier.fetchSubscription.mockResolvedValue(buildSubscription({ lapseReason }));
 
     await runScheduler(DUE_AT);
@@ -225,7 +228,7 @@ describe("recipients", () => {
   });
 
   it("sends nothing to an account whose deletion has started", async () => {
-    await register();
+    await registerInstallation();
     await firestore.doc(`deletionMarkers/${UID}`).set({ completedAt: null });
 
     await runScheduler(DUE_AT);
@@ -234,7 +237,7 @@ describe("recipients", () => {
   });
 
   it("deletes the installation of an invalid token", async () => {
-    await register();
+    await registerInstallation();
     send.mockResolvedValue("invalid_token");
 
     await runScheduler(DUE_AT);
@@ -243,9 +246,9 @@ describe("recipients", () => {
   });
 
   it("keeps an installation that registered a new token during the send", async () => {
-    await register();
+    await registerInstallation();
     send.mockImplementation(async () => {
-      await register({ now: DUE_AT });
+      await registerInstallation({ now: DUE_AT });
       return "invalid_token";
     });
 

@@ -12,18 +12,18 @@ import { buildPushedEntries, buildPushedEntry, buildPushRequest } from "test/syn
 const PULL_REQUEST = { lastPulledAt: null };
 const PUSH_REQUEST = buildPushRequest([buildPushedEntry()]);
 
-function push({ functions, uid }, rows, installationId = undefined) {
+function callSyncPush({ functions, uid }, rows, installationId = undefined) {
   const request = { ...buildPushRequest(rows, installationId), expectedUid: uid };
   return createFirebaseBackendClient(functions).call("syncPush", request);
 }
 
-function pull({ functions, uid }) {
+function callSyncPull({ functions, uid }) {
   const request = { ...PULL_REQUEST, expectedUid: uid };
   return createFirebaseBackendClient(functions).call("syncPull", request);
 }
 
 async function pullBodies(client) {
-  const { rows } = await pull(client);
+  const { rows } = await callSyncPull(client);
   return rows.map(({ row }) => row.body);
 }
 
@@ -32,13 +32,13 @@ describe.each([
   ["syncPull", (expectedUid) => ({ ...PULL_REQUEST, expectedUid })],
   ["deleteAccount", () => ({ appleAuthorizationCode: null })],
 ])("%s", (name, buildRequest) => {
-  it("refuses a call without a token", async () => {
+  it("rejects a call without a token", async () => {
     const response = createSignedOutClient().call(name, buildRequest("uid"));
 
     await expect(response).rejects.toHaveProperty("code", "functions/unauthenticated");
   });
 
-  it("refuses an anonymous token", async () => {
+  it("rejects an anonymous token", async () => {
     const client = await createAnonymousClient();
 
     const response = client.call(name, buildRequest(client.uid));
@@ -46,9 +46,9 @@ describe.each([
     await expect(response).rejects.toHaveProperty("code", "functions/permission-denied");
   });
 
-  it("refuses another user's uid in the payload and leaves that user's rows", async () => {
+  it("rejects another user's uid in the payload and leaves that user's rows", async () => {
     const [client, owner] = [await createSignedInClient(), await createSignedInClient()];
-    await push(owner, [buildPushedEntry({ body: "owner" })]);
+    await callSyncPush(owner, [buildPushedEntry({ body: "owner" })]);
 
     const response = client.call(name, { ...buildRequest(client.uid), uid: owner.uid });
 
@@ -61,7 +61,7 @@ describe.each([
   ["syncPush", PUSH_REQUEST],
   ["syncPull", PULL_REQUEST],
 ])("the account check of %s", (name, request) => {
-  it("refuses a request without expectedUid", async () => {
+  it("rejects a request without expectedUid", async () => {
     const client = await createSignedInClient();
 
     const response = client.call(name, request);
@@ -69,7 +69,7 @@ describe.each([
     await expect(response).rejects.toHaveProperty("code", "functions/invalid-argument");
   });
 
-  it("refuses another user's uid as expectedUid", async () => {
+  it("rejects another user's uid as expectedUid", async () => {
     const [client, owner] = [await createSignedInClient(), await createSignedInClient()];
 
     const response = client.call(name, { ...request, expectedUid: owner.uid });
@@ -77,7 +77,7 @@ describe.each([
     await expect(response).rejects.toHaveProperty("code", "functions/permission-denied");
   });
 
-  it("refuses a deleted user's unexpired token and writes nothing", async () => {
+  it("rejects a deleted user's unexpired token and writes nothing", async () => {
     const client = await createSignedInClient();
     await client.call("deleteAccount", { appleAuthorizationCode: null });
 
@@ -97,7 +97,7 @@ describe.each([
 ])("a row of %s", (table, row) => {
   async function createOwner() {
     const owner = await createSignedInClient();
-    await push(owner, [{ table, row, unconfirmedEdits: [] }]);
+    await callSyncPush(owner, [{ table, row, unconfirmedEdits: [] }]);
     return owner;
   }
 
@@ -105,7 +105,7 @@ describe.each([
     await createOwner();
     const otherUser = await createSignedInClient();
 
-    const { rows } = await pull(otherUser);
+    const { rows } = await callSyncPull(otherUser);
 
     expect(rows).toEqual([]);
   });
@@ -114,9 +114,11 @@ describe.each([
     const owner = await createOwner();
     const deletedRow = { ...row, deleted: true, serverVersion: 1, updatedAt: row.updatedAt + 1 };
 
-    await push(await createSignedInClient(), [{ table, row: deletedRow, unconfirmedEdits: [] }]);
+    await callSyncPush(await createSignedInClient(), [
+      { table, row: deletedRow, unconfirmedEdits: [] },
+    ]);
 
-    const { rows } = await pull(owner);
+    const { rows } = await callSyncPull(owner);
     expect(rows).toEqual([{ table, id: "row", row: { ...row, dirty: false, serverVersion: 1 } }]);
   });
 });
@@ -126,9 +128,9 @@ describe("pushing and pulling", () => {
     const phone = await createSignedInClient();
     const tablet = await createSignedInClient(phone.email);
     const { table, row } = buildPushedEntry();
-    await push(phone, [buildPushedEntry()]);
+    await callSyncPush(phone, [buildPushedEntry()]);
 
-    const { rows } = await pull(tablet);
+    const { rows } = await callSyncPull(tablet);
 
     expect(rows).toEqual([{ table, id: row.id, row: { ...row, dirty: false, serverVersion: 1 } }]);
   });
@@ -136,8 +138,8 @@ describe("pushing and pulling", () => {
   it("separates the rows of two users that have the same id", async () => {
     const [first, second] = [await createSignedInClient(), await createSignedInClient()];
 
-    await push(first, [buildPushedEntry({ body: "first" })]);
-    await push(second, [buildPushedEntry({ body: "second" })]);
+    await callSyncPush(first, [buildPushedEntry({ body: "first" })]);
+    await callSyncPush(second, [buildPushedEntry({ body: "second" })]);
 
     expect([await pullBodies(first), await pullBodies(second)]).toEqual([["first"], ["second"]]);
   });
@@ -146,7 +148,7 @@ describe("pushing and pulling", () => {
     const client = await createSignedInClient();
     const body = `a\0b${"🙏".slice(0, 1)}`;
 
-    await push(client, [buildPushedEntry({ body })]);
+    await callSyncPush(client, [buildPushedEntry({ body })]);
 
     expect(await pullBodies(client)).toEqual([body]);
   });
@@ -155,7 +157,7 @@ describe("pushing and pulling", () => {
     const client = await createSignedInClient();
 
     await Promise.all(
-      ["a", "b"].map((name) => push(client, [buildPushedEntry({ body: name })], name)),
+      ["a", "b"].map((name) => callSyncPush(client, [buildPushedEntry({ body: name })], name)),
     );
 
     const bodies = await pullBodies(client);
@@ -164,9 +166,9 @@ describe("pushing and pulling", () => {
 
   it("recognizes a repeated push of a stored row", async () => {
     const client = await createSignedInClient();
-    const expectedResponse = await push(client, [buildPushedEntry()]);
+    const expectedResponse = await callSyncPush(client, [buildPushedEntry()]);
 
-    expect(await push(client, [buildPushedEntry()])).toEqual(expectedResponse);
+    expect(await callSyncPush(client, [buildPushedEntry()])).toEqual(expectedResponse);
   });
 
   it.each([
@@ -177,11 +179,11 @@ describe("pushing and pulling", () => {
     ["an unknown table", { ...buildPushedEntry(), table: "entitlements" }],
     ["an empty body", buildPushedEntry({ body: "" })],
     ["no fields", null],
-  ])("refuses only the row with %s", async (_, invalidRow) => {
+  ])("rejects only the row with %s", async (_, invalidRow) => {
     const client = await createSignedInClient();
     const [first, last] = buildPushedEntries(2, { body: "valid" });
 
-    const { results } = await push(client, [first, invalidRow, last]);
+    const { results } = await callSyncPush(client, [first, invalidRow, last]);
 
     expect(results.map(({ status }) => status)).toEqual(["accepted", "invalid", "accepted"]);
     expect(await pullBodies(client)).toEqual(["valid", "valid"]);
@@ -190,10 +192,10 @@ describe("pushing and pulling", () => {
   it.each([
     ["rows", buildPushedEntries(MAX_BATCH_ROW_COUNT + 1)],
     ["bytes", buildPushedEntries(100, { body: "a".repeat(10_000) })],
-  ])("refuses a batch with too many %s", async (_, rows) => {
+  ])("rejects a batch with too many %s", async (_, rows) => {
     const client = await createSignedInClient();
 
-    await expect(push(client, rows)).rejects.toHaveProperty("code", "invalid-request");
+    await expect(callSyncPush(client, rows)).rejects.toHaveProperty("code", "invalid-request");
     expect(await pullBodies(client)).toEqual([]);
   });
 });

@@ -1,12 +1,13 @@
 import { DAY_MS, HOUR_MS } from "contracts/timeZones";
+import { waitUntil } from "dev/waitUntil";
 import { purgeDeletedRows } from "functions/src/sync/purgeDeletedRows";
 import { deleteAccount } from "src/redux/account/deleteAccount";
 import { signOut } from "src/redux/account/signOut";
 import { mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
-import "test/emulator/support/admin";
-import { createSignedOutClient, createUniqueEmail } from "test/emulator/support/clients";
-import { waitUntil } from "test/emulator/support/waitUntil";
+import { createUniqueEmail } from "test/createUniqueEmail";
+import { createSignedOutClient } from "test/emulator/support/clients";
 import { createEmulatorDevice } from "test/sync/createEmulatorDevice";
+import "test/emulator/support/admin";
 
 let email;
 let phone;
@@ -120,7 +121,7 @@ describe("two devices that share an entry", () => {
     expect([phone.getBodies(), tablet.getBodies()]).toEqual([["edited"], ["edited"]]);
   });
 
-  it("resurrect nothing after one was offline for 60 days", async () => {
+  it("restore no deleted entry after one was offline for 60 days", async () => {
     await phone.deleteEntry("entry");
     await phone.sync();
     await purgeDeletedRows(Date.now() + 60 * DAY_MS);
@@ -185,7 +186,7 @@ describe("two devices that share an entry", () => {
     expect(await readAccountBodies(otherEmail)).toEqual(["original"]);
   });
 
-  it("upload no row with the token of an account that signs in as a push leaves", async () => {
+  it("upload no row with the token of an account that signs in before a push is sent", async () => {
     const otherEmail = createUniqueEmail();
     await phone.editEntry("entry", "private");
     phone.backend.interceptNext("syncPush", async (send) => {

@@ -6,12 +6,12 @@ import {
   createSignedInClient,
   createSignedOutClient,
 } from "test/emulator/support/clients";
-import { buildPurchase } from "test/emulator/support/premiumFixtures";
+import { buildPurchase } from "test/emulator/support/purchases";
 
-async function createPurchase(storeAnswer, overrides) {
+async function createPurchase(storeResponse, overrides) {
   const purchase = buildPurchase(overrides);
   const { purchaseToken } = purchase;
-  await createSignedOutClient().call("setFakeSubscription", { purchaseToken, ...storeAnswer });
+  await createSignedOutClient().call("setFakeSubscription", { purchaseToken, ...storeResponse });
   return purchase;
 }
 

@@ -1,3 +1,4 @@
+import { createEmulatorIdToken } from "dev/authEmulator";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
 import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { createInterceptingClient } from "test/sync/createInterceptingClient";
@@ -10,11 +11,7 @@ export async function createEmulatorDevice({ auth, functions }) {
   const device = await createSyncDevice({ authClient, backendClient: backend });
   return Object.assign(device, {
     backend,
-    // The Auth emulator accepts unsigned JSON as a Google ID token.
     signIn: (email) =>
-      authClient.signIn({
-        provider: "google",
-        idToken: JSON.stringify({ sub: email, email, email_verified: true }),
-      }),
+      authClient.signIn({ provider: "google", idToken: createEmulatorIdToken(email) }),
   });
 }

@@ -19,7 +19,9 @@ export function createInMemoryRowStore() {
   };
 
   function getRecords() {
-    return [...recordsByKey.values()].sort((a, b) => a.serverUpdatedAt - b.serverUpdatedAt);
+    return [...recordsByKey.values()].sort(
+      (first, second) => first.serverUpdatedAt - second.serverUpdatedAt,
+    );
   }
 
   return {

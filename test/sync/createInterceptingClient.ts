@@ -9,7 +9,7 @@ export function createInterceptingClient(backendClient) {
     /** Handles each call that `interceptNext` has not claimed. `send` performs the real call. */
     interceptor: (send) => send(),
     interceptNext: (name, interceptor) => nextInterceptors.set(name, interceptor),
-    /** Runs `action` after the server has answered, and before the device has the response. */
+    /** Runs `action` after the server has responded, and before the device receives the response. */
     runBeforeNextResponse: (name, action) =>
       client.interceptNext(name, async (send) => {
         const response = await send();

@@ -16,7 +16,7 @@ function pickItem(items, index) {
   return items[index % items.length];
 }
 
-/** Holds every request and response until a step delivers or drops it. */
+/** Queues every request and response until a step delivers or drops it. */
 function createNetwork(devices) {
   const messages = [];
   for (const { backend } of devices) {
@@ -121,8 +121,8 @@ function sortById(rows) {
 }
 
 /**
- * Runs `steps` on three devices that share one entry, then repairs the network and syncs them.
- * `expectedTexts` are the saved texts that no user replaced or deleted while seeing them.
+ * Runs `steps` on three devices that share one entry, then removes the faults and syncs them.
+ * `expectedTexts` are the saved texts that no device has edited or deleted.
  */
 export async function simulateDevices(steps) {
   const server = createInMemoryServer();

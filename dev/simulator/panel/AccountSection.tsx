@@ -14,15 +14,15 @@ import { useObservableState } from "dev/simulator/useObservableState";
 export function AccountSection({ phone }: SectionProps): ReactElement {
   const { email: selectedLogin } = useObservableState(phone.identityProviders.state);
   const [linksByEmail, setLinksByEmail] = useState(new Map<string, string>());
-  const [inboxStatus, setInboxStatus] = useState("Sign-in links arrive here, not by email.");
+  const [statusText, setStatusText] = useState("Sign-in links arrive here, not by email.");
 
-  async function checkInbox(): Promise<void> {
+  async function loadSignInLinks(): Promise<void> {
     try {
       const links = await fetchSignInLinks();
       setLinksByEmail(links);
-      setInboxStatus(`Unused sign-in links: ${links.size}`);
+      setStatusText(`Unused sign-in links: ${links.size}`);
     } catch {
-      setInboxStatus("The Auth emulator is not running.");
+      setStatusText("The Auth emulator is not running.");
     }
   }
 
@@ -42,8 +42,8 @@ export function AccountSection({ phone }: SectionProps): ReactElement {
           onPress={() => phone.identityProviders.state.set({ email })}
         />
       ))}
-      <PanelText>{inboxStatus}</PanelText>
-      <PanelButton title="Check inbox" onPress={() => void checkInbox()} />
+      <PanelText>{statusText}</PanelText>
+      <PanelButton title="Check inbox" onPress={() => void loadSignInLinks()} />
       {[...linksByEmail].map(([email, link]) => (
         <PanelButton key={email} title={`Open link for ${email}`} onPress={() => openLink(link)} />
       ))}

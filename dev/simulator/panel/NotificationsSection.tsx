@@ -1,7 +1,8 @@
 import type { ReactElement } from "react";
 
-import { getLocalDate, getUtcOffsetMs } from "contracts/timeZones";
+import { getLocalDate } from "contracts/timeZones";
 import { DOORPOST } from "dev/fakes/fakeAppLifecycle";
+import { formatLocalTime } from "dev/simulator/formatLocalTime";
 import {
   PanelButton,
   PanelSection,
@@ -20,7 +21,7 @@ function describeNotification(
   timeZone: string,
 ): string {
   const date = formatDate(getLocalDate(fireAt, timeZone), "ddd MMM D");
-  const time = new Date(fireAt + getUtcOffsetMs(fireAt, timeZone)).toISOString().slice(11, 16);
+  const time = formatLocalTime(fireAt, timeZone);
   return `${date} ${time} · ${type} · ${repeat === "none" ? "once" : repeat}`;
 }
 

@@ -15,10 +15,10 @@ export function PermissionsSection({ phone }: SectionProps): ReactElement {
   const { hasPasscode } = useObservableState(ownerPrivacy.state);
 
   /** On a phone these change while Doorpost is in the background, and it reads them on return. */
-  function changeInBackground(change: () => void): void {
+  function runInBackground(action: () => void): void {
     const { foregroundApp } = appLifecycle.state.get();
     appLifecycle.showApp(LAUNCHER);
-    change();
+    action();
     appLifecycle.showApp(foregroundApp);
   }
 
@@ -26,7 +26,7 @@ export function PermissionsSection({ phone }: SectionProps): ReactElement {
     ...PLATFORM_PERMISSIONS[platform].map((permission) => ({
       label: PERMISSION_NAMES[permission],
       isOn: permissions[permission] === "granted",
-      change: (isOn: boolean) =>
+      setValue: (isOn: boolean) =>
         gateGuard.state.set({
           permissions: { ...permissions, [permission]: isOn ? "granted" : "denied" },
         }),
@@ -34,35 +34,35 @@ export function PermissionsSection({ phone }: SectionProps): ReactElement {
     {
       label: "Notifications",
       isOn: notificationState === "granted",
-      change: (isOn: boolean) =>
+      setValue: (isOn: boolean) =>
         notificationPermission.state.set({ permission: isOn ? "granted" : "denied" }),
     },
     {
       label: "Passcode",
       isOn: hasPasscode,
-      change: (isOn: boolean) => ownerPrivacy.state.set({ hasPasscode: isOn }),
+      setValue: (isOn: boolean) => ownerPrivacy.state.set({ hasPasscode: isOn }),
     },
     {
       label: "The system blocks the gate",
       isOn: isStopped,
-      change: (isOn: boolean) => gateGuard.state.set({ isStopped: isOn }),
+      setValue: (isOn: boolean) => gateGuard.state.set({ isStopped: isOn }),
     },
     {
       label: "Battery saver paused it",
       isOn: lastInterruptedAt !== null,
-      change: (isOn: boolean) =>
+      setValue: (isOn: boolean) =>
         gateGuard.state.set({ lastInterruptedAt: isOn ? clock.now() : null }),
     },
   ];
 
   return (
     <PanelSection title="Permissions">
-      {switches.map(({ label, isOn, change }) => (
+      {switches.map(({ label, isOn, setValue }) => (
         <PanelSwitch
           key={label}
           label={label}
           isOn={isOn}
-          onChange={(isNowOn) => changeInBackground(() => change(isNowOn))}
+          onChange={(isNowOn) => runInBackground(() => setValue(isNowOn))}
         />
       ))}
     </PanelSection>

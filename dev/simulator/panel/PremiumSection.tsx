@@ -24,7 +24,7 @@ export function PremiumSection({ phone }: SectionProps): ReactElement {
   const { storeBilling, functions, logger } = phone;
   const store = useObservableState(storeBilling.state);
 
-  /** Gives the emulator's store the same answer as the phone's, then notifies the app. */
+  /** Copies the phone's subscription to the emulator's fake store, then notifies the app. */
   function publishSubscription(): void {
     const { transaction, subscription, isReachable } = storeBilling.state.get();
     if (transaction) {
@@ -32,10 +32,8 @@ export function PremiumSection({ phone }: SectionProps): ReactElement {
         ...(isReachable ? subscription : { status: "unreachable" }),
         purchaseToken: transaction.purchase.purchaseToken,
       };
-      void httpsCallable(
-        functions,
-        "setFakeSubscription",
-      )(request).then(
+      const setFakeSubscription = httpsCallable(functions, "setFakeSubscription");
+      void setFakeSubscription(request).then(
         () => storeBilling.emitTransaction(),
         (error: unknown) => logger.logError(error),
       );
@@ -50,7 +48,7 @@ export function PremiumSection({ phone }: SectionProps): ReactElement {
     publishSubscription();
   }
 
-  const isCurrent = ({ status, willRenew }: FakeSubscriptionStatus): boolean =>
+  const isCurrentSubscription = ({ status, willRenew }: FakeSubscriptionStatus): boolean =>
     store.transaction !== null &&
     !store.subscription.expiresAt &&
     status === store.subscription.status &&
@@ -62,7 +60,7 @@ export function PremiumSection({ phone }: SectionProps): ReactElement {
         <PanelButton
           key={title}
           title={title}
-          isSelected={isCurrent(subscription)}
+          isSelected={isCurrentSubscription(subscription)}
           onPress={() => setSubscription(subscription)}
         />
       ))}

@@ -30,7 +30,7 @@ export function SampleDataSection({ phone }: SectionProps): ReactElement {
         <PanelText>Loading…</PanelText>
       ) : (
         <>
-          <PanelButton title="Load a few weeks" onPress={() => void loadSampleData("fewWeeks")} />
+          <PanelButton title="Load a few weeks" onPress={() => void loadSampleData("threeWeeks")} />
           <PanelButton title="Load ten years" onPress={() => void loadSampleData("tenYears")} />
         </>
       )}

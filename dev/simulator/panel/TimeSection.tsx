@@ -25,12 +25,12 @@ const TIME_ZONES = {
 
 export function TimeSection({ phone: { clock } }: SectionProps): ReactElement {
   const { timeZone, uses24HourClock } = useObservableState(clock.state);
-  const localTime = useSimulatedTime(clock);
+  const { date, time } = useSimulatedTime(clock);
 
   return (
     <PanelSection title="Time">
       <PanelText>
-        {localTime.replace("T", " ")} · {timeZone}
+        {date} {time} · {timeZone}
       </PanelText>
       {Object.entries(SKIP_DURATIONS).map(([title, durationMs]) => (
         <PanelButton key={title} title={title} onPress={() => clock.skipTime(durationMs)} />

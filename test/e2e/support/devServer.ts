@@ -1,12 +1,15 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
-import { setTimeout as delay } from "node:timers/promises";
+
+import { EMULATOR_PROJECT_ID, EMULATORS } from "dev/emulatorConfig";
+import { waitUntil } from "dev/waitUntil";
 
 export const APP_URL = "http://localhost:8081";
 
 const START_TIMEOUT_MS = 240_000;
 const POLL_INTERVAL_MS = 1000;
-const LIST_THOUGHTS_URL = "http://127.0.0.1:5001/demo-doorpost/us-central1/listThoughts";
+const FUNCTIONS_ORIGIN = `http://${EMULATORS.functions.host}:${EMULATORS.functions.port}`;
+const LIST_THOUGHTS_URL = `${FUNCTIONS_ORIGIN}/${EMULATOR_PROJECT_ID}/us-central1/listThoughts`;
 
 async function isAppServed() {
   const response = await fetch(APP_URL).catch(() => null);
@@ -22,6 +25,10 @@ async function isBackendReady() {
   }).catch(() => null);
   const body = response?.ok ? await response.json() : null;
   return body?.result.thoughts.length > 0;
+}
+
+async function isDevServerReady() {
+  return (await isAppServed()) && (await isBackendReady());
 }
 
 /** Runs `npm run dev` unless it is already running. Resolves with a function that stops it. */
@@ -42,13 +49,14 @@ export async function startDevServer() {
     await exited;
   }
 
-  const deadline = Date.now() + START_TIMEOUT_MS;
-  while (!((await isAppServed()) && (await isBackendReady()))) {
-    if (Date.now() > deadline) {
-      await stopDevServer();
-      throw new Error(`npm run dev was not ready within ${START_TIMEOUT_MS} ms`);
-    }
-    await delay(POLL_INTERVAL_MS);
+  try {
+    await waitUntil(isDevServerReady, {
+      timeoutMs: START_TIMEOUT_MS,
+      intervalMs: POLL_INTERVAL_MS,
+    });
+  } catch (error) {
+    await stopDevServer();
+    throw error;
   }
   return stopDevServer;
 }

@@ -1,6 +1,6 @@
 import type { Simulator } from "test/e2e/support/browser";
 
-/** Goes through onboarding on Android, allows everything and guards `labels`. Ends on Home. */
+/** Completes onboarding on Android, grants every permission and guards `labels`. Ends on Home. */
 export async function guardApps({ tap }: Simulator, labels = ["Instagram"]) {
   await tap("Continue");
   await tap("Allow usage access");

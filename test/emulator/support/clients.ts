@@ -10,7 +10,9 @@ import {
 import { getFunctions, httpsCallable } from "firebase/functions";
 
 import { createEmulatorIdToken } from "dev/authEmulator";
-import { connectToEmulators, emulatorFirebaseOptions } from "dev/connectToEmulators";
+import { connectToEmulators } from "dev/connectToEmulators";
+import { emulatorFirebaseOptions } from "dev/emulatorConfig";
+import { createUniqueEmail } from "test/createUniqueEmail";
 
 afterAll(() => Promise.all(getApps().map((app) => deleteApp(app))));
 
@@ -26,10 +28,6 @@ export function createSignedOutClient() {
     return data;
   }
   return { auth, functions, call };
-}
-
-export function createUniqueEmail() {
-  return `${randomUUID()}@example.com`;
 }
 
 /** Signs in to a new account, or to the existing account of `email`. */
