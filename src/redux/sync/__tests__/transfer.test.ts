@@ -89,6 +89,19 @@ describe("a sync", () => {
     expect(device.backend.countCalls("syncPull")).toBe(2);
   });
 
+  it("does not overwrite a dirty row with a pulled one", async () => {
+    await device.saveEntry("a", "original");
+    await device.sync();
+    const otherDevice = await createSyncedDevice();
+    await otherDevice.editEntry("a", "remote");
+    await otherDevice.sync();
+    device.backend.runBeforeNextResponse("syncPull", () => device.editEntry("a", "local"));
+
+    await device.sync();
+
+    expect(device.getEntries()).toMatchObject([{ body: "local", dirty: true, serverVersion: 1 }]);
+  });
+
   it("pulls a page again if storing it failed", async () => {
     await device.saveEntry("a", "A");
     await device.sync();
