@@ -1,6 +1,6 @@
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
-export interface BufferedEvent<Value> {
+interface BufferedEvent<Value> {
   emit: (value: Value) => void;
   subscribe: (listener: (value: Value) => void) => Unsubscribe;
 }
@@ -23,7 +23,9 @@ export function createBufferedEvent<Value>(): BufferedEvent<Value> {
         listener(value);
       }
       return () => {
-        currentListener = null;
+        if (currentListener === listener) {
+          currentListener = null;
+        }
       };
     },
   };
