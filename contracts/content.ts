@@ -29,7 +29,7 @@ export type PrayerMinutes = (typeof PRAYER_MINUTES)[number];
 
 const passageTextSchema = createTextSchema(1, 1000);
 
-export const prayerStepSchema = v.strictObject({
+const prayerStepSchema = v.strictObject({
   text: createTextSchema(1, 500),
   seconds: createIntegerSchema(5, 1200),
   scripture: v.optional(

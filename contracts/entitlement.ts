@@ -1,9 +1,10 @@
 import * as v from "valibot";
+
 import { timestampSchema } from "contracts/fields";
 import { productIdSchema, storePurchaseSchema } from "contracts/storeProducts";
 import { DAY_MS } from "contracts/timeZones";
 
-export const STORE_UNREACHABLE_GRACE_MS = 3 * DAY_MS;
+const STORE_UNREACHABLE_GRACE_MS = 3 * DAY_MS;
 
 /** `suspended`: the renewal payment failed or the user paused the subscription. It can resume. */
 export const LAPSE_REASONS = ["expired", "refunded", "suspended"] as const;

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import { compareStrings } from "contracts/compareStrings";
 import {
   type LockedThought,
@@ -71,7 +72,7 @@ export const getThoughtResponseSchema = v.variant("status", [
 const { id, title, focus, minutes } = prayerSessionSchema.entries;
 
 /** The fields of a premium prayer session that a caller without premium receives. */
-export const lockedPrayerSessionSchema = v.strictObject({ id, title, focus, minutes });
+const lockedPrayerSessionSchema = v.strictObject({ id, title, focus, minutes });
 export type LockedPrayerSession = v.InferOutput<typeof lockedPrayerSessionSchema>;
 
 export const listPrayerSessionsRequestSchema = v.strictObject({

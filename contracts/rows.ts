@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import { PRAYER_FOCUSES, thoughtSchema } from "contracts/content";
 import {
   calendarDateSchema,
@@ -11,8 +12,8 @@ import {
 } from "contracts/fields";
 
 export const JOURNAL_KINDS = ["reflection", "answered_prayer", "prayer_note"] as const;
-export const GATE_OUTCOMES = ["continued", "put_down", "dismissed"] as const;
-export const REMINDER_TYPES = ["prayer", "verse", "thought"] as const;
+const GATE_OUTCOMES = ["continued", "put_down", "dismissed"] as const;
+const REMINDER_TYPES = ["prayer", "verse", "thought"] as const;
 export type JournalKind = (typeof JOURNAL_KINDS)[number];
 export type GateOutcome = (typeof GATE_OUTCOMES)[number];
 export type ReminderType = (typeof REMINDER_TYPES)[number];

@@ -4,7 +4,7 @@ import { createFakeBackendClient } from "dev/fakes/fakeBackendClient";
 import { fakeComponents } from "dev/fakes/fakeComponents";
 import { createFakeFiles } from "dev/fakes/fakeFiles";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
-import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsSlice";
+import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsThunks";
 import { createDatabase } from "src/services/database/Database";
 import { TEST_INSTALLATION_ID } from "test/builders";
 import { createHeadlessPhone } from "test/headlessPhone";

@@ -1,6 +1,7 @@
 import { initializeApp } from "firebase/app";
 import { browserLocalPersistence, initializeAuth } from "firebase/auth";
 import { type Functions, getFunctions } from "firebase/functions";
+
 import { createEmulatorIdToken } from "dev/authEmulator";
 import { browserFiles } from "dev/browser/browserFiles";
 import { createBrowserStorage } from "dev/browser/browserStorage";

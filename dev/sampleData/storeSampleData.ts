@@ -1,7 +1,7 @@
 import { type Row, TABLE_NAMES, type TableName } from "contracts/rows";
 import type { SampleData } from "dev/sampleData/generateSampleData";
 import { DEFAULT_SETTINGS } from "src/domain/settings";
-import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsSlice";
+import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsThunks";
 import { createDatabase } from "src/services/database/Database";
 import type { Services } from "src/services/Services";
 

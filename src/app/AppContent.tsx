@@ -1,9 +1,9 @@
-import { SheetProvider } from "src/components/Sheet/SheetProvider";
 import { NavigationContainer } from "@react-navigation/native";
 import { type ReactElement, useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { ErrorBoundary } from "src/components/ErrorBoundary/ErrorBoundary";
+import { SheetProvider } from "src/components/Sheet/SheetProvider";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { IsBelowGateContext } from "src/hooks/useBackHandler";
 import { RootNavigator } from "src/navigation/RootNavigator";

@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from "@reduxjs/toolkit";
+
 import { invalidValueFound } from "src/redux/launch/launchSlice";
 import { rootReducer, type RootState } from "src/redux/rootReducer";
 import { applyRowChanges } from "src/redux/rows/loadRows";

@@ -1,8 +1,8 @@
 import { type AppStore, createAppStore } from "src/app/createAppStore";
-import { startListeners } from "src/app/listeners";
+import { startListeners } from "src/app/startListeners";
 import { launchApp } from "src/redux/launch/launchApp";
 import { selectIsLaunched } from "src/redux/launch/launchSlice";
-import { refillReminders } from "src/redux/reminders/reminderThunks";
+import { extendReminderPlan } from "src/redux/reminders/reminderThunks";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { Services } from "src/services/Services";
 import type { Unsubscribe } from "src/services/Unsubscribe";
@@ -34,7 +34,7 @@ export function startApp(services: Services): AppRuntime {
     }
   }
 
-  services.reminderScheduler.setDeliveryHandler(() => runInBackground(refillReminders()));
+  services.reminderScheduler.setDeliveryHandler(() => runInBackground(extendReminderPlan()));
 
   return { services, store, stopListeners, runInBackground };
 }

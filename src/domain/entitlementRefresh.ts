@@ -3,7 +3,7 @@ import { MINUTE_MS } from "contracts/timeZones";
 import type { StoreTransaction } from "src/services/storeBilling/StoreBilling";
 
 /** The Gate foregrounds the app many times a day, and each verification is a store request. */
-export const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
+const REFRESH_INTERVAL_MS = 15 * MINUTE_MS;
 
 export type RefreshStatus =
   | "succeeded"
@@ -14,7 +14,7 @@ export type RefreshStatus =
   /** The store denied a purchase of this device. */
   | "rejected";
 
-export interface RefreshInput {
+interface RefreshInput {
   uid: string | null;
   transactions: StoreTransaction[];
   now: number;

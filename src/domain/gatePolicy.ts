@@ -17,7 +17,7 @@ export type GateWait =
   | { reason: "standard" | "quietHours"; waitSeconds: number }
   | { reason: "recentContinues"; waitSeconds: number; continueCount: number };
 
-export interface GateWaitInput {
+interface GateWaitInput {
   baseWaitSeconds: number;
   /** 0 if the increasing wait is off. */
   waitIncrementSeconds: number;

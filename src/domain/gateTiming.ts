@@ -9,7 +9,7 @@ import {
 } from "contracts/rows";
 
 export type GateTiming = Pick<GuardedApp, "waitSeconds" | "unlockWindowMin">;
-export type GateTimingErrors = Partial<Record<keyof GateTiming, string>>;
+type GateTimingErrors = Partial<Record<keyof GateTiming, string>>;
 
 export const DEFAULT_GATE_TIMING: GateTiming = { waitSeconds: 5, unlockWindowMin: 10 };
 

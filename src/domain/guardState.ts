@@ -12,7 +12,7 @@ export type GuardState =
   | "interrupted"
   | "active";
 
-export interface GuardStateInput {
+interface GuardStateInput {
   /** Null until the first status has been read. */
   status: GateStatus | null;
   /** Whether the latest attempt to configure the guard or to read its status failed. */

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import { calendarDateSchema, createTextSchema, idSchema } from "contracts/fields";
 import { contentEntries, JOURNAL_KINDS, type JournalEntry } from "contracts/rows";
 import { getLocalDate } from "contracts/timeZones";

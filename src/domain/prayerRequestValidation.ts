@@ -7,7 +7,7 @@ import { getLengthError } from "src/domain/lengthError";
 
 export type RequestDraft = Pick<PrayerRequest, "name" | "note">;
 
-export type RequestErrors = Partial<Record<keyof RequestDraft, string>>;
+type RequestErrors = Partial<Record<keyof RequestDraft, string>>;
 
 export function trimRequestDraft({ name, note }: RequestDraft): RequestDraft {
   return { name: name.trim(), note: note.trim() };

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import { compareStrings } from "contracts/compareStrings";
 import type { PrayerFocus, PrayerSession } from "contracts/content";
 import { listPrayerSessionsResponseSchema, type LockedPrayerSession } from "contracts/library";

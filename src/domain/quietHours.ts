@@ -4,7 +4,7 @@ import { addDays, getInstant, getLocalDate, getWeekday } from "contracts/timeZon
 
 type TimeRange = Pick<GateSchedule, "startTime" | "endTime">;
 export type ScheduleFields = Pick<GateSchedule, "days" | "startTime" | "endTime">;
-export type ScheduleErrors = Partial<Record<"days" | "endTime", string>>;
+type ScheduleErrors = Partial<Record<"days" | "endTime", string>>;
 
 export interface QuietPeriod {
   startAt: number;

@@ -42,7 +42,7 @@ export interface PlannedNotification {
   repeat: Repeat;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   notifications: PlannedNotification[];
   /** The last delivery unless the app is opened before it; null if deliveries continue. */
   endsAt: number | null;

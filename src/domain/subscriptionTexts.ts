@@ -6,7 +6,7 @@ import type { Store } from "src/services/storeBilling/StoreBilling";
 /** For use in the middle of a sentence. */
 export const STORE_NAMES: Record<Store, string> = { apple: "the App Store", google: "Google Play" };
 
-export interface SubscriptionSummary {
+interface SubscriptionSummary {
   title: string;
   message: string;
 }

@@ -1,7 +1,7 @@
 import type { LockedThought, Thought, ThoughtType } from "contracts/content";
 import { compareThoughts, type ThoughtCursor } from "contracts/library";
 
-export const CACHED_THOUGHT_COUNT = 200;
+const CACHED_THOUGHT_COUNT = 200;
 
 /** A thought, or only its title if this device does not hold the body. */
 export type ListedThought = Thought | LockedThought;

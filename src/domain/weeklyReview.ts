@@ -38,7 +38,7 @@ export interface WeeklyReview {
   peakGateHours: PeakGateHours | null;
 }
 
-export interface ReviewSource {
+interface ReviewSource {
   events: GateEvent[];
   logs: PrayerSessionLog[];
   timeZone: string;

@@ -4,7 +4,7 @@ import { useStore } from "react-redux";
 
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import type { RootState } from "src/redux/rootReducer";
-import { selectAvailability } from "src/redux/thoughts/thoughtSelectors";
+import { selectThoughtAvailability } from "src/redux/thoughts/thoughtSelectors";
 
 /** A locked thought opens the Paywall, and then itself if the user returns with premium. */
 export function useOpenThought(): (thoughtId: string) => void {
@@ -24,7 +24,7 @@ export function useOpenThought(): (thoughtId: string) => void {
 
   return useCallback(
     (thoughtId) => {
-      if (selectAvailability(store.getState(), thoughtId) === "locked") {
+      if (selectThoughtAvailability(store.getState(), thoughtId) === "locked") {
         lockedThoughtIdRef.current = thoughtId;
         navigation.navigate("Paywall");
       } else {

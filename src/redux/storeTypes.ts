@@ -1,4 +1,5 @@
 import { addListener, type Action, type UnknownAction } from "@reduxjs/toolkit";
+
 import type { RootState } from "src/redux/rootReducer";
 import type { EnqueueTask } from "src/services/concurrency/taskQueue";
 import type { Database } from "src/services/database/Database";

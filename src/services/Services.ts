@@ -1,4 +1,5 @@
 import type { ComponentType } from "react";
+
 import type { Appearance } from "src/services/appearance/Appearance";
 import type { AppLifecycle } from "src/services/appLifecycle/AppLifecycle";
 import type { AuthClient } from "src/services/auth/AuthClient";

@@ -2,6 +2,7 @@ import { once } from "node:events";
 import { createServer } from "node:http";
 import { initializeApp } from "firebase/app";
 import { connectAuthEmulator, initializeAuth } from "firebase/auth";
+
 import { createEmulatorIdToken, fetchSignInLinks } from "dev/authEmulator";
 import { emulatorFirebaseOptions } from "dev/emulatorConfig";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";

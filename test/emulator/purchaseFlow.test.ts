@@ -15,9 +15,9 @@ import { purchasePremium } from "src/redux/entitlement/purchaseThunks";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { saveReminder } from "src/redux/reminders/reminderThunks";
 import {
-  selectAvailability,
   selectIsLibraryLoaded,
   selectReadableThought,
+  selectThoughtAvailability,
 } from "src/redux/thoughts/thoughtSelectors";
 import { fetchThought } from "src/redux/thoughts/thoughtThunks";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
@@ -88,7 +88,7 @@ describe.each([
   it("can read a locked thought after a purchase", async () => {
     const store = await launchStore(await createPhone(createClient));
     await store.dispatch(fetchThought(thought.id));
-    expect(selectAvailability(store.getState(), thought.id)).toBe("locked");
+    expect(selectThoughtAvailability(store.getState(), thought.id)).toBe("locked");
 
     await store.dispatch(purchasePremium(MONTHLY_PRODUCT_ID));
 

@@ -8,9 +8,9 @@ import { createTestPhone } from "test/testPhone";
 const queryGreeting = () => screen.queryByRole("heading", { name: "Good afternoon" });
 
 async function createPhoneWithCorruptRow() {
-  const guardedApps = [buildGuardedApp({ id: "broken", label: "News" }), buildGuardedApp()];
+  const guardedApps = [buildGuardedApp({ id: "invalid", label: "News" }), buildGuardedApp()];
   const phone = await createTestPhone({ guardedApps });
-  phone.storage.values.set("doorpost:row:guardedApps:broken", "{");
+  phone.storage.values.set("doorpost:row:guardedApps:invalid", "{");
   return phone;
 }
 

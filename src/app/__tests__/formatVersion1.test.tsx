@@ -1,6 +1,5 @@
 // The fixtures are data that users hold. If a test fails, add a migration; never edit a fixture.
 import { readFileSync } from "node:fs";
-
 import { screen } from "@testing-library/react-native";
 
 import { DEFAULT_SETTINGS } from "src/domain/settings";
@@ -53,6 +52,11 @@ describe("stored values", () => {
       translation: "KJV",
       theme: "dark",
     });
+  });
+
+  it("leave the journal lock off", async () => {
+    const state = await launchAndGetState();
+
     expect(selectIsJournalLockEnabled(state)).toBe(false);
   });
 
@@ -62,12 +66,18 @@ describe("stored values", () => {
     expect(selectJournalDrafts(state)).toMatchObject([{ values: { body: "Half a thought" } }]);
   });
 
-  it("appear in the Journal and at the Gate", async () => {
+  it("appear in the Journal", async () => {
+    await launchApp(await createPhone());
+
+    await press("Journal");
+
+    expect(screen.getByText("Home again")).toBeOnTheScreen();
+  });
+
+  it("set the wait at the Gate", async () => {
     const phone = await createPhone();
     await launchApp(phone);
 
-    await press("Journal");
-    expect(screen.getByText("Home again")).toBeOnTheScreen();
     await openSampleApp(phone);
     expect(screen.getByRole("button", { name: "Continue to app in 8" })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import { LockedScreen } from "src/components/JournalLockBoundary/LockedScreen";
 import { AreSheetsHiddenContext } from "src/components/Sheet/Sheet";
 import { useAppSelector } from "src/hooks/store";
 import {
-  selectIsJournalCovered,
+  selectIsJournalHidden,
   selectIsJournalLocked,
 } from "src/redux/journalLock/journalLockSlice";
 
@@ -19,7 +19,7 @@ interface Props {
 /** Covers a screen while the journal is locked. Once shown, it stays mounted and keeps typed text. */
 export function JournalLockBoundary({ onBack, children }: Props): ReactElement {
   const isLocked = useAppSelector(selectIsJournalLocked);
-  const isCovered = useAppSelector(selectIsJournalCovered);
+  const isCovered = useAppSelector(selectIsJournalHidden);
   const [wasUnlocked, setWasUnlocked] = useState(!isLocked);
   if (!isLocked && !wasUnlocked) {
     setWasUnlocked(true);

@@ -11,7 +11,8 @@ import { PRAYER_FOCUS_LABELS } from "src/domain/prayerSessions";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useStyles } from "src/hooks/useStyles";
-import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
+import { selectSettings } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import { size } from "src/style/layout";
 
 /** Larger text would leave the shaded top of the sky and lose its contrast. */

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+
 import type { PrayerStep } from "contracts/content";
 import { AppText } from "src/components/AppText/AppText";
 import { type PlaybackStore, usePlaybackField } from "src/components/PrayerPlayer/playbackStore";

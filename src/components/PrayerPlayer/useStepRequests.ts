@@ -2,7 +2,7 @@ import { useEffect, useState } from "react";
 
 import type { PrayerRequest } from "contracts/rows";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
-import { selectIsJournalCovered } from "src/redux/journalLock/journalLockSlice";
+import { selectIsJournalHidden } from "src/redux/journalLock/journalLockSlice";
 import { selectRequestQueue } from "src/redux/prayer/prayerSelectors";
 import { markRequestsPrayed } from "src/redux/prayer/prayerThunks";
 
@@ -16,7 +16,7 @@ export function useStepRequests(
 ): { requests: PrayerRequest[]; areHidden: boolean } {
   const dispatch = useAppDispatch();
   const requestQueue = useAppSelector(selectRequestQueue);
-  const areHidden = useAppSelector(selectIsJournalCovered);
+  const areHidden = useAppSelector(selectIsJournalHidden);
   const [requests] = useState(() => requestQueue.slice(0, requestCount));
   const areRequestsVisible = isRunning && !areHidden && requests.length > 0;
 

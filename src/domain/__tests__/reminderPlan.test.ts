@@ -38,10 +38,11 @@ describe.each(["alarm", "calendar"])("with %s triggers", (triggerKind) => {
     expect(listDistinct(plan, ({ fireAt }) => new Date(fireAt).getUTCDay())).toEqual([1, 5]);
   });
 
-  it("omits disabled reminders and thought reminders", () => {
-    const reminders = [buildReminder({ enabled: false }), buildReminder({ type: "thought" })];
-
-    expect(createPlan(reminders, triggerKind).notifications).toEqual([]);
+  it.each([
+    ["a disabled reminder", { enabled: false }],
+    ["a thought reminder", { type: "thought" }],
+  ])("omits %s", (_description, fields) => {
+    expect(createPlan([buildReminder(fields)], triggerKind).notifications).toEqual([]);
   });
 
   it("plans one notification for reminders that share a time slot", () => {

@@ -25,7 +25,7 @@ it("groups each item under its local month in any time zone", () => {
   );
 });
 
-it("places an answered prayer at answeredOn", () => {
+it("groups an answered prayer by answeredOn", () => {
   const entry = buildJournalEntry({
     kind: "answered_prayer",
     answeredOn: "2026-11-01",

@@ -23,12 +23,18 @@ describe("buildWeeklyReview", () => {
     expect([lastWeek.putDownCount, thisWeek.putDownCount]).toEqual([1, 2]);
   });
 
-  it("sums the minutes prayed and counts each day once", () => {
+  describe("with three sessions on two days", () => {
     const logs = ["2027-01-08T07:00", "2027-01-08T21:00", "2027-01-10T07:00"].map((time) =>
       buildPrayerLog({ startedAt: parseTime(time), completedSeconds: 120 }),
     );
 
-    expect(buildReview({ logs }).thisWeek).toMatchObject({ prayedMinutes: 6, prayedDayCount: 2 });
+    it("sums the minutes prayed", () => {
+      expect(buildReview({ logs }).thisWeek.prayedMinutes).toBe(6);
+    });
+
+    it("counts each day once", () => {
+      expect(buildReview({ logs }).thisWeek.prayedDayCount).toBe(2);
+    });
   });
 });
 

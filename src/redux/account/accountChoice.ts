@@ -5,7 +5,7 @@ import { mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
 
 export type AccountChoice = "merge" | "erase";
 
-/** The question outlives the sign-in's unlock, so each answer requires the unlock again. */
+/** The journal may have locked since the sign-in, so each `choice` requires an unlock. */
 export function applyAccountChoice(choice: AccountChoice): AppThunk {
   return async (dispatch) => {
     if (await dispatch(unlockJournal())) {

@@ -1,8 +1,6 @@
 import { AuthError, type AuthErrorCode } from "src/services/auth/AuthClient";
 import { BackendError, type BackendErrorCode } from "src/services/backend/BackendClient";
-import { TimeoutError, waitWithTimeout } from "src/services/concurrency/timeout";
-
-export const AUTH_TIMEOUT_MS = 15_000;
+import { TimeoutError } from "src/services/concurrency/timeout";
 
 export type AccountErrorCode = AuthErrorCode | BackendErrorCode;
 
@@ -11,9 +9,4 @@ export function getAccountErrorCode(error: unknown): AccountErrorCode {
     return "timeout";
   }
   return error instanceof AuthError || error instanceof BackendError ? error.code : "unknown";
-}
-
-/** Firebase cannot cancel a request, so `request` may still succeed after the timeout. */
-export function limitToAuthTimeout(request: Promise<void>): Promise<void> {
-  return waitWithTimeout(request, AUTH_TIMEOUT_MS);
 }

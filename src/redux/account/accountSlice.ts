@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { authUserChanged } from "src/redux/auth/authSlice";
 import type { RootState } from "src/redux/rootReducer";
 
-export type LinkPurpose = "signIn" | "reauthentication";
+type LinkPurpose = "signIn" | "reauthentication";
 
 export interface LinkRequest {
   email: string;

@@ -5,7 +5,7 @@ import { selectSignedInUser } from "src/redux/auth/authSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 
 /** Firebase ends the session of a deleted, disabled or revoked user without telling which it was. */
-function explainEndedSession(uid: string): AppThunk {
+function handleEndedSession(uid: string): AppThunk {
   return async (dispatch, getState, { backendClient, database }) => {
     const { isDeleted } = await backendClient.call("getAccountStatus", { uid });
     if (selectSignedInUser(getState())) {
@@ -28,7 +28,7 @@ export function checkSession(): AppThunk {
     if (user && user.uid !== recordedUid) {
       await database.documents.write(SESSION_UID_DOCUMENT, user.uid);
     } else if (!user && recordedUid !== undefined) {
-      await dispatch(explainEndedSession(recordedUid));
+      await dispatch(handleEndedSession(recordedUid));
     }
   };
 }

@@ -2,8 +2,9 @@ import {
   PENDING_ERASE_UID_DOCUMENT,
   SESSION_UID_DOCUMENT,
 } from "src/redux/account/accountDocuments";
-import { getAccountErrorCode, limitToAuthTimeout } from "src/redux/account/accountErrors";
+import { getAccountErrorCode } from "src/redux/account/accountErrors";
 import { noticeChanged } from "src/redux/account/accountSlice";
+import { waitWithAuthTimeout } from "src/redux/account/authTimeout";
 import { cancelLinkRequest, finishLinkRequest } from "src/redux/account/emailLinks";
 import { signOut } from "src/redux/account/signOut";
 import { selectSignedInUser } from "src/redux/auth/authSlice";
@@ -18,7 +19,7 @@ export type LocalDataChoice = "keep" | "erase";
 
 export function reauthenticate(credential: SignInCredential): AppThunk {
   return async (dispatch, _getState, { authClient }) => {
-    await limitToAuthTimeout(authClient.reauthenticate(credential));
+    await waitWithAuthTimeout(authClient.reauthenticate(credential));
     await dispatch(finishLinkRequest(credential));
   };
 }
@@ -62,7 +63,7 @@ function eraseDeletedAccountData(): AppThunk {
   };
 }
 
-function leaveDeletedAccount(uid: string, localDataChoice: LocalDataChoice): AppThunk {
+function cleanUpDeletedAccount(uid: string, localDataChoice: LocalDataChoice): AppThunk {
   return async (dispatch, getState, { database }) => {
     await dispatch(detachFromDeletedAccount(uid));
     await dispatch(cancelLinkRequest());
@@ -83,7 +84,7 @@ export function finishAccountDeletion(uid: string): AppThunk {
     // A further sync would report the same deletion again.
     dispatch(syncSuspended());
     const { value: pendingEraseUid } = await database.documents.read(PENDING_ERASE_UID_DOCUMENT);
-    await dispatch(leaveDeletedAccount(uid, pendingEraseUid === uid ? "erase" : "keep"));
+    await dispatch(cleanUpDeletedAccount(uid, pendingEraseUid === uid ? "erase" : "keep"));
   };
 }
 
@@ -93,7 +94,10 @@ export function finishAccountDeletion(uid: string): AppThunk {
  */
 export function deleteAccount(localDataChoice: LocalDataChoice): AppThunk {
   return async (dispatch, getState, { backendClient, database }) => {
-    const request = (await dispatch(unlockJournal())) && (await dispatch(buildDeletionRequest()));
+    if (!(await dispatch(unlockJournal()))) {
+      return;
+    }
+    const request = await dispatch(buildDeletionRequest());
     const uid = selectSignedInUser(getState())?.uid;
     if (!request || uid === undefined) {
       return;
@@ -106,7 +110,7 @@ export function deleteAccount(localDataChoice: LocalDataChoice): AppThunk {
         ? database.documents.write(PENDING_ERASE_UID_DOCUMENT, uid)
         : database.documents.remove(PENDING_ERASE_UID_DOCUMENT));
       await backendClient.call("deleteAccount", request);
-      await dispatch(leaveDeletedAccount(uid, localDataChoice));
+      await dispatch(cleanUpDeletedAccount(uid, localDataChoice));
     } catch (error) {
       dispatch(syncResumed());
       throw error;

@@ -1,6 +1,5 @@
 import * as v from "valibot";
 
-import { limitToAuthTimeout } from "src/redux/account/accountErrors";
 import {
   linkDiscarded,
   linkReceived,
@@ -8,6 +7,7 @@ import {
   linkRequestChanged,
   noticeChanged,
 } from "src/redux/account/accountSlice";
+import { waitWithAuthTimeout } from "src/redux/account/authTimeout";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { SignInCredential } from "src/services/auth/AuthClient";
 import type { DocumentDefinition } from "src/services/database/documentStore";
@@ -31,7 +31,7 @@ export function loadLinkRequest(): AppThunk {
 
 export function sendEmailLink(request: LinkRequest): AppThunk {
   return async (dispatch, _getState, { authClient, database }) => {
-    await limitToAuthTimeout(authClient.sendEmailLink(request.email));
+    await waitWithAuthTimeout(authClient.sendEmailLink(request.email));
     await database.documents.write(LINK_REQUEST_DOCUMENT, request);
     dispatch(linkRequestChanged(request));
     dispatch(linkDiscarded());
@@ -56,7 +56,7 @@ export function finishLinkRequest(credential: SignInCredential): AppThunk {
   };
 }
 
-/** Hands an email link to the screen that uses it. A link never replaces a signed-in user. */
+/** Passes an email link to the screen that uses it. A link never replaces a signed-in user. */
 export function receiveUrl(url: string): AppThunk {
   return async (dispatch, _getState, { authClient, database }) => {
     if (!authClient.isEmailLink(url)) {

@@ -1,11 +1,12 @@
 import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
+
 import { PENDING_ERASE_UID_DOCUMENT } from "src/redux/account/accountDocuments";
 import { checkSession } from "src/redux/account/checkSession";
 import { finishAccountDeletion } from "src/redux/account/deleteAccount";
 import { authUserChanged, selectIsAuthRestored } from "src/redux/auth/authSlice";
 import {
   isForegroundAction,
-  networkChanged,
+  isOnlineAction,
   selectIsAppActive,
 } from "src/redux/device/deviceSlice";
 import { draftStored } from "src/redux/journal/journalDraftsSlice";
@@ -40,7 +41,7 @@ function requiresSessionCheck(action: UnknownAction, state: RootState): boolean 
     (authUserChanged.match(action) ||
       firstFrameRendered.match(action) ||
       isForegroundAction(action) ||
-      (networkChanged.match(action) && action.payload.isOnline))
+      isOnlineAction(action))
   );
 }
 

@@ -1,5 +1,5 @@
-import { limitToAuthTimeout } from "src/redux/account/accountErrors";
 import { noticeChanged } from "src/redux/account/accountSlice";
+import { waitWithAuthTimeout } from "src/redux/account/authTimeout";
 import { finishLinkRequest } from "src/redux/account/emailLinks";
 import { unlockJournal } from "src/redux/journalLock/journalLockThunks";
 import type { AppThunk } from "src/redux/storeTypes";
@@ -24,7 +24,7 @@ function signIn(
     }
     const credential = await requestCredential(identityProviders);
     if (credential) {
-      await limitToAuthTimeout(dispatch(replaceCurrentUser(credential)));
+      await waitWithAuthTimeout(dispatch(replaceCurrentUser(credential)));
     }
   };
 }

@@ -2,7 +2,8 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { DAY_MS, getLocalDate } from "contracts/timeZones";
 import { countsAsDailyPrayer } from "src/domain/gatePolicy";
-import { markPrayedToday, selectHasPrayedToday } from "src/redux/dailyPrayer/dailyPrayerSlice";
+import { selectHasPrayedToday } from "src/redux/dailyPrayer/dailyPrayerSlice";
+import { markPrayedToday } from "src/redux/dailyPrayer/dailyPrayerThunks";
 import { selectNow, selectTimeZone, selectToday } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";

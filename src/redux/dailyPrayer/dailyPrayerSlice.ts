@@ -1,12 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { calendarDateSchema } from "contracts/fields";
 import { selectToday } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
-import type { AppThunk } from "src/redux/storeTypes";
-
-// Derived from the prayer logs and stored, because the Gate cannot wait for them at a cold start.
-const LAST_PRAYED_DATE_DOCUMENT = { name: "lastPrayedDate", schema: calendarDateSchema };
 
 const initialState: { lastPrayedDate: string | null } = { lastPrayedDate: null };
 
@@ -21,22 +16,7 @@ const dailyPrayerSlice = createSlice({
 });
 
 export const dailyPrayerReducer = dailyPrayerSlice.reducer;
-const { lastPrayedDateChanged } = dailyPrayerSlice.actions;
-
-export function loadLastPrayedDate(): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    const { value } = await database.documents.read(LAST_PRAYED_DATE_DOCUMENT);
-    dispatch(lastPrayedDateChanged(value ?? null));
-  };
-}
-
-export function markPrayedToday(): AppThunk {
-  return (dispatch, getState, { database }) => {
-    const today = selectToday(getState());
-    dispatch(lastPrayedDateChanged(today));
-    return database.documents.write(LAST_PRAYED_DATE_DOCUMENT, today);
-  };
-}
+export const { lastPrayedDateChanged } = dailyPrayerSlice.actions;
 
 export const selectHasPrayedToday = (state: RootState): boolean =>
   state.dailyPrayer.lastPrayedDate === selectToday(state);

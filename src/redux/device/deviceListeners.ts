@@ -1,18 +1,7 @@
-import { clockRead, lifecycleChanged, networkChanged } from "src/redux/device/deviceSlice";
+import { lifecycleChanged, networkChanged } from "src/redux/device/deviceSlice";
+import { readClock } from "src/redux/device/readClock";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { Unsubscribe } from "src/services/Unsubscribe";
-
-export function readClock(): AppThunk<void> {
-  return (dispatch, _getState, { clock }) => {
-    dispatch(
-      clockRead({
-        now: clock.now(),
-        timeZone: clock.getTimeZone(),
-        hourFormat: clock.uses24HourClock() ? "24-hour" : "12-hour",
-      }),
-    );
-  };
-}
 
 export function startDeviceListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch, _getState, { appLifecycle, clock, networkStatus }) => {

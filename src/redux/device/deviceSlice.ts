@@ -48,6 +48,10 @@ export function isForegroundAction(action: UnknownAction): boolean {
   return lifecycleChanged.match(action) && action.payload === "active";
 }
 
+export function isOnlineAction(action: UnknownAction): boolean {
+  return networkChanged.match(action) && action.payload.isOnline;
+}
+
 export const selectNow = (state: RootState): number => state.device.clock.now;
 export const selectTimeZone = (state: RootState): string => state.device.clock.timeZone;
 export const selectHourFormat = (state: RootState): HourFormat => state.device.clock.hourFormat;

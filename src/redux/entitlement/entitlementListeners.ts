@@ -3,14 +3,14 @@ import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 import { MINUTE_MS } from "contracts/timeZones";
 import { getNextDeadline, isAwaitingRenewal } from "src/domain/entitlementRefresh";
 import { authUserChanged } from "src/redux/auth/authSlice";
-import { readClock } from "src/redux/device/deviceListeners";
 import {
   clockRead,
   isForegroundAction,
-  networkChanged,
+  isOnlineAction,
   selectIsAppActive,
   selectNow,
 } from "src/redux/device/deviceSlice";
+import { readClock } from "src/redux/device/readClock";
 import {
   entitlementCacheRead,
   entitlementReceived,
@@ -29,8 +29,8 @@ import type { RootState } from "src/redux/rootReducer";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
-/** Whether access depends on an answer that the server has not given yet. */
-function selectIsAnswerOverdue(state: RootState): boolean {
+/** Whether access depends on a response that the server has not sent yet. */
+function selectIsResponseOverdue(state: RootState): boolean {
   return (
     isAwaitingRenewal(selectEntitlement(state), selectNow(state)) ||
     (selectRefreshStatus(state) === "unverified" && !selectHasPremium(state))
@@ -43,8 +43,8 @@ function isRefreshTrigger(action: UnknownAction, state: RootState): boolean {
     (entitlementCacheRead.match(action) ||
       authUserChanged.match(action) ||
       isForegroundAction(action) ||
-      (networkChanged.match(action) && action.payload.isOnline) ||
-      (clockRead.match(action) && selectIsAppActive(state) && selectIsAnswerOverdue(state)))
+      isOnlineAction(action) ||
+      (clockRead.match(action) && selectIsAppActive(state) && selectIsResponseOverdue(state)))
   );
 }
 

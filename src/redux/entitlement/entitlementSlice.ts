@@ -15,9 +15,9 @@ import type { RootState } from "src/redux/rootReducer";
 import type { DocumentDefinition } from "src/services/database/documentStore";
 
 const cachedEntitlementSchema = v.object({ uid: v.string(), entitlement: entitlementSchema });
-export type CachedEntitlement = v.InferOutput<typeof cachedEntitlementSchema>;
+type CachedEntitlement = v.InferOutput<typeof cachedEntitlementSchema>;
 
-/** The server's latest answer. It decides what the app displays; the server never reads it. */
+/** The server's latest response. It decides what the app displays; the server never reads it. */
 export const ENTITLEMENT_DOCUMENT: DocumentDefinition<CachedEntitlement> = {
   name: "entitlement",
   schema: cachedEntitlementSchema,
@@ -85,6 +85,10 @@ export function selectEntitlement(state: RootState): Entitlement {
 
 export const selectHasPremium = (state: RootState): boolean =>
   hasPremium(selectEntitlement(state), selectNow(state));
+
+/** Unlike `!selectHasPremium`, it is false while the entitlement is unknown. */
+export const selectIsFreeUser = (state: RootState): boolean =>
+  selectIsEntitlementLoaded(state) && !selectHasPremium(state);
 
 /** What the user must do to get premium. Only `subscribe` involves a new payment. */
 export function selectPurchaseStep(state: RootState): "none" | "resume" | "confirm" | "subscribe" {

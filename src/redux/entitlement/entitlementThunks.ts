@@ -42,7 +42,7 @@ function listTransactions(): AppThunk<Promise<StoreTransaction[]>> {
   };
 }
 
-/** Must run in `enqueueEntitlementTask`, so that an older answer never replaces a newer one. */
+/** Must run in `enqueueEntitlementTask`, so that an older response never replaces a newer one. */
 function runRefresh(transactions: StoreTransaction[]): AppThunk<Promise<FetchResult>> {
   return async (dispatch, _getState, dependencies) => {
     const { clock, database, logger } = dependencies;
@@ -50,7 +50,7 @@ function runRefresh(transactions: StoreTransaction[]): AppThunk<Promise<FetchRes
     const result = await fetchEntitlement(dependencies, transactions);
     const { uid, entitlement, status } = result;
     if (uid !== (await getCurrentUid(dependencies))) {
-      // The answer belongs to the previous user.
+      // The response belongs to the previous user.
       return dispatch(runRefresh(transactions));
     }
     if (uid !== null && entitlement) {
@@ -72,7 +72,7 @@ export function submitTransactions(
     enqueueEntitlementTask(() => dispatch(runRefresh(transactions)));
 }
 
-/** Submits the device's purchases and caches the server's answer. Never rejects. */
+/** Submits the device's purchases and caches the server's response. Never rejects. */
 export function refreshEntitlement(): AppThunk {
   return (dispatch, _getState, { enqueueEntitlementTask }) =>
     enqueueEntitlementTask(async () => {

@@ -8,7 +8,7 @@ import type { StoreTransaction } from "src/services/storeBilling/StoreBilling";
 export interface FetchResult {
   /** The user for whom the requests were sent. */
   uid: string | null;
-  /** Null if the server gave no answer. */
+  /** Null if the server sent no response. */
   entitlement: Entitlement | null;
   status: RefreshStatus;
 }

@@ -5,6 +5,7 @@ import type { AppThunk } from "src/redux/storeTypes";
 import type { Logger } from "src/services/logger/Logger";
 import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 import {
+  type PurchaseResult,
   StoreBillingError,
   type StoreBillingErrorCode,
   type StoreTransaction,
@@ -20,7 +21,8 @@ export type PurchaseOutcome =
   | "serverUnreachable"
   | StoreBillingErrorCode;
 
-export function getBillingErrorCode(logger: Logger, error: unknown): StoreBillingErrorCode {
+/** Logs `error` if it is unexpected, and returns its code. */
+export function reportBillingError(logger: Logger, error: unknown): StoreBillingErrorCode {
   logUnexpectedError(logger, error);
   return error instanceof StoreBillingError ? error.code : "failed";
 }
@@ -39,20 +41,27 @@ function redeemTransactions(transactions: StoreTransaction[]): AppThunk<Promise<
 }
 
 export function purchasePremium(productId: ProductId): AppThunk<Promise<PurchaseOutcome>> {
-  return (dispatch, _getState, { logger, storeBilling }) =>
-    storeBilling.purchaseProduct(productId).then<PurchaseOutcome, PurchaseOutcome>(
-      (result) =>
-        result.status === "purchased"
-          ? dispatch(redeemTransactions([result.transaction]))
-          : result.status,
-      (error: unknown) => getBillingErrorCode(logger, error),
-    );
+  return async (dispatch, _getState, { logger, storeBilling }) => {
+    let result: PurchaseResult;
+    try {
+      result = await storeBilling.purchaseProduct(productId);
+    } catch (error) {
+      return reportBillingError(logger, error);
+    }
+    return result.status === "purchased"
+      ? dispatch(redeemTransactions([result.transaction]))
+      : result.status;
+  };
 }
 
 export function restorePurchases(): AppThunk<Promise<PurchaseOutcome>> {
-  return (dispatch, _getState, { logger, storeBilling }) =>
-    storeBilling.restoreTransactions().then<PurchaseOutcome, PurchaseOutcome>(
-      (transactions) => (transactions ? dispatch(redeemTransactions(transactions)) : "cancelled"),
-      (error: unknown) => getBillingErrorCode(logger, error),
-    );
+  return async (dispatch, _getState, { logger, storeBilling }) => {
+    let transactions: StoreTransaction[] | null;
+    try {
+      transactions = await storeBilling.restoreTransactions();
+    } catch (error) {
+      return reportBillingError(logger, error);
+    }
+    return transactions ? dispatch(redeemTransactions(transactions)) : "cancelled";
+  };
 }

@@ -2,14 +2,14 @@ import { isAnyOf } from "@reduxjs/toolkit";
 
 import { isForegroundAction } from "src/redux/device/deviceSlice";
 import { gateClosed, gatePhaseChanged, nativeGateChanged } from "src/redux/gate/gateSlice";
-import { refreshPendingRequest } from "src/redux/gate/openGate";
 import { importGateEvents } from "src/redux/gate/importGateEvents";
+import { refreshPendingRequest } from "src/redux/gate/openGate";
 import { firstFrameRendered, selectIsLaunched } from "src/redux/launch/launchSlice";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
-const isNativeStateStale = isAnyOf(firstFrameRendered, nativeGateChanged);
-const isAfterChoice = isAnyOf(gatePhaseChanged, gateClosed);
+const requiresNativeRefresh = isAnyOf(firstFrameRendered, nativeGateChanged);
+const isGateChoiceAction = isAnyOf(gatePhaseChanged, gateClosed);
 
 export function startGateListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch, _getState, { gateGuard }) => [
@@ -17,7 +17,7 @@ export function startGateListeners(): AppThunk<Unsubscribe[]> {
     dispatch(
       addAppListener({
         predicate: (action, state) =>
-          selectIsLaunched(state) && (isForegroundAction(action) || isNativeStateStale(action)),
+          selectIsLaunched(state) && (isForegroundAction(action) || requiresNativeRefresh(action)),
         async effect() {
           // The request comes first: reading it can expire it into the queue.
           await dispatch(refreshPendingRequest());
@@ -27,7 +27,7 @@ export function startGateListeners(): AppThunk<Unsubscribe[]> {
     ),
     dispatch(
       addAppListener({
-        predicate: (action, state) => selectIsLaunched(state) && isAfterChoice(action),
+        predicate: (action, state) => selectIsLaunched(state) && isGateChoiceAction(action),
         effect: () => dispatch(importGateEvents()),
       }),
     ),

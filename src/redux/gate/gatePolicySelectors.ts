@@ -5,7 +5,7 @@ import { listQuietPeriods } from "src/domain/quietHours";
 import { selectHasPrayedToday } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { selectNow, selectTimeZone } from "src/redux/device/deviceSlice";
 import { type OpenGate, selectTodayGateStats } from "src/redux/gate/gateSlice";
-import { selectIsJournalCovered } from "src/redux/journalLock/journalLockSlice";
+import { selectIsJournalHidden } from "src/redux/journalLock/journalLockSlice";
 import { selectIsLaunched } from "src/redux/launch/launchSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -44,9 +44,9 @@ export function selectIsDailyPrayerDue(state: RootState): boolean {
   );
 }
 
-/** Returns the name of the Gate's prayer request, unless the journal lock covers it. */
+/** Returns the name of the Gate's prayer request, unless the journal lock hides it. */
 export function selectGateRequestName(state: RootState, gate: OpenGate): string | undefined {
-  return gate.prayerRequestId === null || selectIsJournalCovered(state)
+  return gate.prayerRequestId === null || selectIsJournalHidden(state)
     ? undefined
     : rowSlices.prayerRequests.selectById(state, gate.prayerRequestId)?.name;
 }

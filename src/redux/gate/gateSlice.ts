@@ -24,7 +24,7 @@ export interface OpenGate extends GateContent {
   timing: GateTiming;
 }
 
-export type GatePhase =
+type GatePhase =
   | { name: "choosing" }
   | { name: "resolving" }
   | { name: "failed" }

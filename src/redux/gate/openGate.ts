@@ -1,8 +1,8 @@
 import { chooseGatePrayer, chooseGateVerse, choosePrayerRequest } from "src/domain/gateContent";
 import type { GateTiming } from "src/domain/gateTiming";
 import { getAppRowId } from "src/domain/unlockWindows";
-import { readClock } from "src/redux/device/deviceListeners";
 import { selectLocalHour } from "src/redux/device/deviceSlice";
+import { readClock } from "src/redux/device/readClock";
 import {
   gateClosed,
   type GateContent,

@@ -1,5 +1,5 @@
 import { getUnlockSeconds } from "src/domain/gatePolicy";
-import { readClock } from "src/redux/device/deviceListeners";
+import { readClock } from "src/redux/device/readClock";
 import { selectQuietPeriods } from "src/redux/gate/gatePolicySelectors";
 import {
   gateClosed,

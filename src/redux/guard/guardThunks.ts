@@ -1,3 +1,4 @@
+import type { GuardedApp } from "contracts/rows";
 import { buildGateConfiguration } from "src/domain/gateConfiguration";
 import type { GateTiming } from "src/domain/gateTiming";
 import type { GuardedAppDraft } from "src/domain/guardedAppDrafts";
@@ -10,8 +11,9 @@ import {
   selectOwnApps,
 } from "src/redux/guard/guardSlice";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
-import { deleteRows, saveRows } from "src/redux/rows/writeRows";
-import { selectTranslation, updateSettings } from "src/redux/settings/settingsSlice";
+import { deleteRows, type RowInput, saveRows } from "src/redux/rows/writeRows";
+import { selectTranslation } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectUnlockWindows } from "src/redux/unlockWindows/unlockWindowsSlice";
 import type { GatePermission } from "src/services/gateGuard/GateGuard";
@@ -43,6 +45,15 @@ export function requestGatePermission(permission: GatePermission): AppThunk {
   };
 }
 
+function isUnchanged(savedApp: GuardedApp, input: RowInput<"guardedApps">): boolean {
+  return (
+    savedApp.id === input.id &&
+    savedApp.enabled === input.enabled &&
+    savedApp.waitSeconds === input.waitSeconds &&
+    savedApp.unlockWindowMin === input.unlockWindowMin
+  );
+}
+
 /** Makes this installation's rows match `drafts`. Repeating it after a failure duplicates no row. */
 export function saveGuardedApps(
   drafts: GuardedAppDraft[],
@@ -66,14 +77,7 @@ export function saveGuardedApps(
       .map(({ id }) => id)
       .filter((savedId) => !inputs.some(({ id }) => id === savedId));
     const changedInputs = inputs.filter(
-      ({ id, enabled, waitSeconds, unlockWindowMin }) =>
-        !savedApps.some(
-          (app) =>
-            app.id === id &&
-            app.enabled === enabled &&
-            app.waitSeconds === waitSeconds &&
-            app.unlockWindowMin === unlockWindowMin,
-        ),
+      (input) => !savedApps.some((app) => isUnchanged(app, input)),
     );
 
     await dispatch(updateSettings({ defaultGateTiming }));

@@ -1,4 +1,4 @@
-import { loadJournalDrafts } from "src/redux/journal/journalDraftsSlice";
+import { loadJournalDrafts } from "src/redux/journal/journalDraftThunks";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import type { Unsubscribe } from "src/services/Unsubscribe";

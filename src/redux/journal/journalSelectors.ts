@@ -4,8 +4,8 @@ import { groupTimeline } from "src/domain/timeline";
 import { selectTimeZone } from "src/redux/device/deviceSlice";
 import { selectDraftsLoadStatus } from "src/redux/journal/journalDraftsSlice";
 import type { RootState } from "src/redux/rootReducer";
-import { combineLoadStatuses } from "src/redux/rows/combineLoadStatuses";
-import { type LoadStatus, rowSlices } from "src/redux/rows/rowSlices";
+import { combineLoadStatuses, type LoadStatus } from "src/redux/rows/loadStatus";
+import { rowSlices } from "src/redux/rows/rowSlices";
 
 const { journalEntries, prayerLogs } = rowSlices;
 

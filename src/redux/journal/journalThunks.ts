@@ -2,7 +2,7 @@ import type { JournalEntry } from "contracts/rows";
 import type { JournalDraft } from "src/domain/journalDrafts";
 import { createConflictCopy, hasTextConflict, mergeDraft } from "src/domain/journalMerge";
 import { getEditFields } from "src/domain/rowEdits";
-import { loadJournalDrafts, removeJournalDraft } from "src/redux/journal/journalDraftsSlice";
+import { loadJournalDrafts, removeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { loadDeferredTables } from "src/redux/rows/loadRows";
 import { deleteRows } from "src/redux/rows/writeRows";
 import type { AppThunk } from "src/redux/storeTypes";

@@ -43,5 +43,5 @@ export const selectIsJournalLocked = ({ journalLock }: RootState): boolean =>
   journalLock.isEnabled && !journalLock.isOwnerAuthenticated;
 
 /** Also true while the app switcher shows a journal that has a lock. */
-export const selectIsJournalCovered = (state: RootState): boolean =>
+export const selectIsJournalHidden = (state: RootState): boolean =>
   selectIsJournalLocked(state) || (selectIsJournalLockEnabled(state) && !selectIsAppActive(state));

@@ -1,5 +1,6 @@
 import { selectUnacknowledgedInvalidKeys } from "src/redux/launch/launchSlice";
-import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
+import { selectSettings } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import type { AppThunk } from "src/redux/storeTypes";
 
 /** Invalid values stay in storage; this stops Home from reporting them at every launch. */

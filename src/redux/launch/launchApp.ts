@@ -1,14 +1,14 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
 
-import { loadLastPrayedDate } from "src/redux/dailyPrayer/dailyPrayerSlice";
-import { readClock } from "src/redux/device/deviceListeners";
+import { loadLastPrayedDate } from "src/redux/dailyPrayer/dailyPrayerThunks";
+import { readClock } from "src/redux/device/readClock";
 import { refreshPendingRequest } from "src/redux/gate/openGate";
 import { loadJournalLock } from "src/redux/journalLock/journalLockThunks";
 import { installationIdRead, launchFailed, launchSucceeded } from "src/redux/launch/launchSlice";
 import { loadRecentGateEvents, loadTable } from "src/redux/rows/loadRows";
-import { loadSettings } from "src/redux/settings/settingsSlice";
+import { loadSettings } from "src/redux/settings/settingsThunks";
 import type { AppThunk } from "src/redux/storeTypes";
-import { loadUnlockWindows } from "src/redux/unlockWindows/unlockWindowsSlice";
+import { loadUnlockWindows } from "src/redux/unlockWindows/unlockWindowsThunks";
 import { NewerFormatError } from "src/services/database/Database";
 import { LAUNCH_TABLES } from "src/services/database/rowStore";
 

@@ -10,7 +10,7 @@ interface LaunchState {
   installationId: string;
   /** The storage keys whose values failed validation since the launch. */
   invalidKeys: Record<string, true>;
-  /** How often the local data was cleared in this process. */
+  /** The number of times that the local data was cleared in this process. */
   clearCount: number;
 }
 
@@ -60,11 +60,12 @@ export const selectIsLaunched = (state: RootState): boolean => state.launch.stat
 export const selectClearCount = (state: RootState): number => state.launch.clearCount;
 export const selectInstallationId = (state: RootState): string => state.launch.installationId;
 
+export const selectInvalidKeys = createSelector(
+  [(state: RootState) => state.launch.invalidKeys],
+  (invalidKeys) => Object.keys(invalidKeys),
+);
+
 export const selectUnacknowledgedInvalidKeys = createSelector(
-  [
-    (state: RootState) => state.launch.invalidKeys,
-    (state: RootState) => state.settings.acknowledgedInvalidKeys,
-  ],
-  (invalidKeys, acknowledgedKeys) =>
-    Object.keys(invalidKeys).filter((key) => !acknowledgedKeys.includes(key)),
+  [selectInvalidKeys, (state: RootState) => state.settings.acknowledgedInvalidKeys],
+  (invalidKeys, acknowledgedKeys) => invalidKeys.filter((key) => !acknowledgedKeys.includes(key)),
 );

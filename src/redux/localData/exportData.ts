@@ -9,7 +9,8 @@ import {
 } from "src/domain/dataExport/exportFormat";
 import { selectToday } from "src/redux/device/deviceSlice";
 import { importGateEvents } from "src/redux/gate/importGateEvents";
-import { readJournalDrafts } from "src/redux/journal/journalDraftsSlice";
+import { readJournalDrafts } from "src/redux/journal/journalDraftThunks";
+import { selectInvalidKeys } from "src/redux/launch/launchSlice";
 import { selectSettings } from "src/redux/settings/settingsSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { TableStore } from "src/services/database/TableStore";
@@ -44,7 +45,7 @@ export function exportData(): AppThunk<Promise<{ hasUnreadableValues: boolean }>
       chunks.push(`${index > 0 ? "," : ""}\n"${table}": [`, ...rowChunks, "\n]");
     }
     // Reading the tables has recorded the key of every invalid row.
-    const invalidKeys = Object.keys(getState().launch.invalidKeys);
+    const invalidKeys = selectInvalidKeys(getState());
     const unreadableValues = await readUnreadableValues(storage, invalidKeys);
     chunks.push(`\n},\n"unreadableValues": ${JSON.stringify(unreadableValues)}\n}\n`);
 

@@ -9,10 +9,11 @@ import { type ParsedExport, parseExport } from "src/domain/dataExport/parseExpor
 import { planSettings, type TablePlan, tablePlanners } from "src/domain/dataExport/planImport";
 import { hasSameText, type JournalDraft } from "src/domain/journalDrafts";
 import { getEditFields } from "src/domain/rowEdits";
-import { readJournalDrafts, storeJournalDraft } from "src/redux/journal/journalDraftsSlice";
+import { readJournalDrafts, storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
-import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
+import { selectSettings } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectLastSyncedAt } from "src/redux/sync/syncSlice";
 

@@ -1,8 +1,5 @@
 import { lockPremiumSessions } from "src/domain/publishedSessions";
-import {
-  selectHasPremium,
-  selectIsEntitlementLoaded,
-} from "src/redux/entitlement/entitlementSlice";
+import { selectIsFreeUser } from "src/redux/entitlement/entitlementSlice";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { selectCachedSessions } from "src/redux/prayer/publishedSessionsSlice";
 import { loadSessionCache, storePublishedSessions } from "src/redux/prayer/publishedSessionThunks";
@@ -12,9 +9,7 @@ import type { Unsubscribe } from "src/services/Unsubscribe";
 
 function selectHasLapsedSessions(state: RootState): boolean {
   return (
-    selectCachedSessions(state).sessions.some(({ premium }) => premium) &&
-    selectIsEntitlementLoaded(state) &&
-    !selectHasPremium(state)
+    selectCachedSessions(state).sessions.some(({ premium }) => premium) && selectIsFreeUser(state)
   );
 }
 

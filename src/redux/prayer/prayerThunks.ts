@@ -23,18 +23,16 @@ export function savePrayerRequest(id: string, draft: RequestDraft): AppThunk {
  * `updatedAt` advances by the minimum, so an edit or deletion on another device wins a sync conflict.
  */
 export function markRequestsPrayed(requestIds: string[]): AppThunk {
-  return (_dispatch, _getState, { clock, database, logger }) =>
-    database.tables.prayerRequests
-      .update(
-        requestIds.map((id) => ({ id })),
-        (request) =>
-          request?.deleted === false
-            ? {
-                ...request,
-                ...getEditFields(request, request.updatedAt),
-                lastPrayedAt: clock.now(),
-              }
-            : request,
-      )
-      .catch((error: unknown) => logger.logError(error));
+  return async (_dispatch, _getState, { clock, database, logger }) => {
+    const locators = requestIds.map((id) => ({ id }));
+    try {
+      await database.tables.prayerRequests.update(locators, (request) =>
+        request?.deleted === false
+          ? { ...request, ...getEditFields(request, request.updatedAt), lastPrayedAt: clock.now() }
+          : request,
+      );
+    } catch (error) {
+      logger.logError(error);
+    }
+  };
 }

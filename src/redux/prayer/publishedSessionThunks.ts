@@ -1,5 +1,5 @@
 import type { CallableResponse } from "contracts/callables";
-import { MINUTE_MS } from "contracts/timeZones";
+import { HOUR_MS } from "contracts/timeZones";
 import {
   limitCacheSize,
   type PublishedSessions,
@@ -17,7 +17,7 @@ import type { AppThunk } from "src/redux/storeTypes";
 import type { BackendClient } from "src/services/backend/BackendClient";
 import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 
-const REFRESH_INTERVAL_MS = 60 * MINUTE_MS;
+const REFRESH_INTERVAL_MS = HOUR_MS;
 
 const SESSION_CACHE_DOCUMENT = { name: "publishedSessions", schema: publishedSessionsSchema };
 

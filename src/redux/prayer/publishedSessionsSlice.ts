@@ -6,18 +6,18 @@ import { lockPremiumSessions, type PublishedSessions } from "src/domain/publishe
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import type { RootState } from "src/redux/rootReducer";
 
-interface Refresh {
+interface SessionRefresh {
   id: string;
   startedAt: number;
-  /** The server's answer depends on it. */
+  /** The server's response depends on it. */
   hasPremium: boolean;
   status: "loading" | "succeeded" | "failed";
 }
 
 interface PublishedSessionsState {
-  /** Null until the cache or the server has answered. */
+  /** Null until the cache or the server has responded. */
   published: PublishedSessions | null;
-  latestRefresh: Refresh | null;
+  latestRefresh: SessionRefresh | null;
 }
 
 const NO_PUBLISHED_SESSIONS: PublishedSessions = { sessions: [], lockedSessions: [] };
@@ -34,7 +34,7 @@ const publishedSessionsSlice = createSlice({
     publishedSessionsChanged(state, action: PayloadAction<PublishedSessions>) {
       state.published = action.payload;
     },
-    sessionRefreshChanged(state, action: PayloadAction<Refresh>) {
+    sessionRefreshChanged(state, action: PayloadAction<SessionRefresh>) {
       state.latestRefresh = action.payload;
     },
   },
@@ -44,7 +44,7 @@ export const publishedSessionsReducer = publishedSessionsSlice.reducer;
 export const { publishedSessionsChanged, sessionCacheRead, sessionRefreshChanged } =
   publishedSessionsSlice.actions;
 
-export const selectLatestSessionRefresh = (state: RootState): Refresh | null =>
+export const selectLatestSessionRefresh = (state: RootState): SessionRefresh | null =>
   state.publishedSessions.latestRefresh;
 
 export const selectCachedSessions = (state: RootState): PublishedSessions =>

@@ -1,6 +1,7 @@
 import type { UnknownAction } from "@reduxjs/toolkit";
+
 import { authUserChanged, selectIsAuthRestored } from "src/redux/auth/authSlice";
-import { isForegroundAction, networkChanged } from "src/redux/device/deviceSlice";
+import { isForegroundAction, isOnlineAction } from "src/redux/device/deviceSlice";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import { type RegistrationCache, updateRegistration } from "src/redux/push/pushRegistration";
 import {
@@ -28,7 +29,7 @@ function isRegistrationTrigger(
       authUserChanged.match(action) ||
       accountChoiceMade.match(action) ||
       isForegroundAction(action) ||
-      (networkChanged.match(action) && action.payload.isOnline) ||
+      isOnlineAction(action) ||
       hasReminderScheduleChanged(state, previousState) ||
       selectHasPremium(state) !== selectHasPremium(previousState))
   );

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import type { ThoughtReminder } from "contracts/push";
 import { selectAuthUser, selectSignedInUser } from "src/redux/auth/authSlice";
 import { selectIsOnline, selectTimeZone } from "src/redux/device/deviceSlice";
@@ -84,7 +85,7 @@ function unregisterInstallation(): AppThunk<Promise<null>> {
 }
 
 /** Whether the rows, and so the reminders, belong to an account other than the signed-in one. */
-function awaitsAccountChoice(): AppThunk<Promise<boolean>> {
+function isAccountChoicePending(): AppThunk<Promise<boolean>> {
   return async (_dispatch, getState, { database }) => {
     const { value } = await database.documents.read(SYNC_DOCUMENT);
     const ownerUid = value?.uid ?? null;
@@ -93,7 +94,7 @@ function awaitsAccountChoice(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Brings the server's registration in line with the state. Run one call at a time. */
+/** Updates the server's registration to match the state. Run one call at a time. */
 export function updateRegistration(cache: RegistrationCache): AppThunk {
   return async (dispatch, getState, { database, pushChannel }) => {
     if (cache.uid === undefined) {
@@ -109,7 +110,7 @@ export function updateRegistration(cache: RegistrationCache): AppThunk {
     }
     if (
       uid === undefined ||
-      (await dispatch(awaitsAccountChoice())) ||
+      (await dispatch(isAccountChoicePending())) ||
       !selectAreRemindersLoaded(getState())
     ) {
       return;

@@ -1,8 +1,5 @@
 import type { Reminder } from "contracts/rows";
-import {
-  selectHasPremium,
-  selectIsEntitlementLoaded,
-} from "src/redux/entitlement/entitlementSlice";
+import { selectIsFreeUser } from "src/redux/entitlement/entitlementSlice";
 import { selectHasRegistrationFailed } from "src/redux/push/pushSlice";
 import { selectActiveReminders } from "src/redux/reminders/remindersSlice";
 import type { RootState } from "src/redux/rootReducer";
@@ -13,7 +10,7 @@ export type ReminderStatus = "active" | "off" | "overLimit" | "premiumRequired" 
 /** A lapse does not change the row, so a thought reminder resumes with a renewal. */
 export function selectReminderStatus(state: RootState, reminder: Reminder): ReminderStatus {
   const isThought = reminder.type === "thought";
-  if (isThought && selectIsEntitlementLoaded(state) && !selectHasPremium(state)) {
+  if (isThought && selectIsFreeUser(state)) {
     return "premiumRequired";
   }
   if (!reminder.enabled) {

@@ -35,7 +35,7 @@ export function scheduleReminders(): AppThunk {
 }
 
 /** Follows a delivery, which can start the process without a screen. */
-export function refillReminders(): AppThunk {
+export function extendReminderPlan(): AppThunk {
   return async (dispatch, getState) => {
     if (!selectAreRemindersLoaded(getState())) {
       await dispatch(loadTable("reminders"));
@@ -53,7 +53,7 @@ export function requestNotificationPermission(): AppThunk<Promise<boolean>> {
   };
 }
 
-/** Resolves once the row is stored, whatever the answer to the permission prompt that follows. */
+/** Resolves once the row is stored, without waiting for the permission prompt that follows. */
 export function saveReminder({ id, type, time, days, enabled }: ReminderDraft): AppThunk {
   return async (dispatch, getState, { clock, logger }) => {
     const createdAt = rowSlices.reminders.selectById(getState(), id)?.createdAt ?? clock.now();

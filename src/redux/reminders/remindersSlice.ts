@@ -1,4 +1,5 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
+
 import { compareStrings } from "contracts/compareStrings";
 import { getActiveReminders } from "src/domain/reminderRules";
 import type { RootState } from "src/redux/rootReducer";

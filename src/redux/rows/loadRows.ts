@@ -7,7 +7,7 @@ import type { AppThunk } from "src/redux/storeTypes";
 import type { RowChanges, RowLocator } from "src/services/database/TableStore";
 
 /** Covers the local day in every time zone. Older gate events are read from the database. */
-export const RECENT_GATE_EVENT_AGE_MS = 2 * DAY_MS;
+const RECENT_GATE_EVENT_AGE_MS = 2 * DAY_MS;
 
 /** Smallest first, so that Home's saved items do not wait for the journal. */
 const DEFERRED_TABLES: TableName[] = [

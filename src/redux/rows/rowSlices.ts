@@ -9,10 +9,12 @@ import {
   type Reducer,
 } from "@reduxjs/toolkit";
 
-import type { Row, TableName } from "contracts/rows";
+import { type Row, TABLE_NAMES, type TableName } from "contracts/rows";
+import type { LoadStatus } from "src/redux/rows/loadStatus";
 import type { RowChanges } from "src/services/database/TableStore";
 
-export type LoadStatus = "loading" | "loaded" | "failed";
+/** The tables of which the state holds every row. */
+export const IN_MEMORY_TABLES = TABLE_NAMES.filter((table) => table !== "gateEvents");
 
 export interface TableState<TableRow> extends EntityState<TableRow, string> {
   loadStatus: LoadStatus;

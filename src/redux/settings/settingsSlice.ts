@@ -1,21 +1,8 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
-import * as v from "valibot";
 
 import type { Translation } from "contracts/content";
-import {
-  DEFAULT_SETTINGS,
-  recoverSettings,
-  type Settings,
-  settingsSchema,
-} from "src/domain/settings";
+import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
 import type { RootState } from "src/redux/rootReducer";
-import type { AppThunk } from "src/redux/storeTypes";
-
-export const SETTINGS_DOCUMENT = { name: "settings", schema: settingsSchema };
-const UNVALIDATED_SETTINGS_DOCUMENT = {
-  ...SETTINGS_DOCUMENT,
-  schema: v.record(v.string(), v.unknown()),
-};
 
 const settingsSlice = createSlice({
   name: "settings",
@@ -26,30 +13,7 @@ const settingsSlice = createSlice({
 });
 
 export const settingsReducer = settingsSlice.reducer;
-const { settingsStored } = settingsSlice.actions;
-
-export function loadSettings(): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    const { status, value } = await database.documents.read(SETTINGS_DOCUMENT);
-    if (status === "invalid") {
-      const { value: storedFields } = await database.documents.read(UNVALIDATED_SETTINGS_DOCUMENT);
-      dispatch(settingsStored(recoverSettings(storedFields ?? {})));
-    } else {
-      dispatch(settingsStored(value ?? DEFAULT_SETTINGS));
-    }
-  };
-}
-
-/** The state changes only after the write has resolved. */
-export function updateSettings(changes: Partial<Settings>): AppThunk {
-  return async (dispatch, getState, { database }) => {
-    const settings = await database.documents.update(SETTINGS_DOCUMENT, (storedSettings) => ({
-      ...(storedSettings ?? selectSettings(getState())),
-      ...changes,
-    }));
-    dispatch(settingsStored(settings));
-  };
-}
+export const { settingsStored } = settingsSlice.actions;
 
 export const selectSettings = (state: RootState): Settings => state.settings;
 export const selectTranslation = (state: RootState): Translation => state.settings.translation;

@@ -5,7 +5,9 @@ import type { SyncSession } from "src/redux/sync/syncSession";
 
 async function storePage(session: SyncSession, serverRows: ServerRow[]): Promise<void> {
   // A purged row has no `shownAt` by which a gate event could be located.
-  const storableRows = serverRows.filter(({ table, row }) => row ?? table !== "gateEvents");
+  const storableRows = serverRows.filter(
+    ({ table, row }) => row !== null || table !== "gateEvents",
+  );
   for (const table of new Set(storableRows.map((serverRow) => serverRow.table))) {
     const inputs = storableRows
       .filter((serverRow) => serverRow.table === table)

@@ -2,10 +2,9 @@ import type { SyncFields } from "contracts/rows";
 import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
 import { splitIntoBatches } from "src/domain/arrays";
 import { isExpiredDeletion } from "src/domain/syncRules";
-import { rowSlices } from "src/redux/rows/rowSlices";
+import { IN_MEMORY_TABLES, rowSlices } from "src/redux/rows/rowSlices";
 import type { AppThunk } from "src/redux/storeTypes";
 import { SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
-import { IN_MEMORY_TABLES } from "src/redux/sync/syncSlice";
 
 /** Removes the rows that were deleted 30 days ago, unless an account still awaits the deletion. */
 export function purgeDeletedRows(): AppThunk {

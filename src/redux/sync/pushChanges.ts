@@ -14,11 +14,11 @@ import {
 } from "src/domain/syncRules";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
 import type { RootState } from "src/redux/rootReducer";
-import { rowSlices } from "src/redux/rows/rowSlices";
+import { IN_MEMORY_TABLES, rowSlices } from "src/redux/rows/rowSlices";
 import type { AppThunk } from "src/redux/storeTypes";
 import type { SyncDocument } from "src/redux/sync/syncDocument";
 import type { SyncSession } from "src/redux/sync/syncSession";
-import { editRejected, IN_MEMORY_TABLES, selectRejectedEdits } from "src/redux/sync/syncSlice";
+import { editRejected, selectRejectedEdits } from "src/redux/sync/syncSlice";
 import { BackendError } from "src/services/backend/BackendClient";
 
 type UnconfirmedEdits = SyncDocument["unconfirmedEdits"];

@@ -2,15 +2,14 @@ import { nanoid } from "@reduxjs/toolkit";
 
 import type { RootState } from "src/redux/rootReducer";
 import { loadDeferredTables } from "src/redux/rows/loadRows";
-import { rowSlices } from "src/redux/rows/rowSlices";
+import { IN_MEMORY_TABLES, rowSlices } from "src/redux/rows/rowSlices";
 import type { AppThunk } from "src/redux/storeTypes";
-import { adoptAccount } from "src/redux/sync/adoptAccount";
+import { bindRowsToAccount } from "src/redux/sync/bindRowsToAccount";
 import { pullChanges } from "src/redux/sync/pullChanges";
 import { pushGateEvents, pushInMemoryTables } from "src/redux/sync/pushChanges";
 import { createSyncSession, type SyncSession } from "src/redux/sync/syncSession";
 import {
   deletedAccountFound,
-  IN_MEMORY_TABLES,
   lastSyncedAtChanged,
   syncEnded,
   type SyncOutcome,
@@ -35,7 +34,7 @@ function transferChanges(session: SyncSession): AppThunk<Promise<SyncOutcome>> {
     if (!selectAreTablesLoaded(getState())) {
       await dispatch(loadDeferredTables());
     }
-    const document = await dispatch(adoptAccount(session));
+    const document = await dispatch(bindRowsToAccount(session));
     if (!document) {
       return "needsAccountChoice";
     }

@@ -11,11 +11,10 @@ import {
 } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { allTablesLoaded, dirtyRowsWritten } from "src/redux/rows/loadRows";
-import { rowSlices } from "src/redux/rows/rowSlices";
+import { IN_MEMORY_TABLES, rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import { purgeDeletedRows } from "src/redux/sync/purgeDeletedRows";
 import {
-  IN_MEMORY_TABLES,
   selectSyncFailureCount,
   syncEnded,
   syncResumed,

@@ -1,12 +1,12 @@
 import { createAction, createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { type SyncFields, TABLE_NAMES } from "contracts/rows";
+import type { SyncFields } from "contracts/rows";
 import { authUserChanged } from "src/redux/auth/authSlice";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
-import { rowSlices } from "src/redux/rows/rowSlices";
+import { IN_MEMORY_TABLES, rowSlices } from "src/redux/rows/rowSlices";
 
-export type SyncStatus =
+type SyncStatus =
   | "idle"
   | "syncing"
   | "offline"
@@ -29,9 +29,6 @@ interface SyncState {
   /** Counted in the database, because the state holds only recent gate events. */
   dirtyGateEventCount: number;
 }
-
-/** The tables of which the state holds every row. */
-export const IN_MEMORY_TABLES = TABLE_NAMES.filter((table) => table !== "gateEvents");
 
 const initialState: SyncState = {
   activeSessionId: null,
@@ -95,7 +92,7 @@ export const {
   syncSuspended,
 } = syncSlice.actions;
 
-/** The server answered that the signed-in account, whose uid is the payload, was deleted. */
+/** The server reported that the signed-in account, whose uid is the payload, was deleted. */
 export const deletedAccountFound = createAction<string>("sync/deletedAccountFound");
 
 export const selectActiveSessionId = (state: RootState): string | null =>

@@ -1,7 +1,7 @@
 import { selectIsAuthRestored, selectSignedInUser } from "src/redux/auth/authSlice";
 import { selectIsLaunched } from "src/redux/launch/launchSlice";
 import type { RootState } from "src/redux/rootReducer";
-import { addAppListener, type AppThunk } from "src/redux/storeTypes";
+import type { AppThunk } from "src/redux/storeTypes";
 import { runSync } from "src/redux/sync/runSync";
 import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
 import {
@@ -12,23 +12,7 @@ import {
   selectSyncStatus,
   syncSuspended,
 } from "src/redux/sync/syncSlice";
-
-function waitForState(isExpected: (state: RootState) => boolean): AppThunk {
-  return (dispatch, getState) =>
-    isExpected(getState())
-      ? Promise.resolve()
-      : new Promise((resolve) => {
-          dispatch(
-            addAppListener({
-              predicate: (_action, state) => isExpected(state),
-              effect(_action, listenerApi) {
-                listenerApi.unsubscribe();
-                resolve();
-              },
-            }),
-          );
-        });
-}
+import { waitForState } from "src/redux/waitForState";
 
 function waitForActiveSync(): AppThunk {
   return waitForState((state) => selectActiveSessionId(state) === null);
@@ -58,7 +42,7 @@ export function syncNow(): AppThunk {
   };
 }
 
-/** Answers `needsAccountChoice`: uploads every row on this device to the signed-in account. */
+/** Resolves `needsAccountChoice`: uploads every row on this device to the signed-in account. */
 export function mergeIntoCurrentAccount(): AppThunk {
   return async (dispatch, getState, { database }) => {
     const user = selectSignedInUser(getState());
@@ -76,7 +60,7 @@ export function mergeIntoCurrentAccount(): AppThunk {
  */
 export function detachFromDeletedAccount(deletedUid: string): AppThunk {
   return async (dispatch, _getState, { database }) => {
-    // Until the sign-out, a sync would adopt the deleted account again.
+    // Until the sign-out, a sync would bind the rows to the deleted account again.
     dispatch(syncSuspended());
     const { value: document } = await database.documents.read(SYNC_DOCUMENT);
     if (document?.uid === deletedUid) {

@@ -4,8 +4,8 @@ import type { Verse } from "contracts/content";
 import type { SavedThought } from "contracts/rows";
 import { findVerse } from "src/domain/verses";
 import type { RootState } from "src/redux/rootReducer";
-import { combineLoadStatuses } from "src/redux/rows/combineLoadStatuses";
-import { type LoadStatus, rowSlices } from "src/redux/rows/rowSlices";
+import { combineLoadStatuses, type LoadStatus } from "src/redux/rows/loadStatus";
+import { rowSlices } from "src/redux/rows/rowSlices";
 import { selectTranslation } from "src/redux/settings/settingsSlice";
 import { selectIsLibraryLoaded } from "src/redux/thoughts/thoughtSelectors";
 
@@ -35,7 +35,7 @@ export const selectLatestSavedThought = createSelector(
   (savedThoughts) => [...savedThoughts].sort(compareSavedItems).at(0),
 );
 
-export function selectSavedItemsStatus(state: RootState): LoadStatus {
+export function selectSavedItemsLoadStatus(state: RootState): LoadStatus {
   return combineLoadStatuses([
     rowSlices.savedThoughts.selectLoadStatus(state),
     rowSlices.savedVerses.selectLoadStatus(state),

@@ -2,19 +2,16 @@ import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 
 import { hasBody } from "src/domain/thoughts";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
-import {
-  selectHasPremium,
-  selectIsEntitlementLoaded,
-} from "src/redux/entitlement/entitlementSlice";
+import { selectHasPremium, selectIsFreeUser } from "src/redux/entitlement/entitlementSlice";
 import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import {
   selectAccessKey,
-  selectAvailability,
   selectHasPremiumBodies,
   selectIsLibraryLoaded,
+  selectThoughtAvailability,
 } from "src/redux/thoughts/thoughtSelectors";
 import {
   premiumBodiesRemoved,
@@ -47,8 +44,7 @@ const writeCacheOnChange = addAppListener({
 });
 
 const removePremiumBodiesOnLapse = addAppListener({
-  predicate: (_action, state) =>
-    selectIsEntitlementLoaded(state) && !selectHasPremium(state) && selectHasPremiumBodies(state),
+  predicate: (_action, state) => selectIsFreeUser(state) && selectHasPremiumBodies(state),
   effect: (_action, { dispatch }) => void dispatch(premiumBodiesRemoved()),
 });
 
@@ -77,7 +73,7 @@ const fetchSavedThoughtsOnChange = addAppListener({
     listenerApi.cancelActiveListeners();
     try {
       for (const { id } of rowSlices.savedThoughts.selectAll(listenerApi.getState())) {
-        const isRemote = selectAvailability(listenerApi.getState(), id) === "remote";
+        const isRemote = selectThoughtAvailability(listenerApi.getState(), id) === "remote";
         if (isRemote && !listenerApi.signal.aborted) {
           await listenerApi.dispatch(fetchThought(id));
         }

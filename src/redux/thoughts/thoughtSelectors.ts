@@ -14,6 +14,7 @@ import { selectAuthUser } from "src/redux/auth/authSlice";
 import {
   selectHasPremium,
   selectIsEntitlementLoaded,
+  selectIsFreeUser,
 } from "src/redux/entitlement/entitlementSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
@@ -22,7 +23,7 @@ import type { FeedStatus } from "src/redux/thoughts/thoughtsSlice";
 export const selectIsLibraryLoaded = (state: RootState): boolean =>
   state.thoughts.cacheStatus !== "loading" && selectIsEntitlementLoaded(state);
 
-/** Changes whenever the server may answer the same request differently. Null until loaded. */
+/** Changes whenever the server may respond to the same request differently. Null until loaded. */
 export function selectAccessKey(state: RootState): string | null {
   return selectIsLibraryLoaded(state)
     ? JSON.stringify([selectAuthUser(state)?.uid, selectHasPremium(state)])
@@ -64,12 +65,12 @@ export function selectReadableThought(state: RootState, id: string): Thought | u
   return hasBody(thought) && (!thought.premium || selectHasPremium(state)) ? thought : undefined;
 }
 
-export function selectAvailability(state: RootState, id: string): ThoughtAvailability {
+export function selectThoughtAvailability(state: RootState, id: string): ThoughtAvailability {
   if (selectReadableThought(state, id)) {
     return "available";
   }
   if (selectListedThought(state, id)) {
-    return selectIsEntitlementLoaded(state) && !selectHasPremium(state) ? "locked" : "remote";
+    return selectIsFreeUser(state) ? "locked" : "remote";
   }
   return state.thoughts.notFoundIds.includes(id) ? "notFound" : "remote";
 }

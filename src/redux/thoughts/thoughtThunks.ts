@@ -5,7 +5,11 @@ import { rowSlices } from "src/redux/rows/rowSlices";
 import { deleteRows, saveRows } from "src/redux/rows/writeRows";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectAccessKey, selectThoughtsToCache } from "src/redux/thoughts/thoughtSelectors";
-import { cacheLoaded, thoughtNotFound, thoughtReceived } from "src/redux/thoughts/thoughtsSlice";
+import {
+  thoughtCacheLoaded,
+  thoughtNotFound,
+  thoughtReceived,
+} from "src/redux/thoughts/thoughtsSlice";
 
 export type ThoughtSummary = Pick<LockedThought, "id" | "type" | "title">;
 
@@ -20,10 +24,10 @@ export function loadThoughtCache(): AppThunk {
     try {
       const cachedThoughts = await database.thoughtCache.readAll();
       const thoughts = cachedThoughts.length > 0 ? cachedThoughts : STARTER_THOUGHTS;
-      dispatch(cacheLoaded({ status: "loaded", thoughts }));
+      dispatch(thoughtCacheLoaded({ status: "loaded", thoughts }));
     } catch (error) {
       logger.logError(error);
-      dispatch(cacheLoaded({ status: "failed", thoughts: STARTER_THOUGHTS }));
+      dispatch(thoughtCacheLoaded({ status: "failed", thoughts: STARTER_THOUGHTS }));
     }
   };
 }

@@ -9,7 +9,7 @@ import {
   type ThoughtRange,
 } from "src/domain/thoughts";
 import { networkChanged } from "src/redux/device/deviceSlice";
-import type { LoadStatus } from "src/redux/rows/rowSlices";
+import type { LoadStatus } from "src/redux/rows/loadStatus";
 
 export type FeedStatus = "refreshing" | "refreshFailed" | "loadingPage" | "pageFailed" | "idle";
 
@@ -19,7 +19,7 @@ interface FeedState {
   status: FeedStatus;
   /** The latest request. A response to any other is discarded. */
   requestId: string | null;
-  /** Where the next page starts. Null after the last page, and without an answer from the server. */
+  /** Where the next page starts. Null after the last page, and without a server response. */
   nextCursor: ThoughtCursor | null;
 }
 
@@ -27,7 +27,7 @@ interface ThoughtsState {
   /** After `failed`, the state holds the starter set and the cache is not written. */
   cacheStatus: LoadStatus;
   thoughtsById: Record<string, ListedThought>;
-  /** The ids for which `getThought` has answered "not_found" since the launch. */
+  /** The ids for which `getThought` has returned "not_found" since the launch. */
   notFoundIds: string[];
   feed: FeedState;
 }
@@ -57,11 +57,11 @@ const thoughtsSlice = createSlice({
   name: "thoughts",
   initialState,
   reducers: {
-    cacheLoaded(state, { payload }: PayloadAction<LoadedCache>) {
+    thoughtCacheLoaded(state, { payload }: PayloadAction<LoadedCache>) {
       state.cacheStatus = payload.status;
       state.thoughtsById = indexById(payload.thoughts);
     },
-    filterChanged(state, { payload: type }: PayloadAction<ThoughtType | null>) {
+    feedTypeChanged(state, { payload: type }: PayloadAction<ThoughtType | null>) {
       if (type !== state.feed.type) {
         state.feed = { ...initialState.feed, type };
       }
@@ -115,12 +115,12 @@ const thoughtsSlice = createSlice({
 
 export const thoughtsReducer = thoughtsSlice.reducer;
 export const {
-  cacheLoaded,
   feedRequested,
   feedRequestFailed,
-  filterChanged,
+  feedTypeChanged,
   premiumBodiesRemoved,
   rangeReceived,
+  thoughtCacheLoaded,
   thoughtNotFound,
   thoughtReceived,
 } = thoughtsSlice.actions;

@@ -1,16 +1,18 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
-import { violatesQuietHours } from "src/domain/unlockWindows";
 import { selectTimeZone } from "src/redux/device/deviceSlice";
 import { firstFrameRendered, selectIsLaunched } from "src/redux/launch/launchSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import {
   selectUnlockWindows,
-  UNLOCK_WINDOWS_DOCUMENT,
   windowGranted,
   windowsRevoked,
 } from "src/redux/unlockWindows/unlockWindowsSlice";
+import {
+  revokeViolatingWindows,
+  UNLOCK_WINDOWS_DOCUMENT,
+} from "src/redux/unlockWindows/unlockWindowsThunks";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 const haveWindowsChanged = isAnyOf(windowGranted, windowsRevoked);
@@ -20,21 +22,6 @@ const requiresWindowCheck = isAnyOf(
   // A sync can store a schedule while the native guard opens the window.
   windowGranted,
 );
-
-/** Does not wait for quiet hours to begin, because JavaScript may not be running then. */
-function revokeViolatingWindows(): AppThunk<void> {
-  return (dispatch, getState, { clock }) => {
-    const schedules = rowSlices.gateSchedules.selectAll(getState());
-    const appIds = Object.entries(selectUnlockWindows(getState()))
-      .filter(([, window]) =>
-        violatesQuietHours(window, schedules, clock.now(), selectTimeZone(getState())),
-      )
-      .map(([appId]) => appId);
-    if (appIds.length > 0) {
-      dispatch(windowsRevoked(appIds));
-    }
-  };
-}
 
 export function startUnlockWindowsListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch, getState, { database }) => [

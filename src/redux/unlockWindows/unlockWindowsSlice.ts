@@ -1,15 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import {
-  type UnlockWindow,
-  type UnlockWindows,
-  unlockWindowsSchema,
-} from "src/domain/unlockWindows";
+import type { UnlockWindow, UnlockWindows } from "src/domain/unlockWindows";
 import type { RootState } from "src/redux/rootReducer";
-import type { AppThunk } from "src/redux/storeTypes";
-
-// The native guard does not report its windows, so each one is recorded when it is granted.
-export const UNLOCK_WINDOWS_DOCUMENT = { name: "unlockWindows", schema: unlockWindowsSchema };
 
 type GrantedWindow = Omit<UnlockWindow, "revision"> & { appId: string };
 
@@ -20,15 +12,15 @@ const unlockWindowsSlice = createSlice({
   initialState,
   reducers: {
     windowsLoaded: (_state, action: PayloadAction<UnlockWindows>) => action.payload,
-    windowGranted(state, { payload: { appId, ...window } }: PayloadAction<GrantedWindow>) {
-      state[appId] = { ...window, revision: state[appId]?.revision ?? 0 };
+    windowGranted(state, { payload: { appId, ...unlockWindow } }: PayloadAction<GrantedWindow>) {
+      state[appId] = { ...unlockWindow, revision: state[appId]?.revision ?? 0 };
     },
     windowsRevoked(state, { payload: appIds }: PayloadAction<string[]>) {
       for (const appId of appIds) {
-        const window = state[appId];
-        if (window) {
-          window.unlockSeconds = 0;
-          window.revision += 1;
+        const unlockWindow = state[appId];
+        if (unlockWindow) {
+          unlockWindow.unlockSeconds = 0;
+          unlockWindow.revision += 1;
         }
       }
     },
@@ -36,14 +28,6 @@ const unlockWindowsSlice = createSlice({
 });
 
 export const unlockWindowsReducer = unlockWindowsSlice.reducer;
-export const { windowGranted, windowsRevoked } = unlockWindowsSlice.actions;
-const { windowsLoaded } = unlockWindowsSlice.actions;
-
-export function loadUnlockWindows(): AppThunk {
-  return async (dispatch, _getState, { database }) => {
-    const { value } = await database.documents.read(UNLOCK_WINDOWS_DOCUMENT);
-    dispatch(windowsLoaded(value ?? {}));
-  };
-}
+export const { windowGranted, windowsLoaded, windowsRevoked } = unlockWindowsSlice.actions;
 
 export const selectUnlockWindows = (state: RootState): UnlockWindows => state.unlockWindows;

@@ -1,4 +1,5 @@
 import { useState } from "react";
+
 import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
 import {
   applySelection,

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectGateStatus } from "src/redux/guard/guardSlice";
-import type { LoadStatus } from "src/redux/rows/rowSlices";
+import type { LoadStatus } from "src/redux/rows/loadStatus";
 import type { InstalledApp } from "src/services/gateGuard/GateGuard";
 
 export interface InstalledApps {

@@ -7,7 +7,7 @@ import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useOpenThought } from "src/hooks/useOpenThought";
 import { useStyles } from "src/hooks/useStyles";
 import { selectFeedType, selectIsLibraryLoaded } from "src/redux/thoughts/thoughtSelectors";
-import { filterChanged } from "src/redux/thoughts/thoughtsSlice";
+import { feedTypeChanged } from "src/redux/thoughts/thoughtsSlice";
 import { FeedList } from "src/screens/FeedScreen/FeedList";
 import { createStyles } from "src/screens/FeedScreen/FeedScreen.styles";
 import { ALL_TYPES_OPTION, THOUGHT_TYPE_OPTIONS } from "src/screens/FeedScreen/typeOptions";
@@ -29,7 +29,7 @@ export function LatestThoughts(): ReactElement {
           label="Type"
           options={FILTER_OPTIONS}
           value={type}
-          onChange={(nextType) => dispatch(filterChanged(nextType))}
+          onChange={(nextType) => dispatch(feedTypeChanged(nextType))}
         />
       </View>
       {/* The key makes each filter start at the top and request its own first page. */}

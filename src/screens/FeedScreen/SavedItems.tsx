@@ -14,7 +14,7 @@ import { loadDeferredTables } from "src/redux/rows/loadRows";
 import {
   type SavedItem,
   selectSavedItems,
-  selectSavedItemsStatus,
+  selectSavedItemsLoadStatus,
 } from "src/redux/thoughts/savedSelectors";
 import { createStyles } from "src/screens/FeedScreen/FeedScreen.styles";
 import { SavedVerseCard } from "src/screens/FeedScreen/SavedVerseCard";
@@ -35,7 +35,7 @@ interface Props {
 
 function EmptySavedItems({ filter, onBrowse }: Props & { filter: Filter }): ReactElement {
   const dispatch = useAppDispatch();
-  const status = useAppSelector(selectSavedItemsStatus);
+  const status = useAppSelector(selectSavedItemsLoadStatus);
 
   if (status === "loading") {
     return <LoadingState message="Loading what you saved…" />;
@@ -65,7 +65,7 @@ export function SavedItems({ onBrowse }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const openThought = useOpenThought();
   const items = useAppSelector(selectSavedItems);
-  const isLoaded = useAppSelector((state) => selectSavedItemsStatus(state) === "loaded");
+  const isLoaded = useAppSelector((state) => selectSavedItemsLoadStatus(state) === "loaded");
   const [filter, setFilter] = useState<Filter>(null);
 
   return (

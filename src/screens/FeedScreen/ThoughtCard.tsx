@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { Icon } from "src/components/Icon/Icon";
@@ -8,7 +9,10 @@ import { formatThoughtCaption, getThoughtExcerpt } from "src/domain/thoughtTexts
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
 import { rowSlices } from "src/redux/rows/rowSlices";
-import { selectAvailability, selectReadableThought } from "src/redux/thoughts/thoughtSelectors";
+import {
+  selectReadableThought,
+  selectThoughtAvailability,
+} from "src/redux/thoughts/thoughtSelectors";
 import { type ThoughtSummary, toggleSavedThought } from "src/redux/thoughts/thoughtThunks";
 import { BookmarkedCard } from "src/screens/FeedScreen/BookmarkedCard";
 import { createStyles } from "src/screens/FeedScreen/FeedScreen.styles";
@@ -31,7 +35,7 @@ export const ThoughtCard = memo(function ThoughtCard({ summary, onOpen }: Props)
   const styles = useStyles(createStyles);
   const dispatch = useAppDispatch();
   const thought = useAppSelector((state) => selectReadableThought(state, id));
-  const availability = useAppSelector((state) => selectAvailability(state, id));
+  const availability = useAppSelector((state) => selectThoughtAvailability(state, id));
   const isSaved = useAppSelector(
     (state) => rowSlices.savedThoughts.selectById(state, id) !== undefined,
   );

@@ -15,7 +15,8 @@ import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import type { RootScreenProps } from "src/navigation/routes";
 import { selectIsJournalLockEnabled } from "src/redux/journalLock/journalLockSlice";
-import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
+import { selectSettings } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import { QuietHoursSection } from "src/screens/GateOptionsScreen/QuietHoursSection";
 
 export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">): ReactElement {

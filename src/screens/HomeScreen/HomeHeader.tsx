@@ -2,6 +2,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";
 import { Touchable } from "src/components/Touchable/Touchable";

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useState } from "react";
 import { hasChanges, type JournalDraft } from "src/domain/journalDrafts";
 import { useAppDispatch } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
-import { removeJournalDraft, storeJournalDraft } from "src/redux/journal/journalDraftsSlice";
+import { removeJournalDraft, storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 
 const AUTOSAVE_DELAY_MS = 400;
 const AUTOSAVE_MAX_WAIT_MS = 2000;

@@ -13,7 +13,7 @@ import { type AsyncAction, useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";
 import { useServices } from "src/hooks/useServices";
 import { selectTimeZone, selectToday } from "src/redux/device/deviceSlice";
-import { removeJournalDraft, storeJournalDraft } from "src/redux/journal/journalDraftsSlice";
+import { removeJournalDraft, storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { deleteJournalEntry, writeJournalEntry } from "src/redux/journal/journalThunks";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { patchRows } from "src/redux/rows/writeRows";

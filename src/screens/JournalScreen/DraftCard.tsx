@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { Icon } from "src/components/Icon/Icon";

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+
 import type { JournalEntry, JournalKind } from "contracts/rows";
 import { getLocalDate } from "contracts/timeZones";
 import { AppText } from "src/components/AppText/AppText";

@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
+
 import { getLocalDate } from "contracts/timeZones";
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";

@@ -6,7 +6,7 @@ import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";
 import type { RootScreenProps } from "src/navigation/routes";
 import { selectGateStatus } from "src/redux/guard/guardSlice";
-import { updateSettings } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import { GatePermissionPage } from "src/screens/OnboardingScreen/GatePermissionPage";
 import { OnboardingPage } from "src/screens/OnboardingScreen/OnboardingPage";
 

@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
-import { getBillingErrorCode } from "src/redux/entitlement/purchaseThunks";
+import { reportBillingError } from "src/redux/entitlement/purchaseThunks";
 import type { Services } from "src/services/Services";
 import type { StoreBillingErrorCode, StoreProduct } from "src/services/storeBilling/StoreBilling";
 
@@ -21,7 +21,7 @@ async function loadProducts(
   try {
     return { status: "loaded", products: await storeBilling.listProducts() };
   } catch (error) {
-    return { status: "failed", errorCode: getBillingErrorCode(logger, error) };
+    return { status: "failed", errorCode: reportBillingError(logger, error) };
   }
 }
 

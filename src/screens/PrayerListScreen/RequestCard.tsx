@@ -1,4 +1,5 @@
 import { memo, type ReactElement } from "react";
+
 import type { PrayerRequest } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from "react";
+
 import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { DiscardChangesGuard } from "src/components/DiscardChangesGuard/DiscardChangesGuard";

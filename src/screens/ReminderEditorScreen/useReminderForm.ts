@@ -1,4 +1,5 @@
 import { useState } from "react";
+
 import { ALL_WEEKDAYS } from "contracts/fields";
 import {
   exceedsReminderLimit,

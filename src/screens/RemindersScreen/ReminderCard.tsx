@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
+
 import type { Reminder } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";

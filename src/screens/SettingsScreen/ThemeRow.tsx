@@ -6,7 +6,8 @@ import { OptionSheet } from "src/components/OptionSheet/OptionSheet";
 import { type Settings, THEME_PREFERENCES } from "src/domain/settings";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
-import { selectSettings, updateSettings } from "src/redux/settings/settingsSlice";
+import { selectSettings } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 
 const THEME_LABELS: Record<Settings["theme"], string> = {
   system: "System",

@@ -7,7 +7,7 @@ import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { useAppSelector } from "src/hooks/store";
-import { selectAvailability, selectThoughtTitle } from "src/redux/thoughts/thoughtSelectors";
+import { selectThoughtAvailability, selectThoughtTitle } from "src/redux/thoughts/thoughtSelectors";
 import { useThoughtRequest } from "src/screens/ThoughtDetailScreen/useThoughtRequest";
 
 interface Props {
@@ -31,7 +31,7 @@ function RemoteThought({ thoughtId }: Props): ReactElement {
 /** Shown while the device holds no body that the user may read. */
 export function UnavailableThought({ thoughtId }: Props): ReactElement {
   const navigation = useNavigation();
-  const availability = useAppSelector((state) => selectAvailability(state, thoughtId));
+  const availability = useAppSelector((state) => selectThoughtAvailability(state, thoughtId));
   const title = useAppSelector((state) => selectThoughtTitle(state, thoughtId));
 
   return (

@@ -10,7 +10,8 @@ import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useStyles } from "src/hooks/useStyles";
 import type { RootScreenProps } from "src/navigation/routes";
-import { selectTranslation, updateSettings } from "src/redux/settings/settingsSlice";
+import { selectTranslation } from "src/redux/settings/settingsSlice";
+import { updateSettings } from "src/redux/settings/settingsThunks";
 import { TranslationCard } from "src/screens/TranslationScreen/TranslationCard";
 import { createStyles } from "src/screens/TranslationScreen/TranslationScreen.styles";
 

@@ -16,6 +16,7 @@ import {
   signOut,
   type User,
 } from "firebase/auth";
+
 import {
   type AuthClient,
   AuthError,

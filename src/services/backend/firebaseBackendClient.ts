@@ -1,5 +1,6 @@
 import { type Functions, FunctionsError, httpsCallable } from "firebase/functions";
 import * as v from "valibot";
+
 import { callableSchemas, errorDetailsSchema } from "contracts/callables";
 import {
   type BackendClient,

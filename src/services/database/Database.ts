@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import type { Row, TableName } from "contracts/rows";
 import type { Clock } from "src/services/clock/Clock";
 import { createTaskQueue, type EnqueueTask } from "src/services/concurrency/taskQueue";
@@ -12,7 +13,7 @@ import { createThoughtCache, type ThoughtCache } from "src/services/database/tho
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
 /** Increase this, and migrate in `open`, when a stored value would no longer be valid. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 export class NewerFormatError extends Error {
   override readonly name = "NewerFormatError";

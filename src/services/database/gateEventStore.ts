@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import { type GateEvent, rowSchemas } from "contracts/rows";
 import { DAY_MS } from "contracts/timeZones";
 import { splitIntoBatches, sumNumbers } from "src/domain/arrays";

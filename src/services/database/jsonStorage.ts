@@ -4,7 +4,7 @@ import type { Clock } from "src/services/clock/Clock";
 import { getQuarantineKey } from "src/services/database/storageKeys";
 import type { KeyValueStorage, StorageEntry } from "src/services/storage/KeyValueStorage";
 
-export type JsonEntry = [key: string, value: unknown];
+type JsonEntry = [key: string, value: unknown];
 
 export type StoredValue<Value> =
   { status: "valid"; value: Value } | { status: "missing" | "invalid"; value: undefined };

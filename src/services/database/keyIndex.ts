@@ -6,7 +6,7 @@ import type { JsonStorage } from "src/services/database/jsonStorage";
  * A stored list of key suffixes that avoids a scan of all keys. It is always a superset: add a
  * suffix before writing its key and remove it afterwards, so an interrupted write hides nothing.
  */
-export interface KeyIndex {
+interface KeyIndex {
   read(): Promise<string[]>;
   add(suffixes: string[]): Promise<void>;
   remove(suffixes: string[]): Promise<void>;

@@ -1,4 +1,5 @@
 import * as v from "valibot";
+
 import { lockedThoughtSchema, thoughtSchema } from "contracts/content";
 import { splitIntoBatches } from "src/domain/arrays";
 import type { ListedThought } from "src/domain/thoughts";

@@ -6,7 +6,7 @@ import {
 } from "src/services/database/storageKeys";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";
 
-export interface UnreadableValue {
+interface UnreadableValue {
   key: string;
   text: string;
 }

@@ -1,4 +1,4 @@
-export interface PickedFile {
+interface PickedFile {
   byteCount: number;
   readBytes(): Promise<Uint8Array>;
   /** Removes the app's temporary copy, if the picker made one. The original is never changed. */

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+
 import { MINUTE_MS } from "contracts/timeZones";
 import type { Files } from "src/services/files/Files";
 

@@ -4,6 +4,7 @@ import { initializeApp } from "firebase/app";
 import { getReactNativePersistence, initializeAuth } from "firebase/auth";
 import { getFunctions } from "firebase/functions";
 import * as v from "valibot";
+
 import type { AuthClient } from "src/services/auth/AuthClient";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
 import type { BackendClient } from "src/services/backend/BackendClient";
@@ -27,7 +28,7 @@ const appIdentifiersSchema = v.object({
   android: v.object({ package: settingSchema }),
 });
 
-export interface FirebaseClients {
+interface FirebaseClients {
   authClient: AuthClient;
   backendClient: BackendClient;
 }

@@ -1,4 +1,5 @@
 import NetInfo from "@react-native-community/netinfo";
+
 import type { NetworkStatus } from "src/services/networkStatus/NetworkStatus";
 
 export function createDeviceNetworkStatus(): NetworkStatus {

@@ -1,6 +1,7 @@
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import * as v from "valibot";
+
 import { THOUGHT_CHANNEL_ID, type ThoughtPushData, thoughtPushDataSchema } from "contracts/push";
 import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import type { PushChannel } from "src/services/pushChannel/PushChannel";

@@ -9,6 +9,7 @@ import notifee, {
 } from "@notifee/react-native";
 import { Platform } from "react-native";
 import * as v from "valibot";
+
 import { NOTIFICATION_ID_PREFIX, type PlannedNotification } from "src/domain/reminderPlan";
 import { LOCAL_REMINDER_TYPES, type LocalReminderType } from "src/domain/reminderRules";
 import type { Clock } from "src/services/clock/Clock";

@@ -1,5 +1,6 @@
 import { Linking, Platform } from "react-native";
 import * as v from "valibot";
+
 import { PRODUCT_IDS, type ProductId, storePurchaseSchema } from "contracts/storeProducts";
 import { type NativeTransaction, storeBillingModule } from "modules/store-billing";
 import {

@@ -3,7 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { startApp } from "src/app/startApp";
 import { createEditDraft } from "src/domain/journalDrafts";
-import { storeJournalDraft } from "src/redux/journal/journalDraftsSlice";
+import { storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { saveRows } from "src/redux/rows/writeRows";
 import { syncNow } from "src/redux/sync/syncThunks";
 import { BackendError } from "src/services/backend/BackendClient";
@@ -133,7 +133,7 @@ describe("when Firebase ends the session", () => {
       expect(screen.getByText(DATA_KEPT_NOTICE)).toBeOnTheScreen();
     });
 
-    it("uploads the rows to the next account without a question", async () => {
+    it("uploads the rows to the next account without an account choice", async () => {
       await restartSignedOut();
 
       await signInToSecondAccount();

@@ -2,7 +2,6 @@ import { NO_ENTITLEMENT } from "contracts/entitlement";
 import { MONTHLY_PRODUCT_ID } from "contracts/storeProducts";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { startApp } from "src/app/startApp";
 import {
   selectEntitlement,
   selectHasPremium,
@@ -10,18 +9,16 @@ import {
 } from "src/redux/entitlement/entitlementSlice";
 import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
 import { purchasePremium } from "src/redux/entitlement/purchaseThunks";
-import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { BackendError } from "src/services/backend/BackendClient";
 import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
+import { launchHeadlessApp } from "test/headlessApp";
 import { buildEntitlement, cacheEntitlement } from "test/premium";
 import { createStorePhone } from "test/purchases";
 import { advanceTimeBy, perform } from "test/renderApp";
 
 /** Starts the store and its listeners without screens. */
 async function startStore(phone) {
-  const { store } = startApp(phone);
-  await advanceTimeBy(0);
-  await perform(() => store.dispatch(firstFrameRendered()));
+  const { store } = await launchHeadlessApp(phone);
   return { ...store, hasPremium: () => selectHasPremium(store.getState()) };
 }
 
@@ -31,9 +28,9 @@ async function createSubscriberPhone() {
   return phone;
 }
 
-async function returnToApp({ appLifecycle, clock }, awayMs = 0) {
+async function returnToApp({ appLifecycle, clock }, backgroundDurationMs = 0) {
   await perform(() => appLifecycle.showApp(LAUNCHER));
-  await perform(() => clock.skipTime(awayMs));
+  await perform(() => clock.skipTime(backgroundDurationMs));
   await perform(() => appLifecycle.showApp(DOORPOST));
 }
 
@@ -48,25 +45,40 @@ function deferResponse(handler) {
 }
 
 describe("a free, signed-out user", () => {
-  it("gets no anonymous user and sends no entitlement request", async () => {
+  it("gets no anonymous user", async () => {
     const phone = await createStorePhone();
-    await startStore(phone);
 
+    await startStore(phone);
     await returnToApp(phone, DAY_MS);
 
     expect(await phone.auth.getCurrentUser()).toBeNull();
+  });
+
+  it("sends no entitlement request", async () => {
+    const phone = await createStorePhone();
+
+    await startStore(phone);
+    await returnToApp(phone, DAY_MS);
+
     expect(phone.server.getEntitlement).not.toHaveBeenCalled();
     expect(phone.server.verifyPurchase).not.toHaveBeenCalled();
   });
 });
 
 describe("the device's purchase", () => {
-  it("is verified and finished at launch", async () => {
+  it("is verified at launch", async () => {
     const phone = await createSubscriberPhone();
 
     const { hasPremium } = await startStore(phone);
 
     expect(hasPremium()).toBe(true);
+  });
+
+  it("is finished once the server has verified it", async () => {
+    const phone = await createSubscriberPhone();
+
+    await startStore(phone);
+
     expect(phone.storeBilling.state.get().isFinished).toBe(true);
   });
 
@@ -127,16 +139,19 @@ describe("the device's purchase", () => {
   it.each([
     [14, 1],
     [15, 2],
-  ])("after %i minutes away has been submitted %i times", async (minuteCount, expectedCount) => {
-    const phone = await createSubscriberPhone();
-    await startStore(phone);
+  ])(
+    "after %i minutes in the background has been submitted %i times",
+    async (minuteCount, expectedCount) => {
+      const phone = await createSubscriberPhone();
+      await startStore(phone);
 
-    await returnToApp(phone, minuteCount * MINUTE_MS);
+      await returnToApp(phone, minuteCount * MINUTE_MS);
 
-    expect(phone.server.verifyPurchase).toHaveBeenCalledTimes(expectedCount);
-  });
+      expect(phone.server.verifyPurchase).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
-  it("is not overwritten by the answer to an earlier request", async () => {
+  it("is not overwritten by the response to an earlier request", async () => {
     const phone = await createStorePhone();
     await signIn(phone);
     const { dispatch, hasPremium } = await startStore(phone);
@@ -240,7 +255,7 @@ describe("expiry", () => {
     expect(selectEntitlement(getState())).toEqual(renewal);
   });
 
-  it("ends access at expiresAt if the store answers expired", async () => {
+  it("ends access at expiresAt if the store reports it as expired", async () => {
     const { backend, hasPremium } = await startWithExpiry(Date.now() + REMAINING_MS);
     backend.setHandler("getEntitlement", () =>
       buildEntitlement({ premium: false, lapseReason: "expired" }),

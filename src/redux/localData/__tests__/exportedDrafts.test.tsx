@@ -1,5 +1,6 @@
 import { createEditDraft } from "src/domain/journalDrafts";
-import { selectJournalDrafts, storeJournalDraft } from "src/redux/journal/journalDraftsSlice";
+import { selectJournalDrafts } from "src/redux/journal/journalDraftsSlice";
+import { storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { clearLocalData } from "src/redux/localData/clearLocalData";
 import { exportData } from "src/redux/localData/exportData";
 import { importData, pickExport, previewImport } from "src/redux/localData/importData";

@@ -183,7 +183,7 @@ describe("a sign-out", () => {
     expect(server.registration).toBeNull();
   });
 
-  it("completes when the server does not answer", async () => {
+  it("completes when the server does not respond", async () => {
     const { phone, store } = await launchSubscriber();
     phone.backend.setHandler("unregisterInstallation", () => new Promise(jest.fn()));
 

@@ -33,7 +33,7 @@ it("schedules a reminder that a pull or an import writes", async () => {
   expect(getPending()[0].type).toBe("prayer");
 });
 
-it("refills after a delivery in a process that renders no frame", async () => {
+it("extends the plan after a delivery in a process that renders no frame", async () => {
   const { phone, stopListeners, getPending } = await launchWithReminder();
   const lastFireAt = getPending().at(-1).fireAt;
   stopListeners();

@@ -123,13 +123,13 @@ describe("a merge that is interrupted while it resets the rows", () => {
   });
 });
 
-describe("a damaged sync document", () => {
+describe("a corrupt sync document", () => {
   it.each([
     ["unreadable", (values) => values.set(SYNC_DOCUMENT_KEY, "{")],
     ["missing", (values) => values.delete(SYNC_DOCUMENT_KEY)],
-  ])("uploads nothing to the next account if it is %s", async (_, damageDocument) => {
+  ])("uploads nothing to the next account if it is %s", async (_, corruptDocument) => {
     await device.editEntry("a", "edited");
-    damageDocument(device.storage.values);
+    corruptDocument(device.storage.values);
 
     await signInToSecondAccount();
 

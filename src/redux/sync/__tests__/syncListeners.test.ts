@@ -125,7 +125,7 @@ describe("while signed out", () => {
     expect(device.backend.calls).toEqual([]);
   });
 
-  it("uploads at the first sign-in without a question", async () => {
+  it("uploads at the first sign-in without an account choice", async () => {
     device.switchAccount("owner");
     await advanceTimeBy(0);
 

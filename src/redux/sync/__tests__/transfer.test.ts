@@ -158,10 +158,15 @@ describe("a row that the server refuses", () => {
     expect(server.getBodies("owner")).toEqual(["B"]);
   });
 
-  it("stays pending and is not sent again", async () => {
+  it("stays pending", async () => {
     await device.sync();
 
     expect(device.getPendingCount()).toBe(1);
+  });
+
+  it("is not sent again", async () => {
+    await device.sync();
+
     expect(device.backend.countCalls("syncPush")).toBe(1);
   });
 

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsSlice";
+import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsThunks";
 import { buildGateSchedule } from "test/builders";
 import { pickDateTime, press, renderApp, typeText } from "test/renderApp";
 

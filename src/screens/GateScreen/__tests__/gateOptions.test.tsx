@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+
 import { DAY_MS } from "contracts/timeZones";
 import * as journalSearch from "src/domain/journalSearch";
 import { buildJournalEntry } from "test/builders";

@@ -110,7 +110,7 @@ describe("rows", () => {
 });
 
 describe("an invalid row", () => {
-  const INVALID_KEY = "doorpost:row:journalEntries:broken";
+  const INVALID_KEY = "doorpost:row:journalEntries:invalid";
 
   it("is reported while the other rows load", async () => {
     const { storage, observer, writeRows, readRows } = setUpDatabase();
@@ -126,7 +126,7 @@ describe("an invalid row", () => {
     const { storage, writeRows } = setUpDatabase();
     storage.values.set(INVALID_KEY, '{"body": "trunc');
 
-    await writeRows("journalEntries", [buildJournalEntry({ id: "broken" })]);
+    await writeRows("journalEntries", [buildJournalEntry({ id: "invalid" })]);
 
     expect([...storage.values.values()]).toContain('{"body": "trunc');
   });
@@ -144,11 +144,11 @@ describe("gate events", () => {
 
   it("keeps an invalid item when its day is written", async () => {
     const { storage, writeRows } = setUpDatabase();
-    storage.values.set(TODAY_KEY, '[{"id":"broken"}]');
+    storage.values.set(TODAY_KEY, '[{"id":"invalid"}]');
 
     await writeRows("gateEvents", [buildGateEvent({ shownAt: NOW })]);
 
-    expect(JSON.parse(storage.values.get(TODAY_KEY))).toContainEqual({ id: "broken" });
+    expect(JSON.parse(storage.values.get(TODAY_KEY))).toContainEqual({ id: "invalid" });
   });
 
   it("reads the days of a range only", async () => {

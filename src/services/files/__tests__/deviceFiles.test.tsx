@@ -1,6 +1,7 @@
 import { File } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
+
 import { MINUTE_MS } from "contracts/timeZones";
 import { createDeviceFiles } from "src/services/files/deviceFiles";
 

@@ -1,4 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+
 import { createDeviceFirebaseClients } from "src/services/firebase/deviceFirebaseClients";
 
 jest.mock("@react-native-async-storage/async-storage", () =>
@@ -15,12 +16,18 @@ function setFirebaseVariables(value) {
 }
 
 describe("createDeviceFirebaseClients", () => {
-  it("is signed out and unreachable without Firebase settings", async () => {
+  it("is signed out without Firebase settings", async () => {
     setFirebaseVariables("");
 
-    const { authClient, backendClient } = createDeviceFirebaseClients();
+    const { authClient } = createDeviceFirebaseClients();
 
     expect(await authClient.getCurrentUser()).toBeNull();
+  });
+
+  it("has an unreachable backend without Firebase settings", async () => {
+    setFirebaseVariables("");
+    const { backendClient } = createDeviceFirebaseClients();
+
     await expect(
       backendClient.call("syncPull", { expectedUid: "uid", lastPulledAt: null }),
     ).rejects.toHaveProperty("code", "unreachable");

@@ -1,5 +1,4 @@
 import { createHash } from "node:crypto";
-
 import { GoogleSignin } from "@react-native-google-signin/google-signin";
 import { signInAsync } from "expo-apple-authentication";
 
@@ -63,10 +62,17 @@ describe("requestAppleAuthorization", () => {
 });
 
 describe("requestGoogleCredential", () => {
-  it("returns the ID token and ends Google's own session", async () => {
+  it("returns the ID token", async () => {
     GoogleSignin.signIn.mockResolvedValue({ type: "success", data: { idToken: "token" } });
 
     expect(await requestGoogleCredential()).toEqual({ provider: "google", idToken: "token" });
+  });
+
+  it("ends Google's own session", async () => {
+    GoogleSignin.signIn.mockResolvedValue({ type: "success", data: { idToken: "token" } });
+
+    await requestGoogleCredential();
+
     expect(GoogleSignin.signOut).toHaveBeenCalledTimes(1);
   });
 

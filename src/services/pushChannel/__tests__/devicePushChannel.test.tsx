@@ -1,4 +1,5 @@
 import * as Notifications from "expo-notifications";
+
 import { createDevicePushChannel } from "src/services/pushChannel/devicePushChannel";
 
 jest.mock("expo-notifications", () => ({

@@ -2,6 +2,7 @@ import notifee, { AlarmType, EventType } from "@notifee/react-native";
 import validateAndroidNotification from "@notifee/react-native/dist/validators/validateAndroidNotification";
 import validateNotification from "@notifee/react-native/dist/validators/validateNotification";
 import validateTrigger from "@notifee/react-native/dist/validators/validateTrigger";
+
 import { createDeviceReminderScheduler } from "src/services/reminderScheduler/deviceReminderScheduler";
 
 jest.mock("@notifee/react-native", () => ({

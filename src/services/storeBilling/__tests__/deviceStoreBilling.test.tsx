@@ -1,4 +1,5 @@
 import { Linking, Platform } from "react-native";
+
 import { MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID } from "contracts/storeProducts";
 import { storeBillingModule } from "modules/store-billing";
 import { createDeviceStoreBilling } from "src/services/storeBilling/deviceStoreBilling";

@@ -1,4 +1,4 @@
-import type { LoadStatus } from "src/redux/rows/rowSlices";
+export type LoadStatus = "loading" | "loaded" | "failed";
 
 export function combineLoadStatuses(statuses: LoadStatus[]): LoadStatus {
   if (statuses.includes("failed")) {

@@ -47,7 +47,7 @@ async function resetRows(database: Database, session: SyncSession): Promise<Sync
  * Resolves with the sync document once this device's rows belong to the session's account, or with
  * null if they may belong to another account.
  */
-export function adoptAccount(session: SyncSession): AppThunk<Promise<SyncDocument | null>> {
+export function bindRowsToAccount(session: SyncSession): AppThunk<Promise<SyncDocument | null>> {
   return async (_dispatch, _getState, { database }) => {
     const { status, value: document } = await database.documents.read(SYNC_DOCUMENT);
     if (document?.uid === session.uid) {
