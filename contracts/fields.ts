@@ -39,3 +39,7 @@ export const weekdayMaskSchema = createIntegerSchema(1, ALL_WEEKDAYS);
 export function includesWeekday(weekdayMask: number, weekday: number): boolean {
   return (weekdayMask & (1 << weekday)) !== 0;
 }
+
+export function toggleWeekday(weekdayMask: number, weekday: number): number {
+  return weekdayMask ^ (1 << weekday);
+}

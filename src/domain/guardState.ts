@@ -57,3 +57,8 @@ export function getGuardState(input: GuardStateInput): GuardState {
     ? "interrupted"
     : "active";
 }
+
+/** False while `status` is unknown. */
+export function hasAllPermissions(status: GateStatus | null): boolean {
+  return status !== null && getMissingPermissions(status).length === 0;
+}

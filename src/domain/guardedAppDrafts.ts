@@ -1,5 +1,5 @@
 import { APP_LABEL_MAX_LENGTH, type GuardedApp } from "contracts/rows";
-import type { GateTiming } from "src/domain/gateTiming";
+import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
 
 export type SelectedApp = Pick<GuardedApp, "platformToken" | "label">;
 
@@ -31,4 +31,11 @@ export function applySelection(
       timing: null,
     }));
   return [...drafts.filter(({ platformToken }) => selectedTokens.has(platformToken)), ...newDrafts];
+}
+
+export function hasValidTimings(drafts: GuardedAppDraft[], defaultTiming: GateTiming): boolean {
+  return (
+    isValidGateTiming(defaultTiming) &&
+    drafts.every(({ timing }) => timing === null || isValidGateTiming(timing))
+  );
 }

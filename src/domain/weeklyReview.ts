@@ -102,3 +102,7 @@ export function buildWeeklyReview(source: ReviewSource, today: string): WeeklyRe
     peakGateHours: getPeakGateHours(filterToWeek(source, today).events, source.timeZone),
   };
 }
+
+export function hasActivity(week: WeekSummary): boolean {
+  return week.shownCount > 0 || week.prayedDayCount > 0;
+}

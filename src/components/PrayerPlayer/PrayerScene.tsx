@@ -1,12 +1,12 @@
 import { ThemeProvider, useIsFocused } from "@react-navigation/native";
 import { StatusBar } from "expo-status-bar";
-import { type ReactElement, type ReactNode, useId } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaFrame, useSafeAreaInsets } from "react-native-safe-area-context";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
 
 import type { PrayerFocus } from "contracts/content";
 import { Landscape } from "src/components/Landscape/Landscape";
+import { HeaderScrim } from "src/components/PrayerPlayer/HeaderScrim";
 import { sceneStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
 import { PRAYER_FOCUS_SCENES } from "src/domain/prayerSessions";
 import { useAppSelector } from "src/hooks/store";
@@ -18,7 +18,7 @@ import { sceneTheme } from "src/style/themes";
 
 /** The landscape's share of the window height. */
 const LANDSCAPE_FRACTION = { compact: 0.33, regular: 0.35 };
-const SHADE_TO_HEADER_RATIO = 1.4;
+const SCRIM_TO_HEADER_RATIO = 1.4;
 
 interface Props {
   focus: PrayerFocus;
@@ -34,13 +34,12 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const dayIndex = useAppSelector(selectDayIndex);
   const isFocused = useIsFocused();
-  const shadeId = useId();
   const timeOfDay = PRAYER_FOCUS_SCENES[focus];
   const { nearHill } = landscapePalettes[timeOfDay];
   const height = Math.round(
     frame.height * LANDSCAPE_FRACTION[useIsCompactHeight() ? "compact" : "regular"],
   );
-  const shadeHeight = (insets.top + size.touchTarget) * SHADE_TO_HEADER_RATIO;
+  const scrimHeight = (insets.top + size.touchTarget) * SCRIM_TO_HEADER_RATIO;
 
   return (
     <ThemeProvider value={sceneTheme}>
@@ -56,17 +55,7 @@ export function PrayerScene({ focus, header, children }: Props): ReactElement {
               width={frame.width}
               height={height}
             />
-            {/* Darkens the top of the sky, so that the header keeps its contrast. */}
-            <Svg width={frame.width} height={shadeHeight} style={StyleSheet.absoluteFill}>
-              <Defs>
-                <LinearGradient id={shadeId} x1="0" y1="0" x2="0" y2="1">
-                  <Stop offset="0" stopColor={nearHill} stopOpacity={0.8} />
-                  <Stop offset="0.6" stopColor={nearHill} stopOpacity={0.5} />
-                  <Stop offset="1" stopColor={nearHill} stopOpacity={0} />
-                </LinearGradient>
-              </Defs>
-              <Rect width={frame.width} height={shadeHeight} fill={`url(#${shadeId})`} />
-            </Svg>
+            <HeaderScrim width={frame.width} height={scrimHeight} color={nearHill} />
           </View>
           {header}
         </View>

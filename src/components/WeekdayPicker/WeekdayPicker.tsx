@@ -2,7 +2,7 @@ import { FieldError } from "src/components/FieldError/FieldError";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { includesWeekday } from "contracts/fields";
+import { includesWeekday, toggleWeekday } from "contracts/fields";
 import { AppText } from "src/components/AppText/AppText";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { createStyles } from "src/components/WeekdayPicker/WeekdayPicker.styles";
@@ -33,7 +33,7 @@ export function WeekdayPicker({ label, weekdayMask, error, onChange }: Props): R
               role="checkbox"
               aria-label={name}
               aria-checked={isSelected}
-              onPress={() => onChange(weekdayMask ^ (1 << weekday))}
+              onPress={() => onChange(toggleWeekday(weekdayMask, weekday))}
               style={styles.target}
             >
               <View style={[styles.day, isSelected && styles.selectedDay]}>

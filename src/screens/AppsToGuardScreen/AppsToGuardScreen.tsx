@@ -5,7 +5,7 @@ import { Button } from "src/components/Button/Button";
 import { DiscardChangesGuard } from "src/components/DiscardChangesGuard/DiscardChangesGuard";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
-import { getMissingPermissions } from "src/domain/guardState";
+import { hasAllPermissions } from "src/domain/guardState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";
@@ -24,7 +24,7 @@ export function AppsToGuardScreen({ navigation }: RootScreenProps<"AppsToGuard">
   const { gateGuard, haptics } = useServices();
   const status = useAppSelector(selectGateStatus);
   const usesSystemPicker = status?.selectionMode === "systemPicker";
-  const hasPermissions = status !== null && getMissingPermissions(status).length === 0;
+  const hasPermissions = hasAllPermissions(status);
   const form = useGuardedAppsForm();
   const installedApps = useInstalledApps();
   const { isSaved, markSaved } = useLeaveAfterSave();

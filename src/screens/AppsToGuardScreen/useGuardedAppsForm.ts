@@ -1,10 +1,11 @@
 import { useState } from "react";
 
-import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
+import type { GateTiming } from "src/domain/gateTiming";
 import {
   applySelection,
   createGuardedAppDraft,
   type GuardedAppDraft,
+  hasValidTimings,
   type SelectedApp,
 } from "src/domain/guardedAppDrafts";
 import { useAppSelector } from "src/hooks/store";
@@ -41,9 +42,7 @@ export function useGuardedAppsForm(): GuardedAppsForm {
   return {
     ...values,
     hasChanges: JSON.stringify(values) !== JSON.stringify(savedValues),
-    isValid: [defaultTiming, ...drafts.map(({ timing }) => timing ?? defaultTiming)].every(
-      (timing) => isValidGateTiming(timing),
-    ),
+    isValid: hasValidTimings(drafts, defaultTiming),
     selectApps: (apps) => setDrafts(applySelection(drafts, apps)),
     updateDraft: (nextDraft) =>
       setDrafts(

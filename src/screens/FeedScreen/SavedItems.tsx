@@ -2,20 +2,17 @@ import { type ReactElement, useState } from "react";
 import { FlatList, View } from "react-native";
 
 import { ChipGroup } from "src/components/ChipGroup/ChipGroup";
-import { EmptyState } from "src/components/EmptyState/EmptyState";
-import { LoadingState } from "src/components/LoadingState/LoadingState";
 import type { Option } from "src/components/Option";
-import { RetryState } from "src/components/RetryState/RetryState";
 import { screenContentStyle } from "src/components/Screen/Screen.styles";
-import { useAppDispatch, useAppSelector } from "src/hooks/store";
+import { useAppSelector } from "src/hooks/store";
 import { useOpenThought } from "src/hooks/useOpenThought";
 import { useStyles } from "src/hooks/useStyles";
-import { loadDeferredTables } from "src/redux/rows/loadRows";
 import {
   type SavedItem,
   selectSavedItems,
   selectSavedItemsLoadStatus,
 } from "src/redux/thoughts/savedSelectors";
+import { EmptySavedItems } from "src/screens/FeedScreen/EmptySavedItems";
 import { createStyles } from "src/screens/FeedScreen/FeedScreen.styles";
 import { SavedVerseCard } from "src/screens/FeedScreen/SavedVerseCard";
 import { ThoughtCard } from "src/screens/FeedScreen/ThoughtCard";
@@ -31,34 +28,6 @@ const FILTER_OPTIONS: Option<Filter>[] = [
 
 interface Props {
   onBrowse: () => void;
-}
-
-function EmptySavedItems({ filter, onBrowse }: Props & { filter: Filter }): ReactElement {
-  const dispatch = useAppDispatch();
-  const status = useAppSelector(selectSavedItemsLoadStatus);
-
-  if (status === "loading") {
-    return <LoadingState message="Loading what you saved…" />;
-  }
-  if (status === "failed") {
-    return (
-      <RetryState
-        icon="alert-circle-outline"
-        title="What you saved couldn’t be loaded"
-        message="Nothing has been lost."
-        onRetry={() => void dispatch(loadDeferredTables())}
-      />
-    );
-  }
-  return filter === "verse" ? (
-    <EmptyState icon="bookmark-outline" title="Tap Save on today’s verse." />
-  ) : (
-    <EmptyState
-      icon="bookmark-outline"
-      title="Tap the bookmark on any thought."
-      action={{ title: "Browse thoughts", onPress: onBrowse }}
-    />
-  );
 }
 
 export function SavedItems({ onBrowse }: Props): ReactElement {

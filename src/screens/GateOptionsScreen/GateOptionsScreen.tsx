@@ -10,34 +10,18 @@ import { Toggle } from "src/components/Toggle/Toggle";
 import { SAVE_FAILED_MESSAGE } from "src/domain/failureTexts";
 import { MAX_WAIT_SECONDS, WAIT_INCREMENT_SECONDS } from "src/domain/gatePolicy";
 import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
-import type { Settings } from "src/domain/settings";
-import { useAppDispatch, useAppSelector } from "src/hooks/store";
-import { useServices } from "src/hooks/useServices";
+import { useAppSelector } from "src/hooks/store";
 import type { RootScreenProps } from "src/navigation/routes";
 import { selectIsJournalLockEnabled } from "src/redux/journalLock/journalLockSlice";
 import { selectSettings } from "src/redux/settings/settingsSlice";
-import { updateSettings } from "src/redux/settings/settingsThunks";
 import { QuietHoursSection } from "src/screens/GateOptionsScreen/QuietHoursSection";
+import { useSettingsAutosave } from "src/screens/GateOptionsScreen/useSettingsAutosave";
 
 export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">): ReactElement {
-  const dispatch = useAppDispatch();
-  const { logger } = useServices();
   const settings = useAppSelector(selectSettings);
   const isJournalLockEnabled = useAppSelector(selectIsJournalLockEnabled);
   const [defaultTiming, setDefaultTiming] = useState(settings.defaultGateTiming);
-  const [unsavedChanges, setUnsavedChanges] = useState<Partial<Settings> | null>(null);
-
-  // useAsyncAction would drop the second of two quick taps on a stepper.
-  function saveChanges(changes: Partial<Settings>): void {
-    const allChanges = { ...unsavedChanges, ...changes };
-    dispatch(updateSettings(allChanges)).then(
-      () => setUnsavedChanges(null),
-      (error: unknown) => {
-        logger.logError(error);
-        setUnsavedChanges(allChanges);
-      },
-    );
-  }
+  const { saveChanges, retrySave, hasFailed } = useSettingsAutosave();
 
   function changeDefaultTiming(timing: GateTiming): void {
     setDefaultTiming(timing);
@@ -74,11 +58,11 @@ export function GateOptionsScreen({ navigation }: RootScreenProps<"GateOptions">
     <Screen
       header={<ScreenHeader title="Gate options" onBack={() => navigation.goBack()} />}
       footer={
-        unsavedChanges && (
+        hasFailed && (
           <Banner
             tone="error"
             message={SAVE_FAILED_MESSAGE}
-            action={{ title: "Retry", onPress: () => saveChanges({}) }}
+            action={{ title: "Retry", onPress: retrySave }}
           />
         )
       }

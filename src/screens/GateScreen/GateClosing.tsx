@@ -5,7 +5,7 @@ import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { FadeIn } from "src/components/FadeIn/FadeIn";
 import { Screen } from "src/components/Screen/Screen";
-import { formatCount } from "src/domain/formatting";
+import { formatUnlockDuration } from "src/domain/gateTexts";
 import { useAppDispatch } from "src/hooks/store";
 import { useBackHandler } from "src/hooks/useBackHandler";
 import { gateClosed, type OpenGate } from "src/redux/gate/gateSlice";
@@ -26,12 +26,8 @@ function getClosingText({ gate, unlockSeconds }: Props): { title: string; messag
     };
   }
   if (unlockSeconds > 0) {
-    const duration =
-      unlockSeconds < 60
-        ? formatCount(unlockSeconds, "second")
-        : formatCount(Math.floor(unlockSeconds / 60), "minute");
     return {
-      title: `Open for ${duration}`,
+      title: `Open for ${formatUnlockDuration(unlockSeconds)}`,
       message: "Switch back to your app whenever you’re ready.",
     };
   }

@@ -3,8 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { Screen } from "src/components/Screen/Screen";
-import { formatCount } from "src/domain/formatting";
-import type { GateWait } from "src/domain/gatePolicy";
+import { getWaitExplanation } from "src/domain/gateTexts";
 import { formatCitation } from "src/domain/verses";
 import { useAppSelector } from "src/hooks/store";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
@@ -20,14 +19,6 @@ import { useGateRequestName } from "src/screens/GateScreen/useGateRequestName";
 
 /** A longer verse is set in smaller type, so that it fits above the buttons. */
 const MAX_DISPLAY_VERSE_LENGTH = 90;
-
-function getWaitExplanation(wait: GateWait): string | undefined {
-  if (wait.reason === "recentContinues") {
-    const times = wait.continueCount === 1 ? "once" : formatCount(wait.continueCount, "time");
-    return `A longer pause: you opened it ${times} in the past hour.`;
-  }
-  return wait.reason === "quietHours" ? "A longer pause: it’s your quiet hours." : undefined;
-}
 
 export function GatePause({ gate }: { gate: OpenGate }): ReactElement {
   const isCompact = useIsCompactHeight();

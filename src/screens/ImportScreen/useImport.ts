@@ -17,7 +17,7 @@ export type ImportStep =
   | { name: "rejected"; message: string }
   | { name: "preview"; content: ExportContent; preview: ImportPreview };
 
-interface ImportFlow {
+export interface ImportFlow {
   step: ImportStep;
   chooseFile: AsyncAction<[]>;
   confirmImport: AsyncAction<[content: ExportContent]>;

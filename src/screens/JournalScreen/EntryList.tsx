@@ -1,11 +1,9 @@
-import { memo, type ReactElement, useMemo, useState } from "react";
+import { type ReactElement, useMemo, useState } from "react";
 import { FlatList, View } from "react-native";
 
 import type { JournalEntry, JournalKind } from "contracts/rows";
-import { ChipGroup } from "src/components/ChipGroup/ChipGroup";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
-import type { Option } from "src/components/Option";
 import type { JournalDraft } from "src/domain/journalDrafts";
 import { getSearchTerms, searchEntries } from "src/domain/journalSearch";
 import { JOURNAL_KIND_LABELS } from "src/domain/journalTexts";
@@ -17,29 +15,9 @@ import { DraftCard } from "src/screens/JournalScreen/DraftCard";
 import { EmptyJournal } from "src/screens/JournalScreen/EmptyJournal";
 import { EntryCard } from "src/screens/JournalScreen/EntryCard";
 import { createStyles } from "src/screens/JournalScreen/JournalScreen.styles";
+import { KindFilter } from "src/screens/JournalScreen/KindFilter";
 import { useIndexedEntries } from "src/screens/JournalScreen/useIndexedEntries";
 import { useNewEntry } from "src/screens/JournalScreen/useNewEntry";
-
-const KIND_FILTERS: Option<JournalKind | undefined>[] = [
-  { value: undefined, label: "All" },
-  { value: "reflection", label: "Reflections" },
-  { value: "answered_prayer", label: "Answered prayers" },
-  { value: "prayer_note", label: "Prayer notes" },
-];
-
-interface KindFilterProps {
-  kind: JournalKind | undefined;
-  onChange: (kind: JournalKind | undefined) => void;
-}
-
-const KindFilter = memo(function KindFilter({ kind, onChange }: KindFilterProps): ReactElement {
-  const styles = useStyles(createStyles);
-  return (
-    <View style={styles.filters}>
-      <ChipGroup label="Filter" options={KIND_FILTERS} value={kind} onChange={onChange} />
-    </View>
-  );
-});
 
 export function EntryList({ query }: { query: string }): ReactElement {
   const styles = useStyles(createStyles);

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { getMissingPermissions } from "src/domain/guardState";
+import { hasAllPermissions } from "src/domain/guardState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";
@@ -15,7 +15,7 @@ export function OnboardingScreen({ navigation }: RootScreenProps<"Onboarding">):
   const { notificationPermission } = useServices();
   const gateStatus = useAppSelector(selectGateStatus);
   const [pageIndex, setPageIndex] = useState(0);
-  const canGuardApps = gateStatus !== null && getMissingPermissions(gateStatus).length === 0;
+  const canGuardApps = hasAllPermissions(gateStatus);
 
   async function completeOnboarding(): Promise<void> {
     await dispatch(updateSettings({ hasCompletedOnboarding: true }));

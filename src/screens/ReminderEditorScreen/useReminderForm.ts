@@ -1,13 +1,8 @@
 import { useState } from "react";
 
 import { ALL_WEEKDAYS } from "contracts/fields";
-import {
-  exceedsReminderLimit,
-  getConflictingDays,
-  getDefaultTime,
-  type ReminderDraft,
-} from "src/domain/reminderRules";
-import { getReminderConflictMessage, getReminderLimitMessage } from "src/domain/reminderTexts";
+import { getDefaultTime, type ReminderDraft } from "src/domain/reminderRules";
+import { type ReminderErrors, validateReminderDraft } from "src/domain/reminderValidation";
 import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
@@ -20,7 +15,7 @@ interface ReminderForm {
   draft: ReminderDraft;
   updateDraft: (changes: Partial<ReminderDraft>) => void;
   hasChanges: boolean;
-  errors: Partial<Record<"time" | "days" | "enabled", string>>;
+  errors: ReminderErrors;
   isPremiumRequired: boolean;
   isValid: boolean;
 }
@@ -39,15 +34,7 @@ export function useReminderForm(reminderId: string | undefined): ReminderForm {
   );
   const [draft, setDraft] = useState(initialDraft);
 
-  const conflictingDays = getConflictingDays(draft, reminders);
-  const errors = {
-    time:
-      conflictingDays === 0 ? undefined : getReminderConflictMessage(draft.type, conflictingDays),
-    days: draft.days === 0 ? "Choose at least one day." : undefined,
-    enabled: exceedsReminderLimit(draft, reminders)
-      ? getReminderLimitMessage(draft.type)
-      : undefined,
-  };
+  const errors = validateReminderDraft(draft, reminders);
   const isPremiumRequired = draft.type === "thought" && !hasPremium;
 
   return {
@@ -56,6 +43,6 @@ export function useReminderForm(reminderId: string | undefined): ReminderForm {
     hasChanges: EDITABLE_FIELDS.some((field) => draft[field] !== initialDraft[field]),
     errors,
     isPremiumRequired,
-    isValid: !isPremiumRequired && Object.values(errors).every((error) => error === undefined),
+    isValid: !isPremiumRequired && !Object.values(errors).some(Boolean),
   };
 }

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { formatCount, formatDate } from "src/domain/formatting";
+import { formatOccurrenceCount } from "src/domain/gateTexts";
 import type { DayStats, WeekSummary } from "src/domain/weeklyReview";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/WeeklyReviewScreen/WeeklyReviewScreen.styles";
@@ -67,7 +68,7 @@ export function GateChart({ week }: { week: WeekSummary }): ReactElement {
       </AppText>
       <AppText role="heading" variant="sectionTitle">
         {week.putDownCount > 0
-          ? `You put the phone down ${week.putDownCount === 1 ? "once" : formatCount(week.putDownCount, "time")}`
+          ? `You put the phone down ${formatOccurrenceCount(week.putDownCount)}`
           : `${formatCount(week.shownCount, "pause")} with Scripture`}
       </AppText>
       <View style={styles.days}>

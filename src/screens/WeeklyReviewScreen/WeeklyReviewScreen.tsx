@@ -5,6 +5,7 @@ import { LoadingState } from "src/components/LoadingState/LoadingState";
 import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
+import { hasActivity } from "src/domain/weeklyReview";
 import type { RootScreenProps } from "src/navigation/routes";
 import { GateChart } from "src/screens/WeeklyReviewScreen/GateChart";
 import { PeakHoursCard } from "src/screens/WeeklyReviewScreen/PeakHoursCard";
@@ -27,7 +28,7 @@ function ReviewContent({ onPray }: { onPray: () => void }): ReactElement {
   }
 
   const { thisWeek, lastWeek, peakGateHours } = review;
-  if ([thisWeek, lastWeek].every((week) => week.shownCount + week.prayedDayCount === 0)) {
+  if (!hasActivity(thisWeek) && !hasActivity(lastWeek)) {
     return (
       <EmptyState
         icon="leaf"
