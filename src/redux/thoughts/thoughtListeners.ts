@@ -5,13 +5,13 @@ import { selectIsOnline } from "src/redux/device/deviceSlice";
 import { selectHasPremium, selectIsFreeUser } from "src/redux/entitlement/entitlementSlice";
 import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
+import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { addAppListener, type AppThunk } from "src/redux/storeTypes";
 import {
   selectAccessKey,
   selectHasPremiumBodies,
   selectIsLibraryLoaded,
-  selectThoughtAvailability,
 } from "src/redux/thoughts/thoughtSelectors";
 import {
   premiumBodiesRemoved,
@@ -20,33 +20,19 @@ import {
   thoughtReceived,
 } from "src/redux/thoughts/thoughtsSlice";
 import {
-  fetchThought,
+  fetchSavedThoughts,
   loadThoughtCache,
   writeThoughtCache,
 } from "src/redux/thoughts/thoughtThunks";
-import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
-const loadCacheAfterFirstFrame = addAppListener({
-  actionCreator: firstFrameRendered,
-  effect: (_action, { dispatch }) => dispatch(loadThoughtCache()),
-});
-
-const writeCacheOnChange = addAppListener({
-  matcher: isAnyOf(
-    rangeReceived,
-    thoughtReceived,
-    thoughtNotFound,
-    premiumBodiesRemoved,
-    rowSlices.savedThoughts.rowsChanged,
-  ),
-  effect: (_action, { dispatch }) => dispatch(writeThoughtCache()),
-});
-
-const removePremiumBodiesOnLapse = addAppListener({
-  predicate: (_action, state) => selectIsFreeUser(state) && selectHasPremiumBodies(state),
-  effect: (_action, { dispatch }) => void dispatch(premiumBodiesRemoved()),
-});
+const requiresCacheWrite = isAnyOf(
+  rangeReceived,
+  thoughtReceived,
+  thoughtNotFound,
+  premiumBodiesRemoved,
+  rowSlices.savedThoughts.rowsChanged,
+);
 
 function isLockedResponse(action: UnknownAction): boolean {
   return rangeReceived.match(action)
@@ -54,42 +40,56 @@ function isLockedResponse(action: UnknownAction): boolean {
     : thoughtReceived.match(action) && !hasBody(action.payload);
 }
 
-/** The cached entitlement is stale: it was refunded, or another user submitted its purchase. */
-const refreshEntitlementOnLockedResponse = addAppListener({
-  predicate: (action, state) => isLockedResponse(action) && selectHasPremium(state),
-  effect: (_action, { dispatch }) => dispatch(refreshEntitlement()),
-});
-
-/** Fetches thoughts that were saved on another device, or whose body a lapse removed. */
-const fetchSavedThoughtsOnChange = addAppListener({
-  predicate: (action, state, previousState) =>
+function requiresSavedThoughtFetch(
+  action: UnknownAction,
+  state: RootState,
+  previousState: RootState,
+): boolean {
+  return (
     selectIsLibraryLoaded(state) &&
     selectIsOnline(state) &&
     (rangeReceived.match(action) ||
       !selectIsOnline(previousState) ||
       state.rows.savedThoughts !== previousState.rows.savedThoughts ||
-      selectAccessKey(state) !== selectAccessKey(previousState)),
-  async effect(_action, listenerApi) {
-    listenerApi.cancelActiveListeners();
-    try {
-      for (const { id } of rowSlices.savedThoughts.selectAll(listenerApi.getState())) {
-        const isRemote = selectThoughtAvailability(listenerApi.getState(), id) === "remote";
-        if (isRemote && !listenerApi.signal.aborted) {
-          await listenerApi.dispatch(fetchThought(id));
-        }
-      }
-    } catch (error) {
-      logUnexpectedError(listenerApi.extra.logger, error);
-    }
-  },
-});
+      selectAccessKey(state) !== selectAccessKey(previousState))
+  );
+}
 
 export function startThoughtListeners(): AppThunk<Unsubscribe[]> {
   return (dispatch) => [
-    dispatch(loadCacheAfterFirstFrame),
-    dispatch(removePremiumBodiesOnLapse),
-    dispatch(refreshEntitlementOnLockedResponse),
-    dispatch(writeCacheOnChange),
-    dispatch(fetchSavedThoughtsOnChange),
+    dispatch(
+      addAppListener({
+        actionCreator: firstFrameRendered,
+        effect: () => dispatch(loadThoughtCache()),
+      }),
+    ),
+    dispatch(
+      addAppListener({
+        predicate: (_action, state) => selectIsFreeUser(state) && selectHasPremiumBodies(state),
+        effect: () => void dispatch(premiumBodiesRemoved()),
+      }),
+    ),
+    dispatch(
+      addAppListener({
+        // The cached entitlement is stale: it was refunded, or another user submitted its purchase.
+        predicate: (action, state) => isLockedResponse(action) && selectHasPremium(state),
+        effect: () => dispatch(refreshEntitlement()),
+      }),
+    ),
+    dispatch(
+      addAppListener({
+        matcher: requiresCacheWrite,
+        effect: () => dispatch(writeThoughtCache()),
+      }),
+    ),
+    dispatch(
+      addAppListener({
+        predicate: requiresSavedThoughtFetch,
+        effect(_action, listenerApi) {
+          listenerApi.cancelActiveListeners();
+          return dispatch(fetchSavedThoughts(listenerApi.signal));
+        },
+      }),
+    ),
   ];
 }

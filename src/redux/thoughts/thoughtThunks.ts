@@ -4,12 +4,17 @@ import starterThoughts from "src/generated/starterThoughts.json";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { deleteRows, saveRows } from "src/redux/rows/writeRows";
 import type { AppThunk } from "src/redux/storeTypes";
-import { selectAccessKey, selectThoughtsToCache } from "src/redux/thoughts/thoughtSelectors";
+import {
+  selectAccessKey,
+  selectThoughtAvailability,
+  selectThoughtsToCache,
+} from "src/redux/thoughts/thoughtSelectors";
 import {
   thoughtCacheLoaded,
   thoughtNotFound,
   thoughtReceived,
 } from "src/redux/thoughts/thoughtsSlice";
+import { logUnexpectedError } from "src/services/logger/logUnexpectedError";
 
 export type ThoughtSummary = Pick<LockedThought, "id" | "type" | "title">;
 
@@ -54,6 +59,21 @@ export function fetchThought(id: string): AppThunk {
       dispatch(
         thoughtReceived(response.status === "locked" ? response.lockedThought : response.thought),
       );
+    }
+  };
+}
+
+/** Fetches thoughts that were saved on another device, or whose body a lapse removed. */
+export function fetchSavedThoughts(signal: AbortSignal): AppThunk {
+  return async (dispatch, getState, { logger }) => {
+    try {
+      for (const { id } of rowSlices.savedThoughts.selectAll(getState())) {
+        if (!signal.aborted && selectThoughtAvailability(getState(), id) === "remote") {
+          await dispatch(fetchThought(id));
+        }
+      }
+    } catch (error) {
+      logUnexpectedError(logger, error);
     }
   };
 }

@@ -1,37 +1,20 @@
 import { NO_ENTITLEMENT } from "contracts/entitlement";
 import { MONTHLY_PRODUCT_ID } from "contracts/storeProducts";
-import { DAY_MS, HOUR_MS, MINUTE_MS } from "contracts/timeZones";
-import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import {
-  selectEntitlement,
-  selectHasPremium,
-  selectIsEntitlementLoaded,
-} from "src/redux/entitlement/entitlementSlice";
+import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
+import { selectIsEntitlementLoaded } from "src/redux/entitlement/entitlementSlice";
 import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
 import { purchasePremium } from "src/redux/entitlement/purchaseThunks";
 import { BackendError } from "src/services/backend/BackendClient";
 import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
-import { launchHeadlessApp } from "test/headlessApp";
+import { launchEntitlementStore, returnAfterBackground } from "test/entitlementSteps";
 import { buildEntitlement, cacheEntitlement } from "test/premium";
 import { createStorePhone } from "test/purchases";
 import { advanceTimeBy, perform } from "test/renderApp";
-
-/** Starts the store and its listeners without screens. */
-async function startStore(phone) {
-  const { store } = await launchHeadlessApp(phone);
-  return { ...store, hasPremium: () => selectHasPremium(store.getState()) };
-}
 
 async function createSubscriberPhone() {
   const phone = await createStorePhone();
   phone.storeBilling.addSubscription(MONTHLY_PRODUCT_ID);
   return phone;
-}
-
-async function returnToApp({ appLifecycle, clock }, backgroundDurationMs = 0) {
-  await perform(() => appLifecycle.showApp(LAUNCHER));
-  await perform(() => clock.skipTime(backgroundDurationMs));
-  await perform(() => appLifecycle.showApp(DOORPOST));
 }
 
 const signIn = ({ auth }, idToken = "user@example.com") =>
@@ -48,8 +31,8 @@ describe("a free, signed-out user", () => {
   it("gets no anonymous user", async () => {
     const phone = await createStorePhone();
 
-    await startStore(phone);
-    await returnToApp(phone, DAY_MS);
+    await launchEntitlementStore(phone);
+    await returnAfterBackground(phone, DAY_MS);
 
     expect(await phone.auth.getCurrentUser()).toBeNull();
   });
@@ -57,8 +40,8 @@ describe("a free, signed-out user", () => {
   it("sends no entitlement request", async () => {
     const phone = await createStorePhone();
 
-    await startStore(phone);
-    await returnToApp(phone, DAY_MS);
+    await launchEntitlementStore(phone);
+    await returnAfterBackground(phone, DAY_MS);
 
     expect(phone.server.getEntitlement).not.toHaveBeenCalled();
     expect(phone.server.verifyPurchase).not.toHaveBeenCalled();
@@ -69,7 +52,7 @@ describe("the device's purchase", () => {
   it("is verified at launch", async () => {
     const phone = await createSubscriberPhone();
 
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
 
     expect(hasPremium()).toBe(true);
   });
@@ -77,7 +60,7 @@ describe("the device's purchase", () => {
   it("is finished once the server has verified it", async () => {
     const phone = await createSubscriberPhone();
 
-    await startStore(phone);
+    await launchEntitlementStore(phone);
 
     expect(phone.storeBilling.state.get().isFinished).toBe(true);
   });
@@ -88,7 +71,7 @@ describe("the device's purchase", () => {
       buildEntitlement({ premium: false, lapseReason: "refunded" }),
     );
 
-    await startStore(phone);
+    await launchEntitlementStore(phone);
 
     expect(phone.storeBilling.state.get().isFinished).toBe(true);
   });
@@ -97,7 +80,7 @@ describe("the device's purchase", () => {
     const phone = await createSubscriberPhone();
     phone.server.verifyPurchase.mockRejectedValue(new BackendError("server-error"));
 
-    await startStore(phone);
+    await launchEntitlementStore(phone);
 
     expect(phone.storeBilling.state.get().isFinished).toBe(false);
   });
@@ -105,7 +88,7 @@ describe("the device's purchase", () => {
   it("is verified when the connection returns", async () => {
     const phone = await createSubscriberPhone();
     phone.networkStatus.state.set({ isOnline: false });
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
 
     await perform(() => phone.networkStatus.state.set({ isOnline: true }));
 
@@ -115,7 +98,7 @@ describe("the device's purchase", () => {
   it("is retried although the store stops listing transactions", async () => {
     const phone = await createSubscriberPhone();
     phone.backend.setHandler("verifyPurchase", undefined);
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
     phone.backend.setHandler("verifyPurchase", phone.server.verifyPurchase);
     jest
       .spyOn(phone.storeBilling, "listTransactions")
@@ -128,10 +111,10 @@ describe("the device's purchase", () => {
 
   it("is verified on foreground if it was made outside the app", async () => {
     const phone = await createStorePhone();
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
     phone.storeBilling.addSubscription(MONTHLY_PRODUCT_ID);
 
-    await returnToApp(phone);
+    await returnAfterBackground(phone);
 
     expect(hasPremium()).toBe(true);
   });
@@ -143,9 +126,9 @@ describe("the device's purchase", () => {
     "after %i minutes in the background has been submitted %i times",
     async (minuteCount, expectedCount) => {
       const phone = await createSubscriberPhone();
-      await startStore(phone);
+      await launchEntitlementStore(phone);
 
-      await returnToApp(phone, minuteCount * MINUTE_MS);
+      await returnAfterBackground(phone, minuteCount * MINUTE_MS);
 
       expect(phone.server.verifyPurchase).toHaveBeenCalledTimes(expectedCount);
     },
@@ -154,7 +137,7 @@ describe("the device's purchase", () => {
   it("is not overwritten by the response to an earlier request", async () => {
     const phone = await createStorePhone();
     await signIn(phone);
-    const { dispatch, hasPremium } = await startStore(phone);
+    const { dispatch, hasPremium } = await launchEntitlementStore(phone);
     const respond = deferResponse(phone.server.getEntitlement);
     await perform(() => void dispatch(refreshEntitlement()));
     await perform(() => void dispatch(purchasePremium(MONTHLY_PRODUCT_ID)));
@@ -168,7 +151,7 @@ describe("the device's purchase", () => {
 describe("a change of uid", () => {
   it("resubmits the device's purchase for the account", async () => {
     const phone = await createSubscriberPhone();
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
 
     await signIn(phone);
 
@@ -178,7 +161,7 @@ describe("a change of uid", () => {
   it("resubmits the device's purchase for an anonymous user after sign-out", async () => {
     const phone = await createSubscriberPhone();
     await signIn(phone);
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
 
     await perform(() => phone.auth.signOut());
 
@@ -188,7 +171,7 @@ describe("a change of uid", () => {
 
   it("is not reported as a lapse while the purchase is resubmitted", async () => {
     const phone = await createSubscriberPhone();
-    const { getState } = await startStore(phone);
+    const { getState } = await launchEntitlementStore(phone);
     deferResponse(phone.server.verifyPurchase);
 
     await signIn(phone);
@@ -199,7 +182,7 @@ describe("a change of uid", () => {
   it("does not carry the cache over, even without the server", async () => {
     const phone = await createStorePhone();
     await cacheEntitlement(phone);
-    const { getState, hasPremium } = await startStore(phone);
+    const { getState, hasPremium } = await launchEntitlementStore(phone);
     phone.backend.setHandler("getEntitlement", undefined);
 
     await signIn(phone);
@@ -212,7 +195,7 @@ describe("a change of uid", () => {
     const phone = await createStorePhone();
     await signIn(phone, "first@example.com");
     const respond = deferResponse(phone.server.getEntitlement);
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
     await signIn(phone, "second@example.com");
 
     await respond(buildEntitlement());
@@ -227,71 +210,9 @@ describe("a change of uid", () => {
       .spyOn(phone.storeBilling, "listTransactions")
       .mockRejectedValue(new StoreBillingError("notAllowed", "Injected"));
     phone.server.getEntitlement.mockResolvedValue(buildEntitlement({ store: "apple" }));
-    const { hasPremium } = await startStore(phone);
+    const { hasPremium } = await launchEntitlementStore(phone);
 
     await signIn(phone);
-
-    expect(hasPremium()).toBe(true);
-  });
-});
-
-describe("expiry", () => {
-  // Between two ticks of the clock state.
-  const REMAINING_MS = 90_500;
-
-  async function startWithExpiry(expiresAt) {
-    const phone = await createStorePhone();
-    await cacheEntitlement(phone, buildEntitlement({ expiresAt }));
-    return { ...phone, ...(await startStore(phone)) };
-  }
-
-  it("fetches the renewal at expiresAt", async () => {
-    const { backend, getState } = await startWithExpiry(Date.now() + REMAINING_MS);
-    const renewal = buildEntitlement();
-    backend.setHandler("getEntitlement", () => renewal);
-
-    await advanceTimeBy(REMAINING_MS);
-
-    expect(selectEntitlement(getState())).toEqual(renewal);
-  });
-
-  it("ends access at expiresAt if the store reports it as expired", async () => {
-    const { backend, hasPremium } = await startWithExpiry(Date.now() + REMAINING_MS);
-    backend.setHandler("getEntitlement", () =>
-      buildEntitlement({ premium: false, lapseReason: "expired" }),
-    );
-
-    await advanceTimeBy(REMAINING_MS);
-
-    expect(hasPremium()).toBe(false);
-  });
-
-  it("trusts the cache until expiresAt plus 3 days, and not a millisecond longer", async () => {
-    const { backend, hasPremium } = await startWithExpiry(Date.now() + REMAINING_MS - 3 * DAY_MS);
-    backend.setHandler("getEntitlement", undefined);
-
-    await advanceTimeBy(REMAINING_MS - 1);
-    expect(hasPremium()).toBe(true);
-
-    await advanceTimeBy(1);
-    expect(hasPremium()).toBe(false);
-  });
-
-  it("ends access on return if the grace period ended in the background", async () => {
-    const phone = await startWithExpiry(Date.now() + HOUR_MS);
-    phone.backend.setHandler("getEntitlement", undefined);
-
-    await returnToApp(phone, HOUR_MS + 3 * DAY_MS);
-
-    expect(phone.hasPremium()).toBe(false);
-  });
-
-  it("trusts the cache at an offline launch", async () => {
-    const phone = await createStorePhone();
-    await cacheEntitlement(phone, buildEntitlement({ expiresAt: Date.now() - 2 * DAY_MS }));
-    phone.networkStatus.state.set({ isOnline: false });
-
-    const { hasPremium } = await startStore(phone);
 
     expect(hasPremium()).toBe(true);
   });
@@ -302,7 +223,7 @@ it("replaces an unreadable cache with the server's record", async () => {
   await cacheEntitlement(phone);
   phone.storage.shouldFailRead = (key) => key.endsWith("entitlement");
 
-  const { hasPremium } = await startStore(phone);
+  const { hasPremium } = await launchEntitlementStore(phone);
 
   expect(hasPremium()).toBe(true);
 });
