@@ -15,8 +15,9 @@ import { selectEnabledApps, selectGuardState } from "src/redux/guard/guardSlice"
 import { createStyles } from "src/screens/HomeScreen/HomeScreen.styles";
 import { size } from "src/style/layout";
 
-/** The longest greeting and the whole label of the chip fit side by side from this width. */
-const MIN_WIDE_SCREEN_WIDTH = 390;
+/** Screen widths from which "Good afternoon" and the chip fit side by side. */
+const MIN_WIDTH_FOR_LARGE_GREETING = 390;
+const MIN_WIDTH_FOR_FULL_LABEL = 410;
 
 export function HomeHeader(): ReactElement {
   const styles = useStyles(createStyles);
@@ -26,7 +27,7 @@ export function HomeHeader(): ReactElement {
   const isGuarding = useAppSelector(selectGuardState) === "active";
   const appCountLabel = formatCount(useAppSelector(selectEnabledApps).length, "app");
   const guardLabel = `${appCountLabel} guarded`;
-  const isWide = useSafeAreaFrame().width >= MIN_WIDE_SCREEN_WIDTH;
+  const { width } = useSafeAreaFrame();
 
   return (
     <View style={styles.header}>
@@ -34,7 +35,10 @@ export function HomeHeader(): ReactElement {
         <AppText variant="caption" color="textSecondary">
           {formatDate(today, "dddd, MMMM D")}
         </AppText>
-        <AppText role="heading" variant={isWide ? "screenTitle" : "compactTitle"}>
+        <AppText
+          role="heading"
+          variant={width >= MIN_WIDTH_FOR_LARGE_GREETING ? "screenTitle" : "compactTitle"}
+        >
           {getGreeting(hour)}
         </AppText>
       </View>
@@ -48,7 +52,7 @@ export function HomeHeader(): ReactElement {
           <View style={styles.guardChip}>
             <Icon name="shield-checkmark" color="success" size={size.iconSm} />
             <AppText variant="badge" color="success">
-              {isWide ? guardLabel : appCountLabel}
+              {width >= MIN_WIDTH_FOR_FULL_LABEL ? guardLabel : appCountLabel}
             </AppText>
           </View>
         </Touchable>
