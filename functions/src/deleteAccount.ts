@@ -2,8 +2,9 @@ import { type CallableOptions, HttpsError } from "firebase-functions/https";
 
 import type { ErrorDetails } from "contracts/callables";
 import { MINUTE_MS } from "contracts/timeZones";
-import { deleteUserData, hasDeletionStarted } from "functions/src/account/accountDeletion";
+import { deleteUserData } from "functions/src/account/accountDeletion";
 import type { AppleTokenRevoker } from "functions/src/account/AppleTokenRevoker";
+import { hasDeletionStarted } from "functions/src/account/deletionMarkers";
 import { type Caller, requireAccount } from "functions/src/authentication";
 import { type Callable, defineCallable } from "functions/src/defineCallable";
 
@@ -25,7 +26,8 @@ export function createDeleteAccount(
     "deleteAccount",
     requireAccount,
     async ({ appleAuthorizationCode }, caller) => {
-      // A repeated call skips both steps: its code is used, and its user may be unable to sign in.
+      // A repeated call skips both steps: its appleAuthorizationCode is consumed, and
+      // its user may be unable to sign in.
       if (!(await hasDeletionStarted(caller.uid))) {
         requireRecentSignIn(caller);
         if (appleAuthorizationCode !== null) {

@@ -1,9 +1,7 @@
 import { onSchedule } from "firebase-functions/scheduler";
 
-import {
-  removeExpiredMarkers,
-  resumeInterruptedDeletions,
-} from "functions/src/account/accountDeletion";
+import { resumeInterruptedDeletions } from "functions/src/account/accountDeletion";
+import { removeExpiredMarkers } from "functions/src/account/deletionMarkers";
 import { purgeDeletedRows } from "functions/src/sync/purgeDeletedRows";
 
 export const purgeDeletedData = onSchedule(

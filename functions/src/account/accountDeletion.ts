@@ -1,15 +1,11 @@
 import { FirebaseAuthError, getAuth } from "firebase-admin/auth";
 import { getFirestore } from "firebase-admin/firestore";
 
-import { DAY_MS } from "contracts/timeZones";
 import {
   getDeletionMarkerCollection,
   getEntitlementCollection,
   getUserDocument,
 } from "functions/src/documents";
-
-/** Must exceed the one-hour lifetime of an ID token. */
-const MARKER_RETENTION_MS = DAY_MS;
 
 async function deleteAuthUser(uid: string): Promise<void> {
   try {
@@ -24,11 +20,6 @@ async function deleteAuthUser(uid: string): Promise<void> {
 export async function hasAuthUser(uid: string): Promise<boolean> {
   const { users } = await getAuth().getUsers([{ uid }]);
   return users.length > 0;
-}
-
-export async function hasDeletionStarted(uid: string): Promise<boolean> {
-  const marker = await getDeletionMarkerCollection().doc(uid).get();
-  return marker.exists;
 }
 
 /** Removes the documents and the sign-in record of `uid`. Idempotent. */
@@ -47,11 +38,4 @@ export async function resumeInterruptedDeletions(now: number): Promise<void> {
   for (const marker of markers.docs) {
     await deleteUserData(marker.id, now);
   }
-}
-
-export async function removeExpiredMarkers(now: number): Promise<void> {
-  const markers = await getDeletionMarkerCollection()
-    .where("completedAt", "<", now - MARKER_RETENTION_MS)
-    .get();
-  await Promise.all(markers.docs.map((marker) => marker.ref.delete()));
 }

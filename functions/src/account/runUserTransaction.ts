@@ -2,16 +2,11 @@ import { getFirestore, type Transaction } from "firebase-admin/firestore";
 import { HttpsError } from "firebase-functions/https";
 
 import type { ErrorDetails } from "contracts/callables";
-import { getDeletionMarkerCollection } from "functions/src/documents";
+import { hasDeletionStartedInTransaction } from "functions/src/account/deletionMarkers";
 
 export function createAccountDeletedError(): HttpsError {
   const details: ErrorDetails = { reason: "account-deleted" };
   return new HttpsError("failed-precondition", "The account is deleted", details);
-}
-
-export async function isAccountDeleted(transaction: Transaction, uid: string): Promise<boolean> {
-  const marker = await transaction.get(getDeletionMarkerCollection().doc(uid));
-  return marker.exists;
 }
 
 /**
@@ -23,7 +18,7 @@ export function runUserTransaction<Result>(
   runOperations: (transaction: Transaction) => Result | Promise<Result>,
 ): Promise<Result> {
   return getFirestore().runTransaction(async (transaction) => {
-    if (await isAccountDeleted(transaction, uid)) {
+    if (await hasDeletionStartedInTransaction(transaction, uid)) {
       throw createAccountDeletedError();
     }
     return runOperations(transaction);

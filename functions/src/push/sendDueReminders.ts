@@ -6,7 +6,7 @@ import {
 import * as v from "valibot";
 
 import { HOUR_MS } from "contracts/timeZones";
-import { isAccountDeleted } from "functions/src/account/runUserTransaction";
+import { hasDeletionStartedInTransaction } from "functions/src/account/deletionMarkers";
 import { createLazyGetter } from "functions/src/createLazyGetter";
 import { queryPublishedThoughts } from "functions/src/library/thoughts";
 import { processDueDocuments } from "functions/src/processDueDocuments";
@@ -53,7 +53,7 @@ function claimReminder(
       return null;
     }
     const { uid, platform, token, nextSendAt } = installation;
-    if (await isAccountDeleted(transaction, uid)) {
+    if (await hasDeletionStartedInTransaction(transaction, uid)) {
       return null;
     }
     const history = await readPushHistory(transaction, uid);

@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { timestampSchema } from "contracts/fields";
 import { getRowKey } from "contracts/sync";
-import { hasDeletionStarted } from "functions/src/account/accountDeletion";
+import { hasDeletionStarted } from "functions/src/account/deletionMarkers";
 import {
   createAccountDeletedError,
   runUserTransaction,
