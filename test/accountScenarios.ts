@@ -1,8 +1,8 @@
 import { pullRows } from "functions/src/sync/pullRows";
 import { pushRows } from "functions/src/sync/pushRows";
-import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import type { AuthUser, SignInProvider } from "src/services/auth/AuthClient";
-import { launchApp, perform, press, typeText } from "test/renderApp";
+import { storeJournalLock } from "test/phoneSteps";
+import { launchApp, perform, press, renderApp, typeText } from "test/renderApp";
 import { createInMemoryRowStore } from "test/sync/createInMemoryRowStore";
 import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
 
@@ -28,7 +28,7 @@ export async function openLatestLink(phone: TestPhone) {
 
 /** Turns the journal lock on for the next launch, and makes every system prompt fail. */
 export async function lockJournal(phone: TestPhone) {
-  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+  await storeJournalLock(phone);
   phone.systemUi.showPrompt.mockResolvedValue(false);
 }
 
@@ -55,4 +55,24 @@ export async function renderLockedApp(options?: TestPhoneOptions) {
   await lockJournal(phone);
   await launchApp(phone);
   return phone;
+}
+
+export async function renderWithRequestedLink(options?: TestPhoneOptions) {
+  const phone = await renderApp(options);
+  await openAccount();
+  await requestLink();
+  return phone;
+}
+
+/** Makes each call of `method` wait for `delayMs`. */
+export function delayAuthRequests(
+  phone: TestPhone,
+  method: "sendEmailLink" | "signIn",
+  delayMs: number,
+) {
+  const sendRequest = phone.auth[method];
+  return jest.spyOn(phone.auth, method).mockImplementation(async (argument) => {
+    await new Promise((resolve) => setTimeout(resolve, delayMs));
+    return sendRequest(argument);
+  });
 }

@@ -108,12 +108,3 @@ export const scrollToFeedEnd = () => perform(() => fireEvent(getFeedList(), "end
 
 export const pullToRefresh = () =>
   perform(() => getFeedList().props.refreshControl.props.onRefresh());
-
-export const goOffline = (phone: TestPhone) =>
-  perform(() => phone.networkStatus.state.set({ isOnline: false }));
-
-export const goOnline = (phone: TestPhone) =>
-  perform(() => phone.networkStatus.state.set({ isOnline: true }));
-
-export const isTextStored = (phone: TestPhone, text: string) =>
-  [...phone.storage.values.values()].some((value) => value.includes(text));

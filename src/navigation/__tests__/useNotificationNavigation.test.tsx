@@ -20,7 +20,7 @@ it("opens Home from a screen above the tabs for a verse reminder", async () => {
   expect(screen.getByText("Good afternoon")).toBeVisible();
 });
 
-it("opens the prayer list from a cold start for a prayer reminder", async () => {
+it("opens the Prayer tab from a cold start for a prayer reminder", async () => {
   const phone = await deliverReminder("prayer");
   screen.unmount();
 

@@ -1,9 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
+import { APP_SWITCHER } from "dev/fakes/fakeAppLifecycle";
 import { buildJournalEntry } from "test/builders";
-import { launchApp, perform, press, renderApp, typeText } from "test/renderApp";
+import {
+  backgroundAndResumeApp,
+  isTextStored,
+  storeJournalLock,
+  switchToApp,
+} from "test/phoneSteps";
+import { launchApp, press, renderApp, typeText } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 
 const ENTRY_TEXT = "Only for God to read.";
@@ -12,7 +17,7 @@ async function createLockedPhone() {
   const phone = await createTestPhone({
     journalEntries: [buildJournalEntry({ body: ENTRY_TEXT })],
   });
-  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+  await storeJournalLock(phone);
   return phone;
 }
 
@@ -20,11 +25,6 @@ async function openJournal(phone) {
   await launchApp(phone);
   await press("Journal");
   return phone;
-}
-
-async function leaveAndReturn(phone) {
-  await perform(() => phone.appLifecycle.showApp(LAUNCHER));
-  await perform(() => phone.appLifecycle.showApp(DOORPOST));
 }
 
 const queryEntry = () => screen.queryByText(ENTRY_TEXT);
@@ -49,17 +49,24 @@ describe("the locked journal", () => {
   it("locks again when the app enters the background", async () => {
     const phone = await openJournal(await createLockedPhone());
 
-    await leaveAndReturn(phone);
+    await backgroundAndResumeApp(phone);
 
     expect(queryEntry()).toBeNull();
   });
 
-  it("is covered in the app switcher", async () => {
+  it("renders no text while the app is inactive", async () => {
     const phone = await openJournal(await createLockedPhone());
 
-    await perform(() => phone.appLifecycle.showApp(APP_SWITCHER));
+    await switchToApp(phone, APP_SWITCHER);
 
     expect(queryEntry()).toBeNull();
+  });
+
+  it("is hidden in the app switcher", async () => {
+    const phone = await openJournal(await createLockedPhone());
+
+    await switchToApp(phone, APP_SWITCHER);
+
     expect(phone.ownerPrivacy.state.get().isHiddenInAppSwitcher).toBe(true);
   });
 
@@ -67,23 +74,33 @@ describe("the locked journal", () => {
     const phone = await openJournal(await createLockedPhone());
     await press("New entry");
     await typeText("Entry", "Half a thought");
-    await leaveAndReturn(phone);
+    await backgroundAndResumeApp(phone);
 
     await press("Unlock");
 
     expect(screen.getByLabelText("Entry")).toHaveDisplayValue("Half a thought");
   });
 
-  it("leaves a locked editor on Back and keeps its text as a draft", async () => {
+  it("closes a locked editor on Back", async () => {
     const phone = await openJournal(await createLockedPhone());
     await press("New entry");
     await typeText("Entry", "Half a thought");
-    await leaveAndReturn(phone);
+    await backgroundAndResumeApp(phone);
 
     await press("Back");
 
     expect(screen.queryByLabelText("Entry", { includeHiddenElements: true })).toBeNull();
-    expect([...phone.storage.values.values()].join(",")).toContain("Half a thought");
+  });
+
+  it("stores the text of a locked editor as a draft on Back", async () => {
+    const phone = await openJournal(await createLockedPhone());
+    await press("New entry");
+    await typeText("Entry", "Half a thought");
+    await backgroundAndResumeApp(phone);
+
+    await press("Back");
+
+    expect(isTextStored(phone, "Half a thought")).toBe(true);
   });
 
   it("stays locked if the stored setting is corrupt", async () => {

@@ -6,9 +6,9 @@ import { acceptSyncRequests, createSignedInPhone, lockJournal } from "test/accou
 import { buildJournalEntry } from "test/builders";
 import { launchApp, press, restartApp } from "test/renderApp";
 
-const QUESTION = "This phone’s data is from another account";
+const HEADING = "This phone’s data is from another account";
 
-async function renderQuestion() {
+async function renderAccountChoice() {
   const phone = await createSignedInPhone({ journalEntries: [buildJournalEntry()] });
   await phone.database.documents.write(SYNC_DOCUMENT, createSyncDocument("previous-uid"));
   const handlePush = acceptSyncRequests(phone);
@@ -17,74 +17,89 @@ async function renderQuestion() {
 }
 
 it("covers the rest of the app", async () => {
-  await renderQuestion();
+  await renderAccountChoice();
 
-  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(screen.getByText(HEADING)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Settings" })).toBeNull();
 });
 
 it("returns after a restart without a network, having uploaded nothing", async () => {
-  const phone = await renderQuestion();
+  const phone = await renderAccountChoice();
   phone.networkStatus.state.set({ isOnline: false });
 
   await restartApp(phone);
 
-  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(screen.getByText(HEADING)).toBeOnTheScreen();
   expect(phone.handlePush).not.toHaveBeenCalled();
 });
 
 it("uploads the rows after a merge", async () => {
-  const phone = await renderQuestion();
+  const phone = await renderAccountChoice();
 
   await press("Add it to this account");
 
-  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.queryByText(HEADING)).toBeNull();
   expect(await phone.readStoredRows("journalEntries")).toMatchObject([{ dirty: false }]);
 });
 
 it("does not merge while the journal stays locked", async () => {
-  const phone = await renderQuestion();
+  const phone = await renderAccountChoice();
   await lockJournal(phone);
   await restartApp(phone);
 
   await press("Add it to this account");
 
-  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  expect(screen.getByText(HEADING)).toBeOnTheScreen();
   expect(phone.handlePush).not.toHaveBeenCalled();
 });
 
 it("warns of unsynced rows before removing them", async () => {
-  await renderQuestion();
+  await renderAccountChoice();
 
   await press("Remove it from this phone");
 
   expect(screen.getByRole("alert")).toHaveTextContent(/1 change never synced/);
 });
 
-it("removes the rows without uploading them, and stays signed in", async () => {
-  const phone = await renderQuestion();
+it("removes the rows without uploading them", async () => {
+  const phone = await renderAccountChoice();
   await press("Remove it from this phone");
 
   await press("Remove data");
 
-  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.queryByText(HEADING)).toBeNull();
   expect(await phone.readStoredRows("journalEntries")).toEqual([]);
   expect(phone.handlePush).not.toHaveBeenCalled();
+});
+
+it("stays signed in after removing the rows", async () => {
+  const phone = await renderAccountChoice();
+  await press("Remove it from this phone");
+
+  await press("Remove data");
+
   expect(await phone.auth.getCurrentUser()).not.toBeNull();
 });
 
-it("signs out and keeps the rows if it is cancelled", async () => {
-  const phone = await renderQuestion();
+it("signs out if it is cancelled", async () => {
+  const phone = await renderAccountChoice();
 
   await press("Cancel and sign out");
 
-  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.queryByText(HEADING)).toBeNull();
   expect(await phone.auth.getCurrentUser()).toBeNull();
+});
+
+it("keeps the rows if it is cancelled", async () => {
+  const phone = await renderAccountChoice();
+
+  await press("Cancel and sign out");
+
   expect(await phone.readStoredRows("journalEntries")).toHaveLength(1);
 });
 
 it("warns of drafts, which never sync, before removing them", async () => {
-  const phone = await renderQuestion();
+  const phone = await renderAccountChoice();
   const draft = createEditDraft(buildJournalEntry(), "UTC");
   const definition = { name: `journalDraft:${draft.id}`, schema: journalDraftSchema };
   await phone.database.documents.write(definition, draft);

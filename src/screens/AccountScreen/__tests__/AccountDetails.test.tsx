@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { BackendError } from "src/services/backend/BackendClient";
 import { acceptSyncRequests, createSignedInPhone, openAccount } from "test/accountScenarios";
 import { buildJournalEntry } from "test/builders";
-import { launchApp, perform, press } from "test/renderApp";
+import { goOffline } from "test/phoneSteps";
+import { launchApp, press } from "test/renderApp";
 
 /** The backend is unreachable, so the entry stays unsynced. */
 async function renderWithUnsyncedEntry() {
@@ -13,10 +14,15 @@ async function renderWithUnsyncedEntry() {
   return phone;
 }
 
-it("shows the pending count after a failed sync", async () => {
+it("shows the pending row count", async () => {
   await renderWithUnsyncedEntry();
 
   expect(screen.getByText("1 change")).toBeOnTheScreen();
+});
+
+it("reports a failed sync", async () => {
+  await renderWithUnsyncedEntry();
+
   expect(screen.getByText(/The last sync didn’t finish/)).toBeOnTheScreen();
 });
 
@@ -29,10 +35,10 @@ it("shows the local time of the sync after Sync now", async () => {
   expect(screen.getByText("0 changes")).toBeOnTheScreen();
 });
 
-it("replaces Sync now with an explanation while offline", async () => {
+it("replaces Sync now with an offline notice while offline", async () => {
   const phone = await renderWithUnsyncedEntry();
 
-  await perform(() => phone.networkStatus.state.set({ isOnline: false }));
+  await goOffline(phone);
 
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
   expect(screen.queryByRole("button", { name: "Sync now" })).toBeNull();
@@ -64,10 +70,15 @@ describe("when another device deleted the account", () => {
     return phone;
   }
 
-  it("signs out and says why", async () => {
-    const phone = await renderWithDeletedAccount();
+  it("reports the deletion", async () => {
+    await renderWithDeletedAccount();
 
     expect(screen.getByText(/Your account has been deleted/)).toBeOnTheScreen();
+  });
+
+  it("signs out", async () => {
+    const phone = await renderWithDeletedAccount();
+
     expect(await phone.auth.getCurrentUser()).toBeNull();
   });
 

@@ -65,7 +65,7 @@ it("does not count the time in the sheet toward the timeout", async () => {
   expect(screen.queryByRole("alert")).toBeNull();
 });
 
-it("explains a refusal that a retry cannot fix", async () => {
+it("shows a permanent error without Retry", async () => {
   const phone = await renderSignInOptions();
   phone.auth.setErrorCode("provider-conflict");
 

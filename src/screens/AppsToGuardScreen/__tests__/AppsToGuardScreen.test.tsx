@@ -109,7 +109,7 @@ describe("on iOS", () => {
     expect(screen.getByRole("button", { name: "1 app guarded" })).toBeOnTheScreen();
   });
 
-  it("refuses more than 50 apps", async () => {
+  it("rejects more than 50 apps", async () => {
     const phone = await renderWithoutApps({ platform: "ios" });
     phone.components.AppTokenLabel = () => null;
     phone.systemUi.pickApps.mockResolvedValue(

@@ -38,7 +38,7 @@ async function requestDeletion(phone, choice = KEEP_DATA) {
   await press(choice);
 }
 
-async function requestDeletionWithOldSignIn(provider) {
+async function requestDeletionWithStaleSignIn(provider) {
   const phone = await createPhone(provider);
   phone.handleDeletion.mockRejectedValueOnce(new BackendError("recent-sign-in-required"));
   await requestDeletion(phone);
@@ -46,13 +46,20 @@ async function requestDeletionWithOldSignIn(provider) {
 }
 
 describe("deleting the account", () => {
-  it("signs out and keeps the local data", async () => {
+  it("signs out", async () => {
+    const phone = await createPhone();
+
+    await requestDeletion(phone, KEEP_DATA);
+
+    expect(await phone.auth.getCurrentUser()).toBeNull();
+  });
+
+  it("keeps the local data", async () => {
     const phone = await createPhone();
 
     await requestDeletion(phone, KEEP_DATA);
 
     expect(screen.getByText(/has been deleted. What you wrote is still/)).toBeOnTheScreen();
-    expect(await phone.auth.getCurrentUser()).toBeNull();
     expect(await phone.readStoredRows("journalEntries")).toHaveLength(1);
   });
 
@@ -65,7 +72,7 @@ describe("deleting the account", () => {
     expect(await phone.readStoredRows("journalEntries")).toEqual([]);
   });
 
-  it("says so if the local data could not be erased", async () => {
+  it("reports that the local data could not be erased", async () => {
     const phone = await createPhone();
     phone.storage.shouldFailWrite = (key) => key.includes("journalEntries");
 
@@ -163,7 +170,7 @@ describe("with Sign in with Apple", () => {
 
 describe("when the sign-in is not recent", () => {
   it("deletes after a Google reauthentication", async () => {
-    await requestDeletionWithOldSignIn("google");
+    await requestDeletionWithStaleSignIn("google");
 
     await press("Continue with Google");
     await press(KEEP_DATA);
@@ -171,8 +178,8 @@ describe("when the sign-in is not recent", () => {
     expect(screen.getByText(/has been deleted/)).toBeOnTheScreen();
   });
 
-  it("refuses another Google account", async () => {
-    const phone = await requestDeletionWithOldSignIn("google");
+  it("rejects another Google account", async () => {
+    const phone = await requestDeletionWithStaleSignIn("google");
     phone.identityProviders.state.set({ email: "second@example.com" });
 
     await press("Continue with Google");
@@ -181,7 +188,7 @@ describe("when the sign-in is not recent", () => {
   });
 
   it("asks again, and does not delete, when the email link opens", async () => {
-    const phone = await requestDeletionWithOldSignIn("email");
+    const phone = await requestDeletionWithStaleSignIn("email");
     await press("Email me a link");
 
     await openLatestLink(phone);
@@ -191,7 +198,7 @@ describe("when the sign-in is not recent", () => {
   });
 
   it("deletes after an email link that starts the app", async () => {
-    const phone = await requestDeletionWithOldSignIn("email");
+    const phone = await requestDeletionWithStaleSignIn("email");
     await press("Email me a link");
     screen.unmount();
     phone.links.deliverUrl(phone.auth.sentLinks[0].link);
@@ -203,7 +210,7 @@ describe("when the sign-in is not recent", () => {
   });
 
   it("offers a new link after an expired one", async () => {
-    const phone = await requestDeletionWithOldSignIn("email");
+    const phone = await requestDeletionWithStaleSignIn("email");
     await press("Email me a link");
     phone.auth.setErrorCode("invalid-link");
 

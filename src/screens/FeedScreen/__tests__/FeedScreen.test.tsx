@@ -3,14 +3,13 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { compareThoughts } from "contracts/library";
 import starterThoughts from "src/generated/starterThoughts.json";
 import { buildThought, buildThoughts } from "test/builders";
+import { goOffline, goOnline } from "test/phoneSteps";
 import { launchApp, perform, press, restartApp } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 import {
   delayNextResponse,
   getFeedList,
   getFeedTitles,
-  goOffline,
-  goOnline,
   openFeed,
   pullToRefresh,
   renderAppWithThoughts,

@@ -78,7 +78,7 @@ it("keeps the title of a withdrawn thought", async () => {
   );
 });
 
-it("shows a failed load as an error and recovers on Retry", async () => {
+it("shows a failed load as an error and recovers on Try again", async () => {
   const { phone } = await renderFeed([THOUGHT], { savedThoughts: [buildSavedRow()] });
   phone.storage.shouldFailRead = (key) => key.includes("savedThoughts");
   await restartApp(phone);

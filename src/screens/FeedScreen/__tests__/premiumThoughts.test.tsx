@@ -2,12 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { NO_ENTITLEMENT } from "contracts/entitlement";
 import { buildSavedThought, buildThought } from "test/builders";
+import { goOffline, isTextStored } from "test/phoneSteps";
 import { activatePremium, buildEntitlement, lapsePremium } from "test/premium";
 import { perform, press, restartApp } from "test/renderApp";
 import {
   delayNextResponse,
-  goOffline,
-  isTextStored,
   openFeed,
   openSaved,
   pullToRefresh,
@@ -80,7 +79,7 @@ describe("with premium", () => {
     expect(screen.getByText(THOUGHT.body)).toBeVisible();
   });
 
-  it("learns of a refund from a page that locks a thought", async () => {
+  it("detects a refund from a page with a locked thought", async () => {
     const { phone } = await renderSubscriberFeed();
     const refund = buildEntitlement({ premium: false, lapseReason: "refunded" });
     phone.backend.setHandler("getEntitlement", () => refund);
@@ -90,7 +89,7 @@ describe("with premium", () => {
     expect(screen.getByRole("button", { name: LOCKED_CARD })).toBeVisible();
   });
 
-  it("learns of a refund from a pushed thought that is locked", async () => {
+  it("detects a refund from a pushed thought that is locked", async () => {
     const { phone } = await renderAppWithThoughts([THOUGHT], { tier: "premium" });
     const refund = buildEntitlement({ premium: false, lapseReason: "refunded" });
     phone.backend.setHandler("getEntitlement", () => refund);

@@ -4,6 +4,8 @@ import { MINUTE_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { getSampleApp } from "dev/fakes/sampleApps";
 import { buildGuardedApp } from "test/builders";
+import { renderGate } from "test/gateSteps";
+import { pressAndroidBack, switchToApp } from "test/phoneSteps";
 import {
   advanceTimeBy,
   openSampleApp,
@@ -14,12 +16,6 @@ import {
 } from "test/renderApp";
 
 const INSTAGRAM = getSampleApp("Instagram").platformToken;
-
-async function renderGate({ waitSeconds = 5, ...options } = {}) {
-  const phone = await renderApp({ guardedApps: [buildGuardedApp({ waitSeconds })], ...options });
-  await openSampleApp(phone);
-  return phone;
-}
 
 async function renderIosGate() {
   const guardedApps = [{ ...buildGuardedApp({ waitSeconds: 0 }), label: "" }];
@@ -48,7 +44,7 @@ describe("the wait", () => {
     const phone = await renderGate();
     await advanceTimeBy(4000);
 
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
     await advanceTimeBy(10_000);
     await openSampleApp(phone);
 
@@ -89,11 +85,11 @@ describe("Continue", () => {
     [2, INSTAGRAM],
     [11, DOORPOST],
   ])(
-    "with a 10-minute window, reopening after %i minutes leads to %s",
+    "with a 10-minute window, reopening after %i minutes puts %s in the foreground",
     async (minutes, expectedApp) => {
       const phone = await renderGate({ waitSeconds: 0 });
       await press("Continue to app");
-      await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+      await switchToApp(phone, LAUNCHER);
 
       await perform(() => phone.clock.skipTime(minutes * MINUTE_MS));
       await openSampleApp(phone);
@@ -131,7 +127,7 @@ describe("Put phone down", () => {
     expect(queryPutDownButton()).toBeOnTheScreen();
   });
 
-  it("raises the count on Home, also after a restart", async () => {
+  it("increments the count on Home, also after a restart", async () => {
     const phone = await renderGate();
     await press("Put phone down");
 
@@ -160,14 +156,14 @@ describe("leaving without a choice", () => {
   it("records dismissed on Back", async () => {
     const phone = await renderGate();
 
-    await perform(() => phone.appLifecycle.pressBack());
+    await pressAndroidBack(phone);
 
     expect(await phone.readStoredRows("gateEvents")).toMatchObject([{ outcome: "dismissed" }]);
   });
 
   it("opens no unlock window on Back", async () => {
     const phone = await renderGate({ waitSeconds: 0 });
-    await perform(() => phone.appLifecycle.pressBack());
+    await pressAndroidBack(phone);
 
     await openSampleApp(phone);
 
@@ -176,10 +172,10 @@ describe("leaving without a choice", () => {
 
   it("closes the Gate and counts it after 2 minutes away", async () => {
     const phone = await renderGate();
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
 
     await perform(() => phone.clock.skipTime(2 * MINUTE_MS));
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await switchToApp(phone, DOORPOST);
 
     expect(screen.getByLabelText(/Gates today: 1/)).toBeOnTheScreen();
   });
@@ -248,7 +244,7 @@ describe("on iOS", () => {
     const phone = await renderIosGate();
     await press("Put phone down");
 
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
 
     expect(screen.queryByText("Go in peace")).toBeNull();
   });

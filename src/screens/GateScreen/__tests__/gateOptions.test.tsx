@@ -1,42 +1,34 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
-import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
-import {
-  buildGateEvent,
-  buildGateSchedule,
-  buildGuardedApp,
-  buildPrayerLog,
-  buildPrayerRequest,
-} from "test/builders";
+import { DOORPOST } from "dev/fakes/fakeAppLifecycle";
+import { buildGateEvent, buildGateSchedule, buildGuardedApp, buildPrayerLog } from "test/builders";
+import { GUARDED_APP_ID, renderGate } from "test/gateSteps";
+import { backgroundAndResumeApp, pressAndroidBack } from "test/phoneSteps";
 import {
   advanceTimeBy,
-  launchApp,
   openSampleApp,
   perform,
   press,
   renderApp,
   restartApp,
 } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
-
-async function renderGate(options = {}) {
-  const phone = await renderApp({ guardedApps: [buildGuardedApp({ id: "app" })], ...options });
-  await openSampleApp(phone);
-  return phone;
-}
 
 const queryButton = (name) => screen.queryByRole("button", { name });
-const getUnlockExpiry = (phone) => phone.gateGuard.state.get().unlockExpiryByAppId.app;
+const getUnlockExpiry = (phone) => phone.gateGuard.state.get().unlockExpiryByAppId[GUARDED_APP_ID];
 
 describe("quiet hours", () => {
   const buildSchedules = (startTime) => [buildGateSchedule({ startTime, endTime: "14:00" })];
 
-  it("make the wait 60 s and say so", async () => {
+  it("set the wait to 60 s", async () => {
     await renderGate({ gateSchedules: buildSchedules("11:00") });
 
     expect(queryButton("Continue to app in 60")).toBeOnTheScreen();
+  });
+
+  it("are shown as the reason for the wait", async () => {
+    await renderGate({ gateSchedules: buildSchedules("11:00") });
+
     expect(screen.getByText(/your quiet hours/)).toBeOnTheScreen();
   });
 
@@ -61,18 +53,29 @@ describe("quiet hours", () => {
 
 describe("the increasing wait", () => {
   const settings = { waitIncrementSeconds: 5 };
-  const buildContinue = (guardedAppId) =>
+  const buildContinuedEvent = (guardedAppId) =>
     buildGateEvent({ guardedAppId, outcome: "continued", shownAt: Date.now() - MINUTE_MS });
 
-  it("lengthens the wait and says why", async () => {
-    await renderGate({ settings, gateEvents: [buildContinue("app"), buildContinue("app")] });
+  it("adds 5 s for each recent Continue", async () => {
+    await renderGate({
+      settings,
+      gateEvents: [buildContinuedEvent(GUARDED_APP_ID), buildContinuedEvent(GUARDED_APP_ID)],
+    });
 
     expect(queryButton("Continue to app in 15")).toBeOnTheScreen();
+  });
+
+  it("shows the count of recent Continues", async () => {
+    await renderGate({
+      settings,
+      gateEvents: [buildContinuedEvent(GUARDED_APP_ID), buildContinuedEvent(GUARDED_APP_ID)],
+    });
+
     expect(screen.getByText(/2 times in the past hour/)).toBeOnTheScreen();
   });
 
   it("ignores another app's events", async () => {
-    await renderGate({ settings, gateEvents: [buildContinue("other-app")] });
+    await renderGate({ settings, gateEvents: [buildContinuedEvent("other-app")] });
 
     expect(queryButton("Continue to app in 5")).toBeOnTheScreen();
   });
@@ -100,7 +103,7 @@ describe("Pray for 2 minutes instead", () => {
 describe("prayer first", () => {
   const settings = { isDailyPrayerRequired: true };
 
-  it("leads the day's first gate with a prayer instead of Continue", async () => {
+  it("starts the day's first gate with a prayer instead of Continue", async () => {
     await renderGate({
       settings,
       prayerLogs: [buildPrayerLog({ startedAt: Date.now() - DAY_MS })],
@@ -130,7 +133,7 @@ describe("prayer first", () => {
     expect(queryButton(/Continue to app/)).toBeOnTheScreen();
   });
 
-  it("does not lead the day's second gate", async () => {
+  it("is skipped at the day's second gate", async () => {
     const phone = await renderGate({ settings });
     await press("Put phone down");
 
@@ -148,119 +151,17 @@ describe("prayer first", () => {
     await perform(() => phone.gateGuard.pressShieldOpenGate());
     phone.storage.shouldFailWrite = () => false;
 
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await backgroundAndResumeApp(phone);
 
     expect(queryButton("Pray for 2 minutes")).toBeOnTheScreen();
   });
 
   it("cannot be skipped with Back", async () => {
     const phone = await renderGate({ settings });
-    await perform(() => phone.appLifecycle.pressBack());
+    await pressAndroidBack(phone);
 
     await openSampleApp(phone);
 
     expect(queryButton("Pray for 2 minutes")).toBeOnTheScreen();
-  });
-});
-
-describe("pray for someone", () => {
-  const GATE_COUNT = 12;
-
-  const createPhone = (settings) =>
-    createTestPhone({
-      settings,
-      guardedApps: [buildGuardedApp()],
-      prayerRequests: [buildPrayerRequest({ name: "My neighbor" })],
-    });
-
-  async function countGatesWithRequest(phone) {
-    await launchApp(phone);
-    let gateCount = 0;
-    for (let index = 0; index < GATE_COUNT; index += 1) {
-      await perform(() => phone.appLifecycle.showApp(LAUNCHER));
-      await openSampleApp(phone);
-      gateCount += screen.queryAllByText(/My neighbor/).length;
-      await press("Put phone down");
-    }
-    return gateCount;
-  }
-
-  it("names a request at some gates", async () => {
-    const gateCount = await countGatesWithRequest(
-      await createPhone({ showsPrayerRequestsAtGate: true }),
-    );
-
-    expect(gateCount).toBeGreaterThan(0);
-    expect(gateCount).toBeLessThan(GATE_COUNT);
-  });
-
-  it("names every request in turn, the least recently prayed for first", async () => {
-    const names = ["Friend A", "Friend B", "Friend C"];
-    const phone = await renderApp({
-      settings: { showsPrayerRequestsAtGate: true },
-      guardedApps: [buildGuardedApp()],
-      prayerRequests: names.map((name, index) =>
-        buildPrayerRequest({
-          name,
-          id: `request-${names.length - index}`,
-          lastPrayedAt: index + 1,
-        }),
-      ),
-    });
-    const shownNames = [];
-
-    for (let index = 0; index < 2 * GATE_COUNT; index += 1) {
-      await advanceTimeBy(1000);
-      await openSampleApp(phone);
-      shownNames.push(...names.filter((name) => screen.queryByText(new RegExp(name))));
-      await press("Put phone down");
-    }
-
-    expect(shownNames.slice(0, 6)).toEqual([...names, ...names]);
-  });
-
-  it("does not mark a request as prayed for while the journal is locked", async () => {
-    const phone = await createPhone({ showsPrayerRequestsAtGate: true });
-    await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
-
-    await countGatesWithRequest(phone);
-
-    expect(await phone.readStoredRows("prayerRequests")).toMatchObject([{ lastPrayedAt: null }]);
-  });
-
-  it("names no request by default", async () => {
-    expect(await countGatesWithRequest(await createPhone({}))).toBe(0);
-  });
-
-  it("names no request while the journal is locked", async () => {
-    const phone = await createPhone({ showsPrayerRequestsAtGate: true });
-    await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
-
-    expect(await countGatesWithRequest(phone)).toBe(0);
-  });
-
-  it("covers the request of an unlocked journal in the app switcher", async () => {
-    const phone = await createPhone({ showsPrayerRequestsAtGate: true });
-    await launchApp(phone);
-    await press("Settings");
-    await press("Journal lock", "switch");
-    const { id: guardedAppId } = (await phone.readStoredRows("guardedApps"))[0];
-    // `hashString("c")` is a multiple of 3, so this gate names a request.
-    const pendingRequest = { requestId: "c", guardedAppId, requestedAt: Date.now() };
-    await perform(() => phone.gateGuard.state.set({ pendingRequest }));
-    expect(screen.getByText(/My neighbor/)).toBeOnTheScreen();
-
-    await perform(() => phone.appLifecycle.showApp(APP_SWITCHER));
-
-    expect(screen.queryByText(/My neighbor/)).toBeNull();
-  });
-
-  it("sends no request to the native shield", async () => {
-    const phone = await createPhone({ showsPrayerRequestsAtGate: true });
-
-    await launchApp(phone);
-
-    expect(JSON.stringify(phone.gateGuard.state.get().configuration)).not.toContain("My neighbor");
   });
 });

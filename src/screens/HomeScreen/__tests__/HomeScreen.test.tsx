@@ -4,6 +4,7 @@ import { DAY_MS, HOUR_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { getDailyVerse } from "src/domain/verses";
 import { buildGateEvent, buildGuardedApp } from "test/builders";
+import { switchToApp } from "test/phoneSteps";
 import { advanceTimeBy, launchApp, perform, press, renderApp, restartApp } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 
@@ -55,10 +56,10 @@ describe("the daily verse", () => {
 
   it("changes on resume although no timer fired", async () => {
     const phone = await renderApp();
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
 
     jest.setSystemTime(Date.now() + DAY_MS);
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await switchToApp(phone, DOORPOST);
 
     expect(queryVerse(11)).toBeOnTheScreen();
   });
@@ -114,9 +115,14 @@ it("counts only today's gates, with dismissed ones under the total", async () =>
 });
 
 describe("the guard status", () => {
-  it("says that the gate is off without the permission, and leads to the fix", async () => {
+  it("reports that the gate is off without the permission", async () => {
     await renderApp({ permissions: "denied", guardedApps: [buildGuardedApp()] });
+
     expect(screen.getByRole("alert")).toHaveTextContent(/Your gate is off/);
+  });
+
+  it("opens the permission request on Fix it", async () => {
+    await renderApp({ permissions: "denied", guardedApps: [buildGuardedApp()] });
 
     await press("Fix it");
 
@@ -136,7 +142,7 @@ describe("the guard status", () => {
     expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
   });
 
-  it("says that the gate is not working if configuring it fails", async () => {
+  it("shows an error if applyConfiguration rejects", async () => {
     const phone = await createTestPhone({ guardedApps: [buildGuardedApp()] });
     jest.spyOn(phone.gateGuard, "applyConfiguration").mockRejectedValue(new Error("Injected"));
 

@@ -1,10 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
 import { buildExport, encodeJson } from "test/exportFiles";
-import { launchApp, perform, press } from "test/renderApp";
+import { backgroundAndResumeApp, storeJournalLock } from "test/phoneSteps";
+import { launchApp, press } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 
 const ENTRIES = [buildJournalEntry({ id: "first" }), buildJournalEntry({ id: "second" })];
@@ -26,10 +25,9 @@ async function chooseFile(bytes, options?) {
 
 it("adds nothing if the journal has locked since the preview", async () => {
   const phone = await createTestPhone();
-  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
+  await storeJournalLock(phone);
   await chooseFileOnPhone(phone, FILE);
-  await perform(() => phone.appLifecycle.showApp(LAUNCHER));
-  await perform(() => phone.appLifecycle.showApp(DOORPOST));
+  await backgroundAndResumeApp(phone);
   phone.systemUi.showPrompt.mockResolvedValue(false);
 
   await press("Add to this phone");
@@ -73,13 +71,13 @@ it("schedules an imported reminder", async () => {
   expect(phone.reminderScheduler.state.get().pending).not.toEqual([]);
 });
 
-it("says when the file has nothing new", async () => {
+it("reports a file without new rows", async () => {
   await chooseFile(FILE, { journalEntries: ENTRIES });
 
   expect(screen.getByText("Nothing to add")).toBeOnTheScreen();
 });
 
-it("stays at the start when the picker is cancelled", async () => {
+it("stays on the first step when the picker is cancelled", async () => {
   await chooseFile(null);
 
   expect(screen.getByRole("button", { name: "Choose a file" })).toBeEnabled();

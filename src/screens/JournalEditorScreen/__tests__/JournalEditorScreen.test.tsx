@@ -33,7 +33,7 @@ async function saveAnsweredPrayer(prayedSince: string, answeredOn: string) {
   return phone;
 }
 
-it("lets a drag close the keyboard, which has no Done key in a multiline field", async () => {
+it("dismisses the keyboard on a drag, since it has no Done key in a multiline field", async () => {
   await openNewEntry();
 
   const scrollView = screen
@@ -58,7 +58,7 @@ describe("saving", () => {
     expect(screen.getByRole("button", { name: /A quiet morning/ })).toBeOnTheScreen();
   });
 
-  it("changes an edited entry in place", async () => {
+  it("updates the row of an edited entry", async () => {
     const { phone, entry } = await openEntry();
     await typeText("Title", " Sunday ");
     await typeText("Entry", "Second words");
@@ -136,14 +136,14 @@ describe("validation", () => {
 });
 
 describe("deleting", () => {
-  it("removes a confirmed entry from the Journal and the Timeline", async () => {
+  it.each(["Entries", "Timeline"])("removes a confirmed entry from %s", async (segment) => {
     await openEntry();
 
     await press("Delete entry");
     await press("Delete");
+    await press(segment, "tab");
 
     expect(screen.getByText("Write your first reflection.")).toBeOnTheScreen();
-    await press("Timeline", "tab");
     expect(screen.queryByText("First words")).not.toBeOnTheScreen();
   });
 
@@ -168,7 +168,7 @@ describe("deleting", () => {
 });
 
 describe.each(["journalEntries", "journalDraft"])("when writing %s fails", (failingKey) => {
-  async function failSave() {
+  async function saveWithFailingWrite() {
     const phone = await openNewEntry("Do not lose this");
     phone.storage.shouldFailWrite = (key) => key.includes(failingKey);
     await press("Save");
@@ -176,14 +176,14 @@ describe.each(["journalEntries", "journalDraft"])("when writing %s fails", (fail
   }
 
   it("keeps the text on screen with an error", async () => {
-    await failSave();
+    await saveWithFailingWrite();
 
     expect(getEditorBody()).toBe("Do not lose this");
     expect(screen.getByText(/Saving didn’t finish/)).toBeOnTheScreen();
   });
 
   it("stores one entry after a further edit and Retry", async () => {
-    const phone = await failSave();
+    const phone = await saveWithFailingWrite();
     phone.storage.shouldFailWrite = () => false;
 
     await typeText("Entry", "Do not lose this either");

@@ -44,6 +44,14 @@ it("keeps the typed text on screen when a pull changes the entry", async () => {
   await pullChange({ body: "Theirs" });
 
   expect(getEditorBody()).toBe("Mine");
+});
+
+it("shows a conflict notice when a pull changes the edited entry", async () => {
+  const { pullChange } = await openSyncedEntry();
+  await typeText("Entry", "Mine");
+
+  await pullChange({ body: "Theirs" });
+
   expect(screen.getByText(/Saving keeps both versions/)).toBeOnTheScreen();
 });
 

@@ -40,7 +40,7 @@ it.each([
   expect(getEditorBody()).toBe(body);
 });
 
-it("stores the draft at once when the app goes to the background", async () => {
+it("stores the draft immediately when the app enters the background", async () => {
   const phone = await renderJournal();
   await startEntry("Half a thought");
 
@@ -49,7 +49,7 @@ it("stores the draft at once when the app goes to the background", async () => {
   expect(getDraftKeys(phone)).toHaveLength(1);
 });
 
-it("opens an entry with its unsaved changes and says so", async () => {
+it("opens an entry with its unsaved changes", async () => {
   const phone = await editStoredEntry();
 
   await restartApp(phone);
@@ -57,10 +57,19 @@ it("opens an entry with its unsaved changes and says so", async () => {
   await press(/Saved words/);
 
   expect(getEditorBody()).toBe("Unsaved words");
+});
+
+it("shows a notice for restored unsaved changes", async () => {
+  const phone = await editStoredEntry();
+
+  await restartApp(phone);
+  await openJournalTab();
+  await press(/Saved words/);
+
   expect(screen.getByText(/haven’t saved yet/)).toBeOnTheScreen();
 });
 
-it("keeps the drafts of two new entries apart", async () => {
+it("stores a separate draft for each new entry", async () => {
   await renderJournal();
 
   for (const body of ["First", "Second"]) {
@@ -158,7 +167,7 @@ it("changes nothing when the editor is left before its entry has loaded", async 
   expect(phone.storage.values).toEqual(storedValues);
 });
 
-it("creates no second entry from a draft that outlived its save", async () => {
+it("creates no second entry from a draft that remained after its save", async () => {
   const phone = await renderJournal();
   await startEntry("Saved once");
   await waitForAutosave();

@@ -63,7 +63,7 @@ describe("Entries", () => {
     expect(getTexts(/^Written/)).toEqual(["Written 2027-01-01"]);
   });
 
-  it("says when no entry matches", async () => {
+  it("shows an empty state if no entry matches", async () => {
     await renderJournal({ journalEntries: [buildJournalEntry()] });
 
     await searchJournal("absent");
@@ -141,7 +141,7 @@ describe("Timeline", () => {
     expect(getTexts(/^Written/)).toEqual(["Written 2020-11-03", "Written 2020-02-01"]);
   });
 
-  it("leads from the chosen year to the next newer one", async () => {
+  it("jumps from the selected year to the next newer year", async () => {
     await jumpTo2020();
 
     await press("Go to 2023");

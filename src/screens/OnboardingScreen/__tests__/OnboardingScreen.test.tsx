@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { perform, press, renderApp, restartApp } from "test/renderApp";
+import { pressAndroidBack } from "test/phoneSteps";
+import { press, renderApp, restartApp } from "test/renderApp";
 
 const renderOnboarding = (platform = "ios") =>
   renderApp({ platform, permissions: "undetermined", settings: { hasCompletedOnboarding: false } });
@@ -24,7 +25,7 @@ it("requests the overlay after usage access on Android", async () => {
   expect(screen.getByRole("button", { name: "Allow display over apps" })).toBeOnTheScreen();
 });
 
-it("leads to Apps to Guard once the permission is granted", async () => {
+it("opens Apps to Guard once the permission is granted", async () => {
   await renderOnboarding();
   await press("Continue");
   await press("Allow Screen Time");
@@ -35,7 +36,7 @@ it("leads to Apps to Guard once the permission is granted", async () => {
   expect(queryHeading("Apps to guard")).toBeOnTheScreen();
 });
 
-it("leads to Home when both permissions are skipped", async () => {
+it("opens Home when both permissions are skipped", async () => {
   await renderOnboarding();
   await press("Continue");
   await press("Not now");
@@ -49,7 +50,7 @@ it("returns to the previous page on Android's Back", async () => {
   const phone = await renderOnboarding("android");
   await press("Continue");
 
-  await perform(() => phone.appLifecycle.pressBack());
+  await pressAndroidBack(phone);
 
   expect(screen.getByLabelText("Page 1 of 3")).toBeOnTheScreen();
 });

@@ -86,7 +86,7 @@ describe("plans", () => {
 it.each([
   ["Terms", /^Terms/],
   ["Privacy", /^Privacy/],
-])("opens the page behind the %s link", async (linkName, expectedHeading) => {
+])("opens the page of the %s link", async (linkName, expectedHeading) => {
   await renderPaywall();
 
   await press(linkName);

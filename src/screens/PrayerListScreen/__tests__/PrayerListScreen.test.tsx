@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { PRAYER_REQUEST_NAME_MAX_LENGTH } from "contracts/rows";
-import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
+import { lockJournal } from "test/accountScenarios";
 import { buildPrayerRequest } from "test/builders";
 import { launchApp, press, renderApp, typeText } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
@@ -51,7 +51,7 @@ describe("adding a request", () => {
       "a".repeat(PRAYER_REQUEST_NAME_MAX_LENGTH + 2),
       "This is 2 characters too long.",
     ],
-  ])("refuses %s", async (_title, name, expectedError) => {
+  ])("rejects %s", async (_title, name, expectedError) => {
     const phone = await typeNewRequest(name);
 
     await press("Save");
@@ -155,8 +155,7 @@ it("shows no request while the journal is locked", async () => {
   const phone = await createTestPhone({
     prayerRequests: [buildPrayerRequest({ name: "Private" })],
   });
-  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
-  phone.systemUi.showPrompt.mockResolvedValue(false);
+  await lockJournal(phone);
   await launchApp(phone);
 
   await press("Prayer");

@@ -3,6 +3,7 @@ import { screen } from "@testing-library/react-native";
 import { hasPremium } from "contracts/entitlement";
 import { DAY_MS } from "contracts/timeZones";
 import { lockPremiumSessions } from "src/domain/publishedSessions";
+import { goOffline, isTextStored } from "test/phoneSteps";
 import { activatePremium, lapsePremium, renderPremiumApp } from "test/premium";
 import { advanceTimeBy, perform, press, renderApp, restartApp } from "test/renderApp";
 
@@ -33,9 +34,7 @@ async function openPrayerTab(phone) {
   return phone;
 }
 
-const goOffline = (phone) => perform(() => phone.networkStatus.state.set({ isOnline: false }));
 const querySession = (name) => screen.queryByRole("button", { name });
-const getStoredText = (phone) => [...phone.storage.values.values()].join("\n");
 
 it("lists the sixteen bundled sessions offline", async () => {
   await goOffline(await renderApp());
@@ -134,11 +133,11 @@ describe("a premium session", () => {
   it("loses its cached steps when premium lapses", async () => {
     const phone = await openPrayerTab(await renderPremiumApp());
     await press("Home");
-    expect(getStoredText(phone)).toContain(PREMIUM_STEP_TEXT);
+    expect(isTextStored(phone, PREMIUM_STEP_TEXT)).toBe(true);
 
     await lapsePremium(phone);
 
-    expect(getStoredText(phone)).not.toContain(PREMIUM_STEP_TEXT);
+    expect(isTextStored(phone, PREMIUM_STEP_TEXT)).toBe(false);
   });
 
   it("is not cached if its response arrives after the lapse", async () => {
@@ -154,8 +153,8 @@ describe("a premium session", () => {
     await lapsePremium(phone);
     await advanceTimeBy(5000);
 
-    expect(getStoredText(phone)).toContain(PREMIUM_SESSION.title);
-    expect(getStoredText(phone)).not.toContain(PREMIUM_STEP_TEXT);
+    expect(isTextStored(phone, PREMIUM_SESSION.title)).toBe(true);
+    expect(isTextStored(phone, PREMIUM_STEP_TEXT)).toBe(false);
   });
 
   it("tells a subscriber that its steps are not downloaded yet", async () => {

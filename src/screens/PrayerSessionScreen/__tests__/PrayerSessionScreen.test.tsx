@@ -2,23 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { getBundledSession } from "src/domain/prayerSessions";
 import { buildGuardedApp } from "test/builders";
+import { pressAndroidBack, switchToApp } from "test/phoneSteps";
+import { FIRST_STEP, SECOND_STEP, SESSION, startSession } from "test/prayerSteps";
 import { advanceTimeBy, openSampleApp, perform, press, renderApp, typeText } from "test/renderApp";
 
-const SESSION = getBundledSession("thanks", 2);
-const [FIRST_STEP, SECOND_STEP] = SESSION.steps;
-
-async function startSession(options?) {
-  const phone = await renderApp(options);
-  await press(/^Kind of prayer/);
-  await press("Thanksgiving", "radio");
-  await press("Pray for 2 minutes");
-  return phone;
-}
-
 const getTimer = () => screen.getByRole("timer");
-const getSpokenText = (phone) => phone.speech.state.get().spokenText;
+
 const readLogs = (phone) => phone.readStoredRows("prayerLogs");
 const failLogWrites = (phone) => {
   phone.storage.shouldFailWrite = (key) => key.includes("prayerLogs");
@@ -49,13 +39,20 @@ describe("a step", () => {
     expect(screen.getByText(FIRST_STEP.scripture.text.KJV)).toBeOnTheScreen();
   });
 
-  it("is followed by the next, with a haptic, when its seconds have elapsed", async () => {
+  it("is followed by the next when its seconds have elapsed", async () => {
+    await startSession();
+
+    await advanceTimeBy(FIRST_STEP.seconds * 1000);
+
+    expect(screen.getByText(SECOND_STEP.text)).toBeOnTheScreen();
+  });
+
+  it("plays a haptic when it starts", async () => {
     const phone = await startSession();
     const playTap = jest.spyOn(phone.haptics, "playTap");
 
     await advanceTimeBy(FIRST_STEP.seconds * 1000);
 
-    expect(screen.getByText(SECOND_STEP.text)).toBeOnTheScreen();
     expect(playTap).toHaveBeenCalledTimes(1);
   });
 });
@@ -77,20 +74,20 @@ describe("the timer", () => {
     const phone = await startSession();
     await advanceTimeBy(5000);
 
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
     await advanceTimeBy(10 * MINUTE_MS);
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await switchToApp(phone, DOORPOST);
 
     expect(getTimer()).toHaveTextContent("0:15");
     expect(screen.getByRole("button", { name: "Resume" })).toBeOnTheScreen();
   });
 
-  it("continues by itself after the app was only inactive", async () => {
+  it("resumes automatically after the app was only inactive", async () => {
     const phone = await startSession();
 
-    await perform(() => phone.appLifecycle.showApp(APP_SWITCHER));
+    await switchToApp(phone, APP_SWITCHER);
     await advanceTimeBy(10_000);
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await switchToApp(phone, DOORPOST);
     await advanceTimeBy(1000);
 
     expect(getTimer()).toHaveTextContent("0:19");
@@ -102,7 +99,7 @@ describe("the timer", () => {
     await openSampleApp(phone);
     await advanceTimeBy(10_000);
     await press("Put phone down");
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await switchToApp(phone, DOORPOST);
 
     expect(getTimer()).toHaveTextContent("0:20");
   });
@@ -150,7 +147,7 @@ describe("the log", () => {
 
   it.each([
     ["End", () => press("End")],
-    ["Android's Back", (phone) => perform(() => phone.appLifecycle.pressBack())],
+    ["Android's Back", pressAndroidBack],
   ])("is unfinished after %s", async (_name, endSession) => {
     const phone = await startSession();
     await advanceTimeBy(7000);
@@ -174,7 +171,7 @@ describe("the log", () => {
     const phone = await startSession();
     await advanceTimeBy(9000);
 
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
 
     expect(await readLogs(phone)).toMatchObject([{ completedSeconds: 9, finished: false }]);
   });
@@ -224,7 +221,7 @@ describe("the prayer note", () => {
     ]);
   });
 
-  it("appears with the log under the Timeline's current month (acceptance check 7)", async () => {
+  it("appears with the log under the Timeline's current month", async () => {
     await finishSessionWithNote();
 
     await press("Journal");
@@ -233,59 +230,5 @@ describe("the prayer note", () => {
     expect(screen.getByRole("heading", { name: /January/ })).toBeOnTheScreen();
     expect(screen.getByText(/^Prayed 2 min.* · Thanksgiving$/)).toBeOnTheScreen();
     expect(screen.getByText("Thankful for the light.")).toBeOnTheScreen();
-  });
-});
-
-describe("read aloud", () => {
-  const READ_ALOUD = { settings: { isReadAloudEnabled: true } };
-
-  it("is silent until it is turned on, and then reads the step and its Scripture", async () => {
-    const phone = await startSession();
-    expect(getSpokenText(phone)).toBeNull();
-
-    await press("Read aloud", "switch");
-
-    expect(getSpokenText(phone)).toBe(`${FIRST_STEP.text}\n${FIRST_STEP.scripture.text.WEB}`);
-  });
-
-  it("does not restart on a tick", async () => {
-    const phone = await startSession(READ_ALOUD);
-    const speak = jest.spyOn(phone.speech, "speak");
-
-    await advanceTimeBy(5000);
-
-    expect(speak).not.toHaveBeenCalled();
-  });
-
-  it("stops the skipped step before it reads the next", async () => {
-    const phone = await startSession(READ_ALOUD);
-    const spokenTexts = [];
-    phone.speech.state.subscribe(() => spokenTexts.push(getSpokenText(phone)));
-
-    await press("Skip step");
-
-    expect(spokenTexts).toEqual([null, SECOND_STEP.text]);
-  });
-
-  it.each([
-    ["on Pause", () => press("Pause")],
-    ["on End", () => press("End")],
-    ["when it is turned off", () => press("Read aloud", "switch")],
-    ["in the background", (phone) => perform(() => phone.appLifecycle.showApp(LAUNCHER))],
-  ])("stops %s", async (_name, interruptSession) => {
-    const phone = await startSession(READ_ALOUD);
-
-    await interruptSession(phone);
-
-    expect(getSpokenText(phone)).toBeNull();
-  });
-
-  it("says so when the speech engine fails", async () => {
-    const phone = await startSession();
-    jest.spyOn(phone.speech, "speak").mockRejectedValue(new Error("No speech engine"));
-
-    await press("Read aloud", "switch");
-
-    expect(screen.getByRole("alert")).toHaveTextContent(/couldn’t read aloud/);
   });
 });

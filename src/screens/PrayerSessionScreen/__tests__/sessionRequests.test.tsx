@@ -3,7 +3,8 @@ import { screen } from "@testing-library/react-native";
 import { APP_SWITCHER } from "dev/fakes/fakeAppLifecycle";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import { buildPrayerRequest } from "test/builders";
-import { advanceTimeBy, launchApp, perform, press } from "test/renderApp";
+import { switchToApp } from "test/phoneSteps";
+import { advanceTimeBy, launchApp, press } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 
 const ANY_NAME = /^(Recent|Older|Never|Archived|Answered)$/;
@@ -57,7 +58,7 @@ it("updates lastPrayedAt of only the names that were shown", async () => {
   expect(await readNamesPrayedToday(phone)).toEqual(["Older", "Never"]);
 });
 
-it("keeps lastPrayedAt if the step is skipped at once", async () => {
+it("keeps lastPrayedAt if the step is skipped immediately", async () => {
   const phone = await openRequestStep();
 
   await press("Skip step");
@@ -67,13 +68,27 @@ it("keeps lastPrayedAt if the step is skipped at once", async () => {
 });
 
 describe("with the journal lock", () => {
-  it("shows, speaks and updates no request", async () => {
-    const phone = await openRequestStep({ isLockEnabled: true });
+  it("shows no request", async () => {
+    await openRequestStep({ isLockEnabled: true });
 
     await advanceTimeBy(10_000);
 
     expect(getVisibleNames()).toEqual([]);
+  });
+
+  it("speaks no request", async () => {
+    const phone = await openRequestStep({ isLockEnabled: true });
+
+    await advanceTimeBy(10_000);
+
     expect(phone.speech.state.get().spokenText).not.toContain("Never");
+  });
+
+  it("updates lastPrayedAt of no request", async () => {
+    const phone = await openRequestStep({ isLockEnabled: true });
+
+    await advanceTimeBy(10_000);
+
     expect(await readNamesPrayedToday(phone)).toEqual([]);
   });
 
@@ -89,7 +104,7 @@ describe("with the journal lock", () => {
     const phone = await openRequestStep({ isLockEnabled: true });
     await press("Unlock your prayer list");
 
-    await perform(() => phone.appLifecycle.showApp(APP_SWITCHER));
+    await switchToApp(phone, APP_SWITCHER);
 
     expect(getVisibleNames()).toEqual([]);
   });

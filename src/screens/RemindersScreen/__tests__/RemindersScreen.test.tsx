@@ -2,6 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { buildReminder } from "test/builders";
+import { switchToApp } from "test/phoneSteps";
 import { activatePremium, lapsePremium, renderPremiumApp } from "test/premium";
 import { buildHourlyReminders, MONDAY_TO_SATURDAY } from "test/reminderBuilders";
 import { launchApp, perform, pickDateTime, press, renderApp } from "test/renderApp";
@@ -22,8 +23,8 @@ async function renderReminders(options?) {
 }
 
 describe("the form", () => {
-  it("stores and schedules a new reminder", async () => {
-    const phone = await renderReminders();
+  it("lists a new reminder", async () => {
+    await renderReminders();
 
     await press("Add a reminder");
     await press("Prayer", "tab");
@@ -32,13 +33,24 @@ describe("the form", () => {
     await press("Save");
 
     expect(screen.getByText("9:30 PM")).toBeVisible();
+  });
+
+  it("schedules a new reminder", async () => {
+    const phone = await renderReminders();
+
+    await press("Add a reminder");
+    await press("Prayer", "tab");
+    await pickDateTime("Time", "21:30");
+    await press("Sunday", "checkbox");
+    await press("Save");
+
     expect(phone.reminderScheduler.state.get().pending[0]).toMatchObject({
       type: "prayer",
       fireAt: Date.parse("2027-01-11T21:30-05:00"),
     });
   });
 
-  it("refuses a time slot that a reminder of the same type has", async () => {
+  it("rejects a time slot that a reminder of the same type has", async () => {
     await renderReminders({ reminders: [buildReminder({ time: "08:00", days: 0b000_0010 })] });
 
     await press("Add a reminder");
@@ -74,7 +86,7 @@ describe("the form", () => {
     expect(screen.getByRole("alert")).toHaveTextContent("Choose at least one day.");
   });
 
-  it("refuses a 21st enabled reminder", async () => {
+  it("rejects a 21st enabled reminder", async () => {
     await renderReminders({ reminders: buildHourlyReminders(20) });
 
     await press("Add a reminder");
@@ -125,13 +137,13 @@ describe("the list", () => {
     expect(screen.getByRole("alert")).toHaveTextContent(/Up to 20/);
   });
 
-  it("says so when a merge exceeded the limit", async () => {
+  it("reports that a merge exceeded the limit", async () => {
     await renderReminders({ reminders: buildHourlyReminders(21) });
 
     expect(screen.getByText(/More than 20 reminders are on/)).toBeVisible();
   });
 
-  it("says how long the nearest 64 notifications last on iOS", async () => {
+  it("shows the end date of the 64 pending notifications on iOS", async () => {
     const reminders = buildHourlyReminders(20, { days: MONDAY_TO_SATURDAY });
     await renderReminders({ platform: "ios", reminders });
 
@@ -160,13 +172,21 @@ describe("the list", () => {
 });
 
 describe("the notification permission", () => {
-  it("saves a verse reminder and offers the settings when it is denied", async () => {
+  it("is not required to save a verse reminder", async () => {
     const phone = await renderReminders({ permissions: "denied" });
 
     await press("Add a reminder");
     await press("Save");
 
     expect(await phone.readStoredRows("reminders")).toMatchObject([{ type: "verse" }]);
+  });
+
+  it("can be changed in the system settings after a denial", async () => {
+    await renderReminders({ permissions: "denied" });
+
+    await press("Add a reminder");
+    await press("Save");
+
     expect(screen.getByRole("button", { name: "Open settings" })).toBeVisible();
   });
 
@@ -182,9 +202,9 @@ describe("the notification permission", () => {
   it("is read again on return from the system settings", async () => {
     const phone = await renderReminders({ permissions: "denied" });
 
-    await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+    await switchToApp(phone, LAUNCHER);
     phone.notificationPermission.state.set({ permission: "granted" });
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await switchToApp(phone, DOORPOST);
 
     expect(screen.queryByRole("button", { name: "Open settings" })).toBeNull();
   });

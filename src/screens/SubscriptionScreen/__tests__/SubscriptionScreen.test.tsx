@@ -55,7 +55,7 @@ it("opens the store's subscription management", async () => {
   expect(openManagement).toHaveBeenCalledTimes(1);
 });
 
-it("says where to look if the management cannot be opened", async () => {
+it("shows an error if the subscription management cannot be opened", async () => {
   const { storeBilling } = await renderSubscription();
   jest.spyOn(storeBilling, "openSubscriptionManagement").mockRejectedValue(new Error("Injected"));
 

@@ -3,10 +3,11 @@ import { screen } from "@testing-library/react-native";
 import { FakeHtmlView } from "dev/fakes/FakeHtmlView";
 import { darkColors } from "src/style/colors";
 import { buildSavedThought, buildThought } from "test/builders";
+import { goOnline } from "test/phoneSteps";
 import { activatePremium, lapsePremium } from "test/premium";
 import { launchApp, perform, press } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
-import { goOnline, renderFeed, serveThoughts } from "test/thoughtLibrary";
+import { renderFeed, serveThoughts } from "test/thoughtLibrary";
 
 const THOUGHT = buildThought();
 const PREMIUM_THOUGHT = buildThought({ premium: true });
@@ -121,7 +122,7 @@ describe("a thought that is not cached", () => {
     expect(getDocumentHtml()).toContain(THOUGHT.body);
   });
 
-  it("loads on Retry after the server was unreachable", async () => {
+  it("loads on Try again after the server was unreachable", async () => {
     const { phone, server } = await renderUncachedDetail([THOUGHT]);
     server.isReachable = false;
     await goOnline(phone);
@@ -132,7 +133,7 @@ describe("a thought that is not cached", () => {
     expect(getDocumentHtml()).toContain(THOUGHT.body);
   });
 
-  it("says so if it was withdrawn", async () => {
+  it("reports that it was withdrawn", async () => {
     const { phone } = await renderUncachedDetail([]);
 
     await goOnline(phone);

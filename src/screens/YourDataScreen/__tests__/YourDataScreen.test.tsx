@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
 import { getRowKeyPrefix } from "src/services/database/storageKeys";
+import { lockJournal } from "test/accountScenarios";
 import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
+import { goOffline, isTextStored } from "test/phoneSteps";
 import { launchApp, perform, press } from "test/renderApp";
 import { createTestPhone } from "test/testPhone";
 
@@ -24,12 +25,11 @@ async function openYourData(existingPhone?) {
 
 async function openLockedPhone() {
   const phone = await createPhone();
-  await phone.database.documents.write(JOURNAL_LOCK_DOCUMENT, { isEnabled: true });
-  phone.systemUi.showPrompt.mockResolvedValue(false);
+  await lockJournal(phone);
   return openYourData(phone);
 }
 
-async function deleteEverything() {
+async function deleteAllData() {
   await press("Delete all local data");
   await press("Delete everything");
 }
@@ -87,7 +87,7 @@ describe("delete all", () => {
 
   it("names the number of unsynced rows", async () => {
     const phone = await openYourData();
-    await perform(() => phone.networkStatus.state.set({ isOnline: false }));
+    await goOffline(phone);
     await signIn(phone);
 
     await press("Delete all local data");
@@ -118,26 +118,40 @@ describe("delete all", () => {
     const phone = await openYourData();
     phone.storage.multiRemove = () => new Promise(() => undefined);
 
-    await deleteEverything();
+    await deleteAllData();
 
     expect(screen.getByRole("button", { name: "Cancel" })).toBeDisabled();
   });
 
-  it("removes the rows and returns to onboarding", async () => {
+  it("removes the rows", async () => {
     const phone = await openYourData();
 
-    await deleteEverything();
+    await deleteAllData();
 
-    expect([...phone.storage.values.values()].join(",")).not.toContain("Kept close");
+    expect(isTextStored(phone, "Kept close")).toBe(false);
+  });
+
+  it("returns to onboarding", async () => {
+    await openYourData();
+
+    await deleteAllData();
+
     expect(screen.getByRole("button", { name: "Continue" })).toBeOnTheScreen();
   });
 
-  it("removes the shields and the scheduled reminders", async () => {
+  it("removes the shields", async () => {
     const phone = await openYourData();
 
-    await deleteEverything();
+    await deleteAllData();
 
     expect(phone.gateGuard.state.get().configuration.apps).toEqual([]);
+  });
+
+  it("cancels the scheduled reminders", async () => {
+    const phone = await openYourData();
+
+    await deleteAllData();
+
     expect(phone.reminderScheduler.state.get().pending).toEqual([]);
   });
 
@@ -151,7 +165,7 @@ describe("delete all", () => {
       }),
     );
 
-    await deleteEverything();
+    await deleteAllData();
 
     expect(await phone.gateGuard.readQueuedEvents()).toEqual([]);
   });
@@ -160,7 +174,7 @@ describe("delete all", () => {
     const phone = await openYourData();
     await signIn(phone);
 
-    await deleteEverything();
+    await deleteAllData();
 
     expect(await phone.auth.getCurrentUser()).toBeNull();
   });
@@ -168,18 +182,26 @@ describe("delete all", () => {
   it("deletes nothing while the journal stays locked", async () => {
     const phone = await openLockedPhone();
 
-    await deleteEverything();
+    await deleteAllData();
 
     expect(await phone.readStoredRows("journalEntries")).toHaveLength(1);
   });
 
-  it("restores the shields and reports a storage failure", async () => {
+  it("reports a storage failure", async () => {
     const phone = await openYourData();
     phone.storage.shouldFailWrite = () => true;
 
-    await deleteEverything();
+    await deleteAllData();
 
     expect(screen.getByRole("alert")).toHaveTextContent(/Not everything could be deleted/);
+  });
+
+  it("restores the shields after a storage failure", async () => {
+    const phone = await openYourData();
+    phone.storage.shouldFailWrite = () => true;
+
+    await deleteAllData();
+
     expect(phone.gateGuard.state.get().configuration.apps).toHaveLength(1);
   });
 });
