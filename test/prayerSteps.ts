@@ -1,4 +1,4 @@
-import { getBundledSession } from "src/domain/prayerSessions";
+import { getBundledSession } from "src/domain/prayer/prayerSessions";
 import { press, renderApp } from "test/renderApp";
 import type { TestPhoneOptions } from "test/testPhone";
 

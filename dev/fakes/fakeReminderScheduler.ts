@@ -1,7 +1,7 @@
 import type { PushPlatform } from "contracts/push";
 import type { CreateState, ObservableState } from "dev/fakes/observableState";
-import type { PlannedNotification } from "src/domain/reminderPlan";
-import type { LocalReminderType } from "src/domain/reminderRules";
+import type { PlannedNotification } from "src/domain/reminders/reminderPlan";
+import type { LocalReminderType } from "src/domain/reminders/reminderRules";
 import type { Clock } from "src/services/clock/Clock";
 import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import type { ReminderScheduler } from "src/services/reminderScheduler/ReminderScheduler";

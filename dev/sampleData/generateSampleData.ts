@@ -7,7 +7,7 @@ import { addDays, DAY_MS, getInstant, getLocalDate, HOUR_MS } from "contracts/ti
 import { getSampleApp } from "dev/fakes/sampleApps";
 import { ENTRY_SENTENCES, ENTRY_TEXTS, PRAYER_REQUESTS } from "dev/sampleData/sampleTexts";
 import { createSeededRandom, type SeededRandom } from "dev/sampleData/seededRandom";
-import { DEFAULT_GATE_TIMING } from "src/domain/gateTiming";
+import { DEFAULT_GATE_TIMING } from "src/domain/gate/gateTiming";
 import { getEditFields } from "src/domain/rowEdits";
 import { getSavedVerseId, listVerses } from "src/domain/verses";
 import starterThoughts from "src/generated/starterThoughts.json";

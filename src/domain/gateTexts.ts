@@ -1,5 +1,5 @@
 import { formatCount } from "src/domain/formatting";
-import type { GateWait } from "src/domain/gatePolicy";
+import type { GateWait } from "src/domain/gate/gatePolicy";
 
 /** Returns "once" for 1 and "3 times" for 3. */
 export function formatOccurrenceCount(count: number): string {

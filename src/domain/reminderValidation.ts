@@ -3,8 +3,11 @@ import {
   exceedsReminderLimit,
   getConflictingDays,
   type ReminderDraft,
-} from "src/domain/reminderRules";
-import { getReminderConflictMessage, getReminderLimitMessage } from "src/domain/reminderTexts";
+} from "src/domain/reminders/reminderRules";
+import {
+  getReminderConflictMessage,
+  getReminderLimitMessage,
+} from "src/domain/reminders/reminderTexts";
 
 export type ReminderErrors = Partial<Record<"time" | "days" | "enabled", string>>;
 

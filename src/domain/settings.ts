@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { TRANSLATIONS } from "contracts/content";
 import { unlockWindowMinSchema, waitSecondsSchema } from "contracts/rows";
-import { DEFAULT_GATE_TIMING } from "src/domain/gateTiming";
+import { DEFAULT_GATE_TIMING } from "src/domain/gate/gateTiming";
 
 export const THEME_PREFERENCES = ["system", "light", "dark"] as const;
 

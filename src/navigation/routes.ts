@@ -2,7 +2,7 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { GateSchedule } from "contracts/rows";
-import type { JournalPrefill } from "src/domain/journalDrafts";
+import type { JournalPrefill } from "src/domain/journal/journalDrafts";
 
 /* eslint-disable @typescript-eslint/no-namespace, @typescript-eslint/no-empty-object-type -- React Navigation reads the root param list from this global interface. */
 declare global {

@@ -1,7 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect } from "react";
 
-import type { LocalReminderType } from "src/domain/reminderRules";
+import type { LocalReminderType } from "src/domain/reminders/reminderRules";
 import { useServices } from "src/hooks/useServices";
 import type { TabParamList } from "src/navigation/routes";
 

@@ -12,7 +12,7 @@ import {
 import { ThoughtPushControls } from "dev/simulator/panel/ThoughtPushControls";
 import { useObservableState } from "dev/simulator/useObservableState";
 import { formatCount, formatDate } from "src/domain/formatting";
-import type { PlannedNotification } from "src/domain/reminderPlan";
+import type { PlannedNotification } from "src/domain/reminders/reminderPlan";
 
 const LISTED_NOTIFICATION_COUNT = 5;
 

@@ -4,7 +4,7 @@ import { type StyleProp, View, type ViewStyle } from "react-native";
 import { styles } from "src/components/AppInitial/AppInitial.styles";
 import { AppText } from "src/components/AppText/AppText";
 import { getCyclicItem } from "src/domain/arrays";
-import type { SelectedApp } from "src/domain/guardedAppDrafts";
+import type { SelectedApp } from "src/domain/guard/guardedAppDrafts";
 import { hashString } from "src/domain/hashString";
 import { appTileColors } from "src/style/colors";
 

@@ -1,9 +1,9 @@
-import { ListDivider } from "src/components/ListSection/ListDivider";
 import type { ReactElement } from "react";
 
 import { UNLOCK_WINDOW_MIN_RANGE, WAIT_SECONDS_RANGE } from "contracts/rows";
+import { ListDivider } from "src/components/ListSection/ListDivider";
 import { Stepper } from "src/components/Stepper/Stepper";
-import { type GateTiming, validateGateTiming } from "src/domain/gateTiming";
+import { type GateTiming, validateGateTiming } from "src/domain/gate/gateTiming";
 
 interface Props {
   timing: GateTiming;

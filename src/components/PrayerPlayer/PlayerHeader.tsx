@@ -7,7 +7,7 @@ import { Banner } from "src/components/Banner/Banner";
 import { Icon } from "src/components/Icon/Icon";
 import { createStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
 import { Touchable } from "src/components/Touchable/Touchable";
-import { PRAYER_FOCUS_LABELS } from "src/domain/prayerSessions";
+import { PRAYER_FOCUS_LABELS } from "src/domain/prayer/prayerSessions";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useStyles } from "src/hooks/useStyles";

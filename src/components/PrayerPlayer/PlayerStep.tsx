@@ -9,7 +9,7 @@ import { createStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
 import { StepRequests } from "src/components/PrayerPlayer/StepRequests";
 import { useStepRequests } from "src/components/PrayerPlayer/useStepRequests";
 import { useStepSpeech } from "src/components/PrayerPlayer/useStepSpeech";
-import { getSpokenText } from "src/domain/prayerPlayback";
+import { getSpokenText } from "src/domain/prayer/prayerPlayback";
 import { useAppSelector } from "src/hooks/store";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import { useServices } from "src/hooks/useServices";

@@ -10,7 +10,7 @@ import { SaveFailure } from "src/components/PrayerPlayer/SaveFailure";
 import { usePause } from "src/components/PrayerPlayer/usePause";
 import { usePlaybackTimer } from "src/components/PrayerPlayer/usePlaybackTimer";
 import { usePrayerLog } from "src/components/PrayerPlayer/usePrayerLog";
-import { getStep } from "src/domain/prayerPlayback";
+import { getStep } from "src/domain/prayer/prayerPlayback";
 import { useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useBackHandler } from "src/hooks/useBackHandler";

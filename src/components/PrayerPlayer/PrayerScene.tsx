@@ -8,7 +8,7 @@ import type { PrayerFocus } from "contracts/content";
 import { Landscape } from "src/components/Landscape/Landscape";
 import { HeaderScrim } from "src/components/PrayerPlayer/HeaderScrim";
 import { sceneStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
-import { PRAYER_FOCUS_SCENES } from "src/domain/prayerSessions";
+import { PRAYER_FOCUS_SCENES } from "src/domain/prayer/prayerSessions";
 import { useAppSelector } from "src/hooks/store";
 import { useIsCompactHeight } from "src/hooks/useIsCompactHeight";
 import { selectDayIndex } from "src/redux/device/deviceSlice";

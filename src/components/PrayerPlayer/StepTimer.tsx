@@ -6,8 +6,8 @@ import { AppText } from "src/components/AppText/AppText";
 import { type PlaybackStore, usePlaybackField } from "src/components/PrayerPlayer/playbackStore";
 import { createStyles } from "src/components/PrayerPlayer/PrayerPlayer.styles";
 import { formatCount } from "src/domain/formatting";
-import { getStep } from "src/domain/prayerPlayback";
-import { formatTimer } from "src/domain/prayerTexts";
+import { getStep } from "src/domain/prayer/prayerPlayback";
+import { formatTimer } from "src/domain/prayer/prayerTexts";
 import { useStyles } from "src/hooks/useStyles";
 
 interface Props {

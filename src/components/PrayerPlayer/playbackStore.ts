@@ -7,7 +7,7 @@ import {
   type Playback,
   type PlaybackAction,
   reducePlayback,
-} from "src/domain/prayerPlayback";
+} from "src/domain/prayer/prayerPlayback";
 
 export type PlaybackStore = Store<Playback, PlaybackAction>;
 

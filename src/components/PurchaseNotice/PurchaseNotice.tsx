@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from "react";
 
 import { Banner } from "src/components/Banner/Banner";
-import { STORE_NAMES } from "src/domain/subscriptionTexts";
+import { STORE_NAMES } from "src/domain/entitlement/subscriptionTexts";
 import { useAppSelector } from "src/hooks/store";
 import type { PurchaseActions } from "src/hooks/usePurchaseActions";
 import { useServices } from "src/hooks/useServices";

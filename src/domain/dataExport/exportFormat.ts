@@ -8,7 +8,7 @@ import {
   type SyncFields,
   type TableName,
 } from "contracts/rows";
-import { journalDraftSchema } from "src/domain/journalDrafts";
+import { journalDraftSchema } from "src/domain/journal/journalDrafts";
 import { settingsSchema } from "src/domain/settings";
 
 export const EXPORT_FORMAT = "doorpost-export";

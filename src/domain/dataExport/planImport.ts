@@ -4,8 +4,8 @@ import {
   type ExportedSettings,
   type ExportedTables,
 } from "src/domain/dataExport/exportFormat";
-import { hasSameText } from "src/domain/journalDrafts";
-import { createConflictCopy } from "src/domain/journalMerge";
+import { hasSameText } from "src/domain/journal/journalDrafts";
+import { createConflictCopy } from "src/domain/journal/journalMerge";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
 
 /** The rows on the phone by id, soft-deleted ones included. */

@@ -1,7 +1,7 @@
 import { isAnyOf } from "@reduxjs/toolkit";
 
 import { DAY_MS, getLocalDate } from "contracts/timeZones";
-import { countsAsDailyPrayer } from "src/domain/gatePolicy";
+import { countsAsDailyPrayer } from "src/domain/gate/gatePolicy";
 import { selectHasPrayedToday } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { markPrayedToday } from "src/redux/dailyPrayer/dailyPrayerThunks";
 import { selectNow, selectTimeZone, selectToday } from "src/redux/device/deviceSlice";

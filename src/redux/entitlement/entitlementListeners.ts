@@ -1,7 +1,7 @@
 import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 
 import { MINUTE_MS } from "contracts/timeZones";
-import { getNextDeadline, isAwaitingRenewal } from "src/domain/entitlementRefresh";
+import { getNextDeadline, isAwaitingRenewal } from "src/domain/entitlement/entitlementRefresh";
 import { authUserChanged } from "src/redux/auth/authSlice";
 import {
   clockRead,

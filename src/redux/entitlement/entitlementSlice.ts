@@ -7,8 +7,8 @@ import {
   hasPremium,
   NO_ENTITLEMENT,
 } from "contracts/entitlement";
-import type { CompletedRefresh, RefreshStatus } from "src/domain/entitlementRefresh";
-import { getSubscriptionSummary } from "src/domain/subscriptionTexts";
+import type { CompletedRefresh, RefreshStatus } from "src/domain/entitlement/entitlementRefresh";
+import { getSubscriptionSummary } from "src/domain/entitlement/subscriptionTexts";
 import { selectAuthUser, selectIsAuthRestored } from "src/redux/auth/authSlice";
 import { selectNow, selectTimeZone } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";

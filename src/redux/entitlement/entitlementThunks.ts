@@ -1,4 +1,4 @@
-import { isRefreshDue } from "src/domain/entitlementRefresh";
+import { isRefreshDue } from "src/domain/entitlement/entitlementRefresh";
 import {
   ENTITLEMENT_DOCUMENT,
   entitlementCacheRead,

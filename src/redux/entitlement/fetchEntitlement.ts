@@ -1,5 +1,5 @@
 import type { Entitlement } from "contracts/entitlement";
-import type { RefreshStatus } from "src/domain/entitlementRefresh";
+import type { RefreshStatus } from "src/domain/entitlement/entitlementRefresh";
 import type { Dependencies } from "src/redux/storeTypes";
 import { BackendError } from "src/services/backend/BackendClient";
 import { logUnexpectedError } from "src/services/logger/logUnexpectedError";

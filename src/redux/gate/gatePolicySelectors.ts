@@ -1,7 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { getGateWait, isFirstGateOfDay } from "src/domain/gatePolicy";
-import { listQuietPeriods } from "src/domain/quietHours";
+import { getGateWait, isFirstGateOfDay } from "src/domain/gate/gatePolicy";
+import { listQuietPeriods } from "src/domain/gate/quietHours";
 import { selectHasPrayedToday } from "src/redux/dailyPrayer/dailyPrayerSlice";
 import { selectNow, selectTimeZone } from "src/redux/device/deviceSlice";
 import { type OpenGate, selectTodayGateStats } from "src/redux/gate/gateSlice";

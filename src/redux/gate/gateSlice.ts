@@ -2,8 +2,8 @@ import { createAction, createSelector, createSlice, type PayloadAction } from "@
 
 import type { Verse } from "contracts/content";
 import type { GuardedApp } from "contracts/rows";
-import { getGateStats } from "src/domain/gateStats";
-import type { GateTiming } from "src/domain/gateTiming";
+import { getGateStats } from "src/domain/gate/gateStats";
+import type { GateTiming } from "src/domain/gate/gateTiming";
 import { lifecycleChanged, selectTimeZone, selectToday } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";

@@ -1,5 +1,5 @@
+import { getAppRowId } from "src/domain/gate/unlockWindows";
 import { getEditFields } from "src/domain/rowEdits";
-import { getAppRowId } from "src/domain/unlockWindows";
 import { gateEventImportFinished } from "src/redux/gate/gateSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 

@@ -1,6 +1,10 @@
-import { chooseGatePrayer, chooseGateVerse, choosePrayerRequest } from "src/domain/gateContent";
-import type { GateTiming } from "src/domain/gateTiming";
-import { getAppRowId } from "src/domain/unlockWindows";
+import {
+  chooseGatePrayer,
+  chooseGateVerse,
+  choosePrayerRequest,
+} from "src/domain/gate/gateContent";
+import type { GateTiming } from "src/domain/gate/gateTiming";
+import { getAppRowId } from "src/domain/gate/unlockWindows";
 import { selectLocalHour } from "src/redux/device/deviceSlice";
 import { readClock } from "src/redux/device/readClock";
 import {

@@ -1,6 +1,6 @@
 import type { GateEvent } from "contracts/rows";
 import { DAY_MS } from "contracts/timeZones";
-import { DAYS_PER_WEEK } from "src/domain/weeklyReview";
+import { DAYS_PER_WEEK } from "src/domain/gate/weeklyReview";
 import type { AppThunk } from "src/redux/storeTypes";
 
 /** Two weeks, and one more day for a DST transition. */

@@ -1,4 +1,4 @@
-import { getUnlockSeconds } from "src/domain/gatePolicy";
+import { getUnlockSeconds } from "src/domain/gate/gatePolicy";
 import { readClock } from "src/redux/device/readClock";
 import { selectQuietPeriods } from "src/redux/gate/gatePolicySelectors";
 import {

@@ -1,6 +1,6 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import { getGuardState, type GuardState } from "src/domain/guardState";
+import { getGuardState, type GuardState } from "src/domain/guard/guardState";
 import { selectNow } from "src/redux/device/deviceSlice";
 import { selectInstallationId } from "src/redux/launch/launchSlice";
 import type { RootState } from "src/redux/rootReducer";

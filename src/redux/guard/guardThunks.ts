@@ -1,8 +1,8 @@
 import type { GuardedApp } from "contracts/rows";
-import { buildGateConfiguration } from "src/domain/gateConfiguration";
-import type { GateTiming } from "src/domain/gateTiming";
-import type { GuardedAppDraft } from "src/domain/guardedAppDrafts";
-import { getNativeAppId } from "src/domain/unlockWindows";
+import type { GateTiming } from "src/domain/gate/gateTiming";
+import { getNativeAppId } from "src/domain/gate/unlockWindows";
+import { buildGateConfiguration } from "src/domain/guard/gateConfiguration";
+import type { GuardedAppDraft } from "src/domain/guard/guardedAppDrafts";
 import {
   guardConfigured,
   guardFailed,

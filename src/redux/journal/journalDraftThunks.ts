@@ -1,4 +1,4 @@
-import { type JournalDraft, journalDraftSchema } from "src/domain/journalDrafts";
+import { type JournalDraft, journalDraftSchema } from "src/domain/journal/journalDrafts";
 import {
   draftRemoved,
   draftsLoaded,

@@ -1,6 +1,6 @@
 import { createEntityAdapter, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { JournalDraft } from "src/domain/journalDrafts";
+import type { JournalDraft } from "src/domain/journal/journalDrafts";
 import type { RootState } from "src/redux/rootReducer";
 import type { LoadStatus } from "src/redux/rows/loadStatus";
 import type { TableState } from "src/redux/rows/rowSlices";

@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 
-import { groupTimeline } from "src/domain/timeline";
+import { groupTimeline } from "src/domain/journal/timeline";
 import { selectTimeZone } from "src/redux/device/deviceSlice";
 import { selectDraftsLoadStatus } from "src/redux/journal/journalDraftsSlice";
 import type { RootState } from "src/redux/rootReducer";

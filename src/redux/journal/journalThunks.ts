@@ -1,6 +1,6 @@
 import type { JournalEntry } from "contracts/rows";
-import type { JournalDraft } from "src/domain/journalDrafts";
-import { createConflictCopy, hasTextConflict, mergeDraft } from "src/domain/journalMerge";
+import type { JournalDraft } from "src/domain/journal/journalDrafts";
+import { createConflictCopy, hasTextConflict, mergeDraft } from "src/domain/journal/journalMerge";
 import { getEditFields } from "src/domain/rowEdits";
 import { loadJournalDrafts, removeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { loadDeferredTables } from "src/redux/rows/loadRows";

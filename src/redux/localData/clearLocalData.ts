@@ -1,4 +1,4 @@
-import { buildGateConfiguration } from "src/domain/gateConfiguration";
+import { buildGateConfiguration } from "src/domain/guard/gateConfiguration";
 import { configureGuard } from "src/redux/guard/guardThunks";
 import { launchApp } from "src/redux/launch/launchApp";
 import { localDataCleared } from "src/redux/launch/launchSlice";

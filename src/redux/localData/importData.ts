@@ -7,7 +7,7 @@ import {
 } from "src/domain/dataExport/exportFormat";
 import { type ParsedExport, parseExport } from "src/domain/dataExport/parseExport";
 import { planSettings, type TablePlan, tablePlanners } from "src/domain/dataExport/planImport";
-import { hasSameText, type JournalDraft } from "src/domain/journalDrafts";
+import { hasSameText, type JournalDraft } from "src/domain/journal/journalDrafts";
 import { getEditFields } from "src/domain/rowEdits";
 import { readJournalDrafts, storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { selectInstallationId } from "src/redux/launch/launchSlice";

@@ -1,4 +1,4 @@
-import { lockPremiumSessions } from "src/domain/publishedSessions";
+import { lockPremiumSessions } from "src/domain/prayer/publishedSessions";
 import { selectIsFreeUser } from "src/redux/entitlement/entitlementSlice";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
 import { selectCachedSessions } from "src/redux/prayer/publishedSessionsSlice";

@@ -1,8 +1,8 @@
 import { createSelector } from "@reduxjs/toolkit";
 
 import type { PrayerFocus, PrayerSession } from "contracts/content";
-import { getRequestQueue } from "src/domain/prayerRequests";
-import { getBundledSession, getDailyFocus } from "src/domain/prayerSessions";
+import { getRequestQueue } from "src/domain/prayer/prayerRequests";
+import { getBundledSession, getDailyFocus } from "src/domain/prayer/prayerSessions";
 import { selectToday } from "src/redux/device/deviceSlice";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";

@@ -1,4 +1,4 @@
-import { type RequestDraft, trimRequestDraft } from "src/domain/prayerRequestValidation";
+import { type RequestDraft, trimRequestDraft } from "src/domain/prayer/prayerRequestValidation";
 import { getEditFields } from "src/domain/rowEdits";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { saveRows } from "src/redux/rows/writeRows";

@@ -4,7 +4,7 @@ import {
   limitCacheSize,
   type PublishedSessions,
   publishedSessionsSchema,
-} from "src/domain/publishedSessions";
+} from "src/domain/prayer/publishedSessions";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import {
   publishedSessionsChanged,

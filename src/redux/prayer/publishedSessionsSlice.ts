@@ -1,8 +1,8 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { PrayerSession } from "contracts/content";
-import { BUNDLED_SESSIONS } from "src/domain/prayerSessions";
-import { lockPremiumSessions, type PublishedSessions } from "src/domain/publishedSessions";
+import { BUNDLED_SESSIONS } from "src/domain/prayer/prayerSessions";
+import { lockPremiumSessions, type PublishedSessions } from "src/domain/prayer/publishedSessions";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import type { RootState } from "src/redux/rootReducer";
 

@@ -1,5 +1,5 @@
-import { planReminders } from "src/domain/reminderPlan";
-import type { ReminderDraft } from "src/domain/reminderRules";
+import { planReminders } from "src/domain/reminders/reminderPlan";
+import type { ReminderDraft } from "src/domain/reminders/reminderRules";
 import {
   notificationPermissionRead,
   planApplied,

@@ -1,7 +1,7 @@
 import { createSelector, createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import { compareStrings } from "contracts/compareStrings";
-import { getActiveReminders } from "src/domain/reminderRules";
+import { getActiveReminders } from "src/domain/reminders/reminderRules";
 import type { RootState } from "src/redux/rootReducer";
 import { rowSlices } from "src/redux/rows/rowSlices";
 

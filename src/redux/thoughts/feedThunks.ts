@@ -1,7 +1,7 @@
 import { nanoid } from "@reduxjs/toolkit";
 
 import { compareThoughts, type ThoughtCursor } from "contracts/library";
-import type { ListedThought } from "src/domain/thoughts";
+import type { ListedThought } from "src/domain/thoughts/thoughts";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
 import type { AppThunk } from "src/redux/storeTypes";
 import { selectAccessKey } from "src/redux/thoughts/thoughtSelectors";

@@ -1,6 +1,6 @@
 import { isAnyOf, type UnknownAction } from "@reduxjs/toolkit";
 
-import { hasBody } from "src/domain/thoughts";
+import { hasBody } from "src/domain/thoughts/thoughts";
 import { selectIsOnline } from "src/redux/device/deviceSlice";
 import { selectHasPremium, selectIsFreeUser } from "src/redux/entitlement/entitlementSlice";
 import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";

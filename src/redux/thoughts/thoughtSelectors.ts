@@ -9,7 +9,7 @@ import {
   isInRange,
   type ListedThought,
   type ThoughtAvailability,
-} from "src/domain/thoughts";
+} from "src/domain/thoughts/thoughts";
 import { selectAuthUser } from "src/redux/auth/authSlice";
 import {
   selectHasPremium,

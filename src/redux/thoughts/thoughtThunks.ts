@@ -1,5 +1,5 @@
 import type { LockedThought } from "contracts/content";
-import type { ListedThought } from "src/domain/thoughts";
+import type { ListedThought } from "src/domain/thoughts/thoughts";
 import starterThoughts from "src/generated/starterThoughts.json";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { deleteRows, saveRows } from "src/redux/rows/writeRows";

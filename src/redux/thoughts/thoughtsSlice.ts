@@ -7,7 +7,7 @@ import {
   isInRange,
   type ListedThought,
   type ThoughtRange,
-} from "src/domain/thoughts";
+} from "src/domain/thoughts/thoughts";
 import { networkChanged } from "src/redux/device/deviceSlice";
 import type { LoadStatus } from "src/redux/rows/loadStatus";
 

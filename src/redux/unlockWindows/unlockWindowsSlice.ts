@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
-import type { UnlockWindow, UnlockWindows } from "src/domain/unlockWindows";
+import type { UnlockWindow, UnlockWindows } from "src/domain/gate/unlockWindows";
 import type { RootState } from "src/redux/rootReducer";
 
 type GrantedWindow = Omit<UnlockWindow, "revision"> & { appId: string };

@@ -1,4 +1,4 @@
-import { unlockWindowsSchema, violatesQuietHours } from "src/domain/unlockWindows";
+import { unlockWindowsSchema, violatesQuietHours } from "src/domain/gate/unlockWindows";
 import { selectTimeZone } from "src/redux/device/deviceSlice";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import type { AppThunk } from "src/redux/storeTypes";

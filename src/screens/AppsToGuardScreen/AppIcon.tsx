@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Image } from "react-native";
 
 import { AppInitial } from "src/components/AppInitial/AppInitial";
-import type { SelectedApp } from "src/domain/guardedAppDrafts";
+import type { SelectedApp } from "src/domain/guard/guardedAppDrafts";
 import { useServices } from "src/hooks/useServices";
 import { styles } from "src/screens/AppsToGuardScreen/AppIcon.styles";
 import { useAppTheme } from "src/style/themes";

@@ -5,7 +5,7 @@ import { Button } from "src/components/Button/Button";
 import { DiscardChangesGuard } from "src/components/DiscardChangesGuard/DiscardChangesGuard";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
-import { hasAllPermissions } from "src/domain/guardState";
+import { hasAllPermissions } from "src/domain/guard/guardState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "src/components/Banner/Banner";
-import { GUARD_STATE_MESSAGES } from "src/domain/guardStateTexts";
+import { GUARD_STATE_MESSAGES } from "src/domain/guard/guardStateTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";

@@ -1,20 +1,20 @@
-import { useFontScale } from "src/hooks/useFontScale";
-import { typography } from "src/style/typography";
 import { type ReactElement, useState } from "react";
 import { View } from "react-native";
 
-import { AppIcon } from "src/screens/AppsToGuardScreen/AppIcon";
 import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { GateTimingFields } from "src/components/GateTimingFields/GateTimingFields";
 import { Toggle } from "src/components/Toggle/Toggle";
 import { Touchable } from "src/components/Touchable/Touchable";
-import { type GateTiming, isValidGateTiming } from "src/domain/gateTiming";
-import type { GuardedAppDraft } from "src/domain/guardedAppDrafts";
+import { type GateTiming, isValidGateTiming } from "src/domain/gate/gateTiming";
+import type { GuardedAppDraft } from "src/domain/guard/guardedAppDrafts";
+import { useFontScale } from "src/hooks/useFontScale";
 import { useServices } from "src/hooks/useServices";
 import { useStyles } from "src/hooks/useStyles";
+import { AppIcon } from "src/screens/AppsToGuardScreen/AppIcon";
 import { createStyles } from "src/screens/AppsToGuardScreen/AppsToGuardScreen.styles";
 import { useAppTheme } from "src/style/themes";
+import { typography } from "src/style/typography";
 
 /** The name shares its row with an icon and a switch. */
 const MAX_NAME_FONT_SCALE = 1.6;

@@ -11,7 +11,7 @@ import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { SearchField } from "src/components/SearchField/SearchField";
 import { Touchable } from "src/components/Touchable/Touchable";
-import type { SelectedApp } from "src/domain/guardedAppDrafts";
+import type { SelectedApp } from "src/domain/guard/guardedAppDrafts";
 import { normalizeSearchText } from "src/domain/searchText";
 import { useBackHandler } from "src/hooks/useBackHandler";
 import { useStyles } from "src/hooks/useStyles";

@@ -4,7 +4,7 @@ import { Banner } from "src/components/Banner/Banner";
 import { Button } from "src/components/Button/Button";
 import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { ACTION_FAILED_MESSAGE } from "src/domain/failureTexts";
-import { PERMISSION_TEXTS } from "src/domain/permissionTexts";
+import { PERMISSION_TEXTS } from "src/domain/guard/permissionTexts";
 import { useAppDispatch } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";

@@ -1,13 +1,13 @@
 import { useState } from "react";
 
-import type { GateTiming } from "src/domain/gateTiming";
+import type { GateTiming } from "src/domain/gate/gateTiming";
 import {
   applySelection,
   createGuardedAppDraft,
   type GuardedAppDraft,
   hasValidTimings,
   type SelectedApp,
-} from "src/domain/guardedAppDrafts";
+} from "src/domain/guard/guardedAppDrafts";
 import { useAppSelector } from "src/hooks/store";
 import { selectOwnApps } from "src/redux/guard/guardSlice";
 import { selectSettings } from "src/redux/settings/settingsSlice";

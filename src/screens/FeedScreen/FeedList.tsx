@@ -3,7 +3,7 @@ import { FlatList, RefreshControl, type ViewToken } from "react-native";
 
 import { Banner } from "src/components/Banner/Banner";
 import { screenContentStyle } from "src/components/Screen/Screen.styles";
-import type { ListedThought } from "src/domain/thoughts";
+import type { ListedThought } from "src/domain/thoughts/thoughts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { selectIsOnline, selectToday } from "src/redux/device/deviceSlice";

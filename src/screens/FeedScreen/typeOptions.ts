@@ -1,6 +1,6 @@
 import { THOUGHT_TYPES, type ThoughtType } from "contracts/content";
 import type { Option } from "src/components/Option";
-import { THOUGHT_TYPE_LABELS } from "src/domain/thoughtTexts";
+import { THOUGHT_TYPE_LABELS } from "src/domain/thoughts/thoughtTexts";
 
 export const ALL_TYPES_OPTION: Option<null> = { value: null, label: "All" };
 

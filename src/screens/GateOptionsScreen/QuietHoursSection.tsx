@@ -7,7 +7,7 @@ import { ListSection } from "src/components/ListSection/ListSection";
 import { Toggle } from "src/components/Toggle/Toggle";
 import { REPEAT_SAVE_MESSAGE } from "src/domain/failureTexts";
 import { formatTimeRange, formatWeekdays } from "src/domain/formatting";
-import { QUIET_HOURS_DESCRIPTION } from "src/domain/gatePolicy";
+import { QUIET_HOURS_DESCRIPTION } from "src/domain/gate/gatePolicy";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { selectHourFormat } from "src/redux/device/deviceSlice";

@@ -2,8 +2,8 @@ import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 
 import { Banner } from "src/components/Banner/Banner";
-import type { GuardState } from "src/domain/guardState";
-import { GUARD_STATE_MESSAGES } from "src/domain/guardStateTexts";
+import type { GuardState } from "src/domain/guard/guardState";
+import { GUARD_STATE_MESSAGES } from "src/domain/guard/guardStateTexts";
 import { useAppSelector } from "src/hooks/store";
 import { selectGuardState } from "src/redux/guard/guardSlice";
 

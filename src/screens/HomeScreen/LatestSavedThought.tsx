@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import type { SavedThought } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
-import { formatThoughtCaption } from "src/domain/thoughtTexts";
+import { formatThoughtCaption } from "src/domain/thoughts/thoughtTexts";
 import { useAppSelector } from "src/hooks/store";
 import { useOpenThought } from "src/hooks/useOpenThought";
 import { rowSlices } from "src/redux/rows/rowSlices";

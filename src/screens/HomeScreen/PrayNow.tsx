@@ -8,7 +8,7 @@ import { Button } from "src/components/Button/Button";
 import { Icon } from "src/components/Icon/Icon";
 import { OptionSheet } from "src/components/OptionSheet/OptionSheet";
 import { Touchable } from "src/components/Touchable/Touchable";
-import { getBundledSession, PRAYER_FOCUS_LABELS } from "src/domain/prayerSessions";
+import { getBundledSession, PRAYER_FOCUS_LABELS } from "src/domain/prayer/prayerSessions";
 import { useAppSelector } from "src/hooks/store";
 import { selectToday } from "src/redux/device/deviceSlice";
 import { selectDailyFocus } from "src/redux/prayer/prayerSelectors";

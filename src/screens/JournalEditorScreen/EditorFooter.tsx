@@ -7,7 +7,7 @@ import { Button } from "src/components/Button/Button";
 import { FieldError } from "src/components/FieldError/FieldError";
 import { RetryBanner } from "src/components/RetryBanner/RetryBanner";
 import { formatCount } from "src/domain/formatting";
-import type { JournalErrors } from "src/domain/journalValidation";
+import type { JournalErrors } from "src/domain/journal/journalValidation";
 import type { JournalEditorState } from "src/screens/JournalEditorScreen/useJournalEditor";
 
 const MIN_LENGTH_FOR_COUNTER = 9000;

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 
 import { Banner } from "src/components/Banner/Banner";
-import { hasChanges, hasSameText } from "src/domain/journalDrafts";
-import { hasTextConflict } from "src/domain/journalMerge";
+import { hasChanges, hasSameText } from "src/domain/journal/journalDrafts";
+import { hasTextConflict } from "src/domain/journal/journalMerge";
 import { useAppDispatch } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { patchRows } from "src/redux/rows/writeRows";

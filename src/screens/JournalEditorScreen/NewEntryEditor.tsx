@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { createNewEntryDraft, type JournalPrefill } from "src/domain/journalDrafts";
+import { createNewEntryDraft, type JournalPrefill } from "src/domain/journal/journalDrafts";
 import { useServices } from "src/hooks/useServices";
 import { JournalEditor } from "src/screens/JournalEditorScreen/JournalEditor";
 

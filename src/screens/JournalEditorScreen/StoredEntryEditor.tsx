@@ -4,7 +4,7 @@ import { EmptyState } from "src/components/EmptyState/EmptyState";
 import { JournalLoadState } from "src/components/JournalLoadState/JournalLoadState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
-import { createEditDraft, type JournalDraft, resumeDraft } from "src/domain/journalDrafts";
+import { createEditDraft, type JournalDraft, resumeDraft } from "src/domain/journal/journalDrafts";
 import { useAppSelector } from "src/hooks/store";
 import { selectTimeZone } from "src/redux/device/deviceSlice";
 import { selectJournalDraft } from "src/redux/journal/journalDraftsSlice";

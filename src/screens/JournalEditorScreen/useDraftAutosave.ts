@@ -1,7 +1,7 @@
 import debounce from "lodash.debounce";
 import { useEffect, useMemo, useState } from "react";
 
-import { hasChanges, type JournalDraft } from "src/domain/journalDrafts";
+import { hasChanges, type JournalDraft } from "src/domain/journal/journalDrafts";
 import { useAppDispatch } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { removeJournalDraft, storeJournalDraft } from "src/redux/journal/journalDraftThunks";

@@ -6,8 +6,8 @@ import {
   hasChanges,
   type JournalDraft,
   type JournalValues,
-} from "src/domain/journalDrafts";
-import { type JournalErrors, validateJournalValues } from "src/domain/journalValidation";
+} from "src/domain/journal/journalDrafts";
+import { type JournalErrors, validateJournalValues } from "src/domain/journal/journalValidation";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { type AsyncAction, useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";

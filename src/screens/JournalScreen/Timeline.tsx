@@ -5,7 +5,11 @@ import { AppText } from "src/components/AppText/AppText";
 import { Button } from "src/components/Button/Button";
 import { OptionButton } from "src/components/OptionButton/OptionButton";
 import { formatDate } from "src/domain/formatting";
-import { listMonthsFromYear, type TimelineItem, type TimelineMonth } from "src/domain/timeline";
+import {
+  listMonthsFromYear,
+  type TimelineItem,
+  type TimelineMonth,
+} from "src/domain/journal/timeline";
 import { useAppSelector } from "src/hooks/store";
 import { useStyles } from "src/hooks/useStyles";
 import { selectToday } from "src/redux/device/deviceSlice";

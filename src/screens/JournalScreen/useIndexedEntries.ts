@@ -1,7 +1,7 @@
 import { useEffect, useState } from "react";
 
 import type { JournalEntry } from "contracts/rows";
-import { indexNextBatch } from "src/domain/journalSearch";
+import { indexNextBatch } from "src/domain/journal/journalSearch";
 
 /**
  * Indexes `entries` for search ahead of the first keystroke, yielding the thread between batches.

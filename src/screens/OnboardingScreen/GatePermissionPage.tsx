@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 
-import { getMissingPermissions } from "src/domain/guardState";
-import { PERMISSION_TEXTS } from "src/domain/permissionTexts";
+import { getMissingPermissions } from "src/domain/guard/guardState";
+import { PERMISSION_TEXTS } from "src/domain/guard/permissionTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { selectGateStatus } from "src/redux/guard/guardSlice";

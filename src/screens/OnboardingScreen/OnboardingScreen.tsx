@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from "react";
 
-import { hasAllPermissions } from "src/domain/guardState";
+import { hasAllPermissions } from "src/domain/guard/guardState";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useServices } from "src/hooks/useServices";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { Banner } from "src/components/Banner/Banner";
 import { LoadingState } from "src/components/LoadingState/LoadingState";
-import { STORE_NAMES } from "src/domain/subscriptionTexts";
+import { STORE_NAMES } from "src/domain/entitlement/subscriptionTexts";
 import { useServices } from "src/hooks/useServices";
 import type { StoreProducts } from "src/screens/PaywallScreen/useStoreProducts";
 

@@ -10,7 +10,7 @@ import { Screen } from "src/components/Screen/Screen";
 import { screenContentStyle } from "src/components/Screen/Screen.styles";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { SegmentedControl } from "src/components/SegmentedControl/SegmentedControl";
-import { listRequests, type RequestStatus } from "src/domain/prayerRequests";
+import { listRequests, type RequestStatus } from "src/domain/prayer/prayerRequests";
 import { useAppSelector } from "src/hooks/store";
 import type { RootScreenProps } from "src/navigation/routes";
 import { rowSlices } from "src/redux/rows/rowSlices";

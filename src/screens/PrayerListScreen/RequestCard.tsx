@@ -4,7 +4,7 @@ import type { PrayerRequest } from "contracts/rows";
 import { AppText } from "src/components/AppText/AppText";
 import { Card } from "src/components/Card/Card";
 import { PendingMarker } from "src/components/PendingMarker/PendingMarker";
-import { formatRequestDates } from "src/domain/prayerTexts";
+import { formatRequestDates } from "src/domain/prayer/prayerTexts";
 import { useAppSelector } from "src/hooks/store";
 import { selectTimeZone, selectToday } from "src/redux/device/deviceSlice";
 

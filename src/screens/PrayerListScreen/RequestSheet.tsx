@@ -8,7 +8,7 @@ import { ConfirmSheet } from "src/components/ConfirmSheet/ConfirmSheet";
 import { ListRow } from "src/components/ListRow/ListRow";
 import { ListSection } from "src/components/ListSection/ListSection";
 import { Sheet } from "src/components/Sheet/Sheet";
-import { getPrayedSince } from "src/domain/prayerRequests";
+import { getPrayedSince } from "src/domain/prayer/prayerRequests";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { selectTimeZone, selectToday } from "src/redux/device/deviceSlice";

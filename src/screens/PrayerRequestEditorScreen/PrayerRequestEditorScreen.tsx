@@ -7,7 +7,7 @@ import { JournalLockBoundary } from "src/components/JournalLockBoundary/JournalL
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
 import { TextField } from "src/components/TextField/TextField";
-import { type RequestDraft, validateRequestDraft } from "src/domain/prayerRequestValidation";
+import { type RequestDraft, validateRequestDraft } from "src/domain/prayer/prayerRequestValidation";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
 import { useLeaveAfterSave } from "src/hooks/useLeaveAfterSave";

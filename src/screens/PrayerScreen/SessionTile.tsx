@@ -1,5 +1,3 @@
-import { getMaxFontScale } from "src/style/typography";
-import { useFontScale } from "src/hooks/useFontScale";
 import { useNavigation } from "@react-navigation/native";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -7,12 +5,14 @@ import { View } from "react-native";
 import { AppText } from "src/components/AppText/AppText";
 import { Icon } from "src/components/Icon/Icon";
 import { Touchable } from "src/components/Touchable/Touchable";
-import { isLockedSession, type ListedSession } from "src/domain/publishedSessions";
+import { isLockedSession, type ListedSession } from "src/domain/prayer/publishedSessions";
 import { useAppSelector } from "src/hooks/store";
+import { useFontScale } from "src/hooks/useFontScale";
 import { useStyles } from "src/hooks/useStyles";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
 import { createStyles } from "src/screens/PrayerScreen/PrayerScreen.styles";
 import { size } from "src/style/layout";
+import { getMaxFontScale } from "src/style/typography";
 
 /** At the default text size two tiles share a row; larger text gives each its own. */
 const MIN_TILE_WIDTH = 120;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { ALL_WEEKDAYS } from "contracts/fields";
-import { getDefaultTime, type ReminderDraft } from "src/domain/reminderRules";
+import { getDefaultTime, type ReminderDraft } from "src/domain/reminders/reminderRules";
 import { type ReminderErrors, validateReminderDraft } from "src/domain/reminderValidation";
 import { useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";

@@ -9,7 +9,7 @@ import { PurchaseLayout } from "src/components/PurchaseLayout/PurchaseLayout";
 import { PurchaseNotice } from "src/components/PurchaseNotice/PurchaseNotice";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
-import { STORE_NAMES } from "src/domain/subscriptionTexts";
+import { STORE_NAMES } from "src/domain/entitlement/subscriptionTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { usePurchaseActions } from "src/hooks/usePurchaseActions";
 import { useServices } from "src/hooks/useServices";

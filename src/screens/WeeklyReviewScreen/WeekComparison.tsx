@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
 import { ListSection } from "src/components/ListSection/ListSection";
-import type { WeeklyReview } from "src/domain/weeklyReview";
+import type { WeeklyReview } from "src/domain/gate/weeklyReview";
 import { useStyles } from "src/hooks/useStyles";
 import { createStyles } from "src/screens/WeeklyReviewScreen/WeeklyReviewScreen.styles";
 

@@ -5,7 +5,7 @@ import { LoadingState } from "src/components/LoadingState/LoadingState";
 import { RetryState } from "src/components/RetryState/RetryState";
 import { Screen } from "src/components/Screen/Screen";
 import { ScreenHeader } from "src/components/ScreenHeader/ScreenHeader";
-import { hasActivity } from "src/domain/weeklyReview";
+import { hasActivity } from "src/domain/gate/weeklyReview";
 import type { RootScreenProps } from "src/navigation/routes";
 import { GateChart } from "src/screens/WeeklyReviewScreen/GateChart";
 import { PeakHoursCard } from "src/screens/WeeklyReviewScreen/PeakHoursCard";

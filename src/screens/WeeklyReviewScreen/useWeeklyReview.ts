@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from "react";
 
 import type { GateEvent } from "contracts/rows";
-import { buildWeeklyReview, type WeeklyReview } from "src/domain/weeklyReview";
+import { buildWeeklyReview, type WeeklyReview } from "src/domain/gate/weeklyReview";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useServices } from "src/hooks/useServices";
 import { selectTimeZone, selectToday } from "src/redux/device/deviceSlice";

@@ -2,7 +2,7 @@ import * as v from "valibot";
 
 import { lockedThoughtSchema, thoughtSchema } from "contracts/content";
 import { splitIntoBatches } from "src/domain/arrays";
-import type { ListedThought } from "src/domain/thoughts";
+import type { ListedThought } from "src/domain/thoughts/thoughts";
 import type { EnqueueTask } from "src/services/concurrency/taskQueue";
 import { THOUGHT_PREFIX } from "src/services/database/storageKeys";
 import type { KeyValueStorage } from "src/services/storage/KeyValueStorage";

@@ -1,5 +1,5 @@
-import type { PlannedNotification, TriggerKind } from "src/domain/reminderPlan";
-import type { LocalReminderType } from "src/domain/reminderRules";
+import type { PlannedNotification, TriggerKind } from "src/domain/reminders/reminderPlan";
+import type { LocalReminderType } from "src/domain/reminders/reminderRules";
 import type { Unsubscribe } from "src/services/Unsubscribe";
 
 export interface ReminderScheduler {

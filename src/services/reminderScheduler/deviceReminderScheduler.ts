@@ -10,8 +10,11 @@ import notifee, {
 import { Platform } from "react-native";
 import * as v from "valibot";
 
-import { NOTIFICATION_ID_PREFIX, type PlannedNotification } from "src/domain/reminderPlan";
-import { LOCAL_REMINDER_TYPES, type LocalReminderType } from "src/domain/reminderRules";
+import {
+  NOTIFICATION_ID_PREFIX,
+  type PlannedNotification,
+} from "src/domain/reminders/reminderPlan";
+import { LOCAL_REMINDER_TYPES, type LocalReminderType } from "src/domain/reminders/reminderRules";
 import type { Clock } from "src/services/clock/Clock";
 import { createBufferedEvent } from "src/services/concurrency/bufferedEvent";
 import { createTaskQueue } from "src/services/concurrency/taskQueue";

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { startApp } from "src/app/startApp";
-import { createEditDraft } from "src/domain/journalDrafts";
+import { createEditDraft } from "src/domain/journal/journalDrafts";
 import { storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { saveRows } from "src/redux/rows/writeRows";
 import { syncNow } from "src/redux/sync/syncThunks";

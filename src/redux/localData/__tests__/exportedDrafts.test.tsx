@@ -1,4 +1,4 @@
-import { createEditDraft } from "src/domain/journalDrafts";
+import { createEditDraft } from "src/domain/journal/journalDrafts";
 import { selectJournalDrafts } from "src/redux/journal/journalDraftsSlice";
 import { storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { clearLocalData } from "src/redux/localData/clearLocalData";

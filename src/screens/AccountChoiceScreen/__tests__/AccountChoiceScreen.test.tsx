@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createEditDraft, journalDraftSchema } from "src/domain/journalDrafts";
+import { createEditDraft, journalDraftSchema } from "src/domain/journal/journalDrafts";
 import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
 import { acceptSyncRequests, createSignedInPhone, lockJournal } from "test/accountScenarios";
 import { buildJournalEntry } from "test/builders";

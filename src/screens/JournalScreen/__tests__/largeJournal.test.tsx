@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "contracts/timeZones";
-import * as journalSearch from "src/domain/journalSearch";
+import * as journalSearch from "src/domain/journal/journalSearch";
 import { buildJournalEntry } from "test/builders";
 import { renderJournal, waitForAutosave } from "test/journalSteps";
 import { advanceTimeBy, press, typeText } from "test/renderApp";

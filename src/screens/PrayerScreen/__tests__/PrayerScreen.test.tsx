@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 
 import { hasPremium } from "contracts/entitlement";
 import { DAY_MS } from "contracts/timeZones";
-import { lockPremiumSessions } from "src/domain/publishedSessions";
+import { lockPremiumSessions } from "src/domain/prayer/publishedSessions";
 import { goOffline, isTextStored } from "test/phoneSteps";
 import { activatePremium, lapsePremium, renderPremiumApp } from "test/premium";
 import { advanceTimeBy, perform, press, renderApp, restartApp } from "test/renderApp";
