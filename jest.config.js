@@ -43,7 +43,7 @@ module.exports = {
       preset: "jest-expo",
       testMatch: ["<rootDir>/**/__tests__/**/*.test.tsx"],
       transform: { "\\.mjs$": "babel-jest" },
-      setupFilesAfterEnv: ["<rootDir>/test/setUpAppTests.ts"],
+      setupFilesAfterEnv: ["<rootDir>/test/support/app/setUpAppTests.ts"],
     },
     {
       // Tests of plain TypeScript: *.test.ts.

@@ -1,4 +1,3 @@
-import { createUniqueEmail } from "test/createUniqueEmail";
 import {
   openAccount,
   openEmailLink,
@@ -6,6 +5,7 @@ import {
   signIn,
 } from "test/e2e/support/accountSteps";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
 
 const openPhone = setUpBrowser();
 

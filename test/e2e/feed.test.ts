@@ -1,6 +1,6 @@
 import { fontFamily } from "src/style/typography";
-import { buildThought } from "test/builders";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+import { buildThought } from "test/support/builders/thoughts";
 
 const openPhone = setUpBrowser();
 

@@ -1,7 +1,7 @@
-import { createUniqueEmail } from "test/createUniqueEmail";
 import { signIn } from "test/e2e/support/accountSteps";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
 import { waitForCallable } from "test/e2e/support/waitForCallable";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
 
 const openPhone = setUpBrowser();
 

@@ -1,7 +1,7 @@
-import { createUniqueEmail } from "test/createUniqueEmail";
 import { openAccount, signIn } from "test/e2e/support/accountSteps";
 import type { Simulator } from "test/e2e/support/browser";
 import { setUpBrowser } from "test/e2e/support/setUpBrowser";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
 
 const openPhone = setUpBrowser();
 

@@ -6,8 +6,8 @@ import { connectAuthEmulator, initializeAuth } from "firebase/auth";
 import { createEmulatorIdToken, fetchSignInLinks } from "dev/authEmulator";
 import { emulatorFirebaseOptions } from "dev/emulatorConfig";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
-import { createUniqueEmail } from "test/createUniqueEmail";
 import { createSignedOutClient } from "test/emulator/support/clients";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
 
 function createAuthClient(auth = createSignedOutClient().auth) {
   return createFirebaseAuthClient(auth, { url: "http://localhost" });

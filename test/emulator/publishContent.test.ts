@@ -7,7 +7,11 @@ import { getFirestore } from "firebase-admin/firestore";
 
 import { getActiveItems } from "scripts/content/contentFiles";
 import { CONTENT_DIRECTORY, readLibrary } from "scripts/content/library";
-import { createContentDirectory, SESSION_FILE, THOUGHT_FILE } from "test/contentFiles";
+import {
+  createContentDirectory,
+  SESSION_FILE,
+  THOUGHT_FILE,
+} from "test/support/builders/contentFiles";
 // Throws unless the emulator variables are set.
 import "test/emulator/support/admin";
 

@@ -23,8 +23,6 @@ import { fetchThought } from "src/redux/thoughts/thoughtThunks";
 import { createFirebaseAuthClient } from "src/services/auth/firebaseAuthClient";
 import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
 import { createDatabase } from "src/services/database/Database";
-import { buildReminder } from "test/builders";
-import { createUniqueEmail } from "test/createUniqueEmail";
 import { firestore } from "test/emulator/support/admin";
 import {
   createAnonymousClient,
@@ -33,7 +31,9 @@ import {
 } from "test/emulator/support/clients";
 import { buildPublishedThought } from "test/emulator/support/publishedContent";
 import { writeDocuments } from "test/emulator/support/writeDocuments";
-import { createHeadlessPhone } from "test/headlessPhone";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
+import { buildReminder } from "test/support/builders/rows";
+import { createHeadlessPhone } from "test/support/phone/headlessPhone";
 
 const thought = buildPublishedThought({ premium: true, body: "Text for subscribers only" });
 const runtimes = [];

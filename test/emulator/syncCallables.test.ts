@@ -1,12 +1,12 @@
 import { MAX_BATCH_ROW_COUNT } from "contracts/sync";
 import { createFirebaseBackendClient } from "src/services/backend/firebaseBackendClient";
-import { buildGateSchedule, buildPrayerRequest } from "test/builders";
 import { firestore } from "test/emulator/support/admin";
 import {
   createAnonymousClient,
   createSignedInClient,
   createSignedOutClient,
 } from "test/emulator/support/clients";
+import { buildGateSchedule, buildPrayerRequest } from "test/support/builders/rows";
 import { buildPushedEntries, buildPushedEntry, buildPushRequest } from "test/sync/pushRequests";
 
 const PULL_REQUEST = { lastPulledAt: null };

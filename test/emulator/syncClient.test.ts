@@ -4,8 +4,8 @@ import { purgeDeletedRows } from "functions/src/sync/purgeDeletedRows";
 import { deleteAccount } from "src/redux/account/deleteAccount";
 import { signOut } from "src/redux/account/signOut";
 import { mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
-import { createUniqueEmail } from "test/createUniqueEmail";
 import { createSignedOutClient } from "test/emulator/support/clients";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
 import { createEmulatorDevice } from "test/sync/createEmulatorDevice";
 import "test/emulator/support/admin";
 

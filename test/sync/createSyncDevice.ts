@@ -8,9 +8,9 @@ import { deleteRows, patchRows, saveRows } from "src/redux/rows/writeRows";
 import { startSyncListeners } from "src/redux/sync/syncListeners";
 import { selectPendingRowCount, selectSyncStatus } from "src/redux/sync/syncSlice";
 import { syncNow } from "src/redux/sync/syncThunks";
-import { buildJournalEntry } from "test/builders";
-import { createHeadlessPhone } from "test/headlessPhone";
-import { createMemoryStorage } from "test/memoryStorage";
+import { buildJournalEntry } from "test/support/builders/rows";
+import { createHeadlessPhone } from "test/support/phone/headlessPhone";
+import { createMemoryStorage } from "test/support/phone/memoryStorage";
 
 /**
  * The app's real store and database in plain Node, without screens. It syncs only when a test calls

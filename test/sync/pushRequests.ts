@@ -1,4 +1,4 @@
-import { buildJournalEntry } from "test/builders";
+import { buildJournalEntry } from "test/support/builders/rows";
 
 export const BASE_TIME = Date.UTC(2026, 0, 1);
 

@@ -1,5 +1,5 @@
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { createHeadlessPhone } from "test/headlessPhone";
+import { createHeadlessPhone } from "test/support/phone/headlessPhone";
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());

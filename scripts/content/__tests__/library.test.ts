@@ -1,5 +1,9 @@
 import { readLibrary } from "scripts/content/library";
-import { createContentDirectory, SESSION_FILE, THOUGHT_FILE } from "test/contentFiles";
+import {
+  createContentDirectory,
+  SESSION_FILE,
+  THOUGHT_FILE,
+} from "test/support/builders/contentFiles";
 
 let content;
 

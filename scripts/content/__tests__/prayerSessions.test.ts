@@ -2,7 +2,7 @@ import path from "node:path";
 
 import { parsePrayerSession, readPrayerSessions } from "scripts/content/prayerSessions";
 import { getPassageText } from "scripts/content/scripture";
-import { createContentDirectory } from "test/contentFiles";
+import { createContentDirectory } from "test/support/builders/contentFiles";
 
 const FILE_PATH = "sessions/evening.yaml";
 const FILE_TEXT = `title: Evening

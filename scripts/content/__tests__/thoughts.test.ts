@@ -1,6 +1,6 @@
 import { getPassageText } from "scripts/content/scripture";
 import { parseThought } from "scripts/content/thoughts";
-import { THOUGHT_FILE } from "test/contentFiles";
+import { THOUGHT_FILE } from "test/support/builders/contentFiles";
 
 const FILE_PATH = "thoughts/morning.md";
 const PASSAGE = getPassageText("Psalm 4:7-8", "WEB");

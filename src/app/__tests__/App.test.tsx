@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { DOORPOST } from "dev/fakes/fakeAppLifecycle";
-import { buildGuardedApp } from "test/builders";
-import { launchApp, openSampleApp, perform, press, renderApp, restartApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import {
+  launchApp,
+  openSampleApp,
+  performAction,
+  press,
+  renderApp,
+  restartApp,
+} from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 const queryGreeting = () => screen.queryByRole("heading", { name: "Good afternoon" });
 
@@ -83,8 +90,8 @@ describe("an outcome chosen on the shield while the app is closed", () => {
     const phone = await renderApp({ platform: "ios", guardedApps: [buildGuardedApp()] });
     screen.unmount();
     await openSampleApp(phone);
-    await perform(() => phone.gateGuard.pressShieldPutDown());
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await performAction(() => phone.gateGuard.pressShieldPutDown());
+    await performAction(() => phone.appLifecycle.showApp(DOORPOST));
     return phone;
   }
 

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { openAccount, requestLink } from "test/accountScenarios";
-import { buildGuardedApp } from "test/builders";
-import { launchApp, openSampleApp, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, openSampleApp, press } from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { openAccount, requestLink } from "test/support/steps/accountSteps";
 
 it("shows a pending Gate in the new activity, and counts it once", async () => {
   const phone = await createTestPhone({ guardedApps: [buildGuardedApp()] });

@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
 
 import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
-import { createSignedInPhone, EMAIL, openLatestLink } from "test/accountScenarios";
-import { buildGuardedApp } from "test/builders";
-import { launchApp, openSampleApp, perform, press, renderApp, restartApp } from "test/renderApp";
+import {
+  launchApp,
+  openSampleApp,
+  performAction,
+  press,
+  renderApp,
+  restartApp,
+} from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { createSignedInPhone, EMAIL, openLatestLink } from "test/support/steps/accountSteps";
 
 const querySheet = () => screen.queryByRole("heading", { name: "Kind of prayer" });
 
@@ -18,7 +25,7 @@ describe("a sheet below the Gate", () => {
   it("stays open when Back dismisses the Gate", async () => {
     const phone = await renderGateAboveSheet();
 
-    await perform(() => phone.appLifecycle.pressBack());
+    await performAction(() => phone.appLifecycle.pressBack());
 
     expect(querySheet()).toBeOnTheScreen();
   });
@@ -39,7 +46,7 @@ it("gives Back to the Gate although a screen mounted below it later", async () =
   await openSampleApp(phone);
   await restartApp(phone);
 
-  await perform(() => phone.appLifecycle.pressBack());
+  await performAction(() => phone.appLifecycle.pressBack());
 
   expect(await phone.readStoredRows("gateEvents")).toMatchObject([{ outcome: "dismissed" }]);
 });
@@ -52,7 +59,7 @@ it("leaves Back to the navigator while another screen covers the app list", asyn
   await openLatestLink(phone);
 
   let isConsumed;
-  await perform(() => (isConsumed = phone.appLifecycle.pressBack()));
+  await performAction(() => (isConsumed = phone.appLifecycle.pressBack()));
 
   expect(isConsumed).toBe(false);
 });

@@ -7,12 +7,12 @@ import { selectJournalDrafts } from "src/redux/journal/journalDraftsSlice";
 import { selectIsJournalLockEnabled } from "src/redux/journalLock/journalLockSlice";
 import { importData, pickExport } from "src/redux/localData/importData";
 import { selectSettings } from "src/redux/settings/settingsSlice";
+import { launchHeadlessApp } from "test/support/app/headlessApp";
+import { launchStore } from "test/support/app/launchStore";
+import { launchApp, openSampleApp, press } from "test/support/app/renderApp";
+import { createTestPhone } from "test/support/phone/testPhone";
 import exportFile from "test/fixtures/exportVersion1.json";
 import storedValues from "test/fixtures/storageVersion1.json";
-import { launchHeadlessApp } from "test/headlessApp";
-import { launchStore } from "test/launchStore";
-import { launchApp, openSampleApp, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
 
 /** Both fixtures hold these rows, one of each table. */
 const EXPECTED_ROWS = Object.entries(exportFile.tables);

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { launchApp, press, restartApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, press, restartApp } from "test/support/app/renderApp";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 async function renderWithSettingsText(text) {
   const phone = await createTestPhone();

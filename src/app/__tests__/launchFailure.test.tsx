@@ -2,17 +2,17 @@ import { screen } from "@testing-library/react-native";
 
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { getSampleApp } from "dev/fakes/sampleApps";
-import { buildGuardedApp } from "test/builders";
 import {
   advanceTimeBy,
   launchApp,
   openSampleApp,
-  perform,
+  performAction,
   press,
   renderApp,
   restartApp,
-} from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+} from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 const INSTAGRAM = getSampleApp("Instagram").platformToken;
 
@@ -71,7 +71,7 @@ it("repeats a launch that failed in the background when the user opens the app",
   await launchApp(phone);
   phone.storage.shouldFailRead = () => false;
 
-  await perform(() => phone.appLifecycle.showApp(DOORPOST));
+  await performAction(() => phone.appLifecycle.showApp(DOORPOST));
 
   expect(screen.getByRole("heading", { name: "Good afternoon" })).toBeOnTheScreen();
 });

@@ -1,10 +1,17 @@
 import { screen } from "@testing-library/react-native";
 
 import * as appText from "src/components/AppText/AppText";
-import { buildGuardedApp, buildJournalEntry, buildThoughts } from "test/builders";
-import { renderJournal } from "test/journalSteps";
-import { advanceTimeBy, openSampleApp, press, renderApp, typeText } from "test/renderApp";
-import { getFeedTitles, renderFeed, scrollToFeedEnd } from "test/thoughtLibrary";
+import {
+  advanceTimeBy,
+  openSampleApp,
+  press,
+  renderApp,
+  typeText,
+} from "test/support/app/renderApp";
+import { buildGuardedApp, buildJournalEntry } from "test/support/builders/rows";
+import { buildThoughts } from "test/support/builders/thoughts";
+import { getFeedTitles, renderFeed, scrollToFeedEnd } from "test/support/steps/feedSteps";
+import { renderJournal } from "test/support/steps/journalSteps";
 
 const MAX_MOUNTED_CARD_COUNT = 30;
 

@@ -1,12 +1,12 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildReminder } from "test/builders";
-import { launchApp, perform, press, renderApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, performAction, press, renderApp } from "test/support/app/renderApp";
+import { buildReminder } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 async function deliverReminder(type) {
   const phone = await renderApp({ reminders: [buildReminder({ type })] });
-  await perform(() => phone.reminderScheduler.deliverNext());
+  await performAction(() => phone.reminderScheduler.deliverNext());
   return phone;
 }
 
@@ -15,7 +15,7 @@ it("opens Home from a screen above the tabs for a verse reminder", async () => {
   await press("Settings");
   await press(/^Reminders/);
 
-  await perform(() => phone.reminderScheduler.tapDisplayed());
+  await performAction(() => phone.reminderScheduler.tapDisplayed());
 
   expect(screen.getByText("Good afternoon")).toBeVisible();
 });

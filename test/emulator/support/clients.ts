@@ -12,7 +12,7 @@ import { getFunctions, httpsCallable } from "firebase/functions";
 import { createEmulatorIdToken } from "dev/authEmulator";
 import { connectToEmulators } from "dev/connectToEmulators";
 import { emulatorFirebaseOptions } from "dev/emulatorConfig";
-import { createUniqueEmail } from "test/createUniqueEmail";
+import { createUniqueEmail } from "test/support/builders/createUniqueEmail";
 
 afterAll(() => Promise.all(getApps().map((app) => deleteApp(app))));
 

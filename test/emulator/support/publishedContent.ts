@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { buildThought } from "test/builders";
+import { buildThought } from "test/support/builders/thoughts";
 
 /** The id is unique, because test files share the collection. */
 export function buildPublishedThought(overrides) {

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildGuardedApp } from "test/builders";
-import { launchApp, openSampleApp, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, openSampleApp, press } from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 async function renderFailingScreen() {
   jest.spyOn(console, "error").mockImplementation();

@@ -1,15 +1,15 @@
 import { screen } from "@testing-library/react-native";
 
 import { APP_SWITCHER } from "dev/fakes/fakeAppLifecycle";
-import { buildJournalEntry } from "test/builders";
+import { launchApp, press, renderApp, typeText } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 import {
   backgroundAndResumeApp,
   isTextStored,
   storeJournalLock,
   switchToApp,
-} from "test/phoneSteps";
-import { launchApp, press, renderApp, typeText } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+} from "test/support/steps/phoneSteps";
 
 const ENTRY_TEXT = "Only for God to read.";
 

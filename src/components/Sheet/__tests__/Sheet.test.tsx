@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { press, renderApp } from "test/renderApp";
+import { press, renderApp } from "test/support/app/renderApp";
 
 beforeEach(async () => {
   await renderApp();

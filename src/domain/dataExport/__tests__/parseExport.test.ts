@@ -1,6 +1,6 @@
 import { parseExport } from "src/domain/dataExport/parseExport";
-import { buildJournalEntry } from "test/builders";
-import { buildExport, encodeJson } from "test/exportFiles";
+import { buildExport, encodeJson } from "test/support/builders/exportFiles";
+import { buildJournalEntry } from "test/support/builders/rows";
 
 const ENTRY = buildJournalEntry({ body: "Café 🙏\r\nשלום" });
 const EXPORT = buildExport({ journalEntries: [ENTRY] });

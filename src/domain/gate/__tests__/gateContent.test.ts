@@ -7,7 +7,7 @@ import {
   choosePrayerRequest,
   MAX_GATE_VERSE_LENGTH,
 } from "src/domain/gate/gateContent";
-import { buildPrayerRequest } from "test/builders";
+import { buildPrayerRequest } from "test/support/builders/rows";
 
 const SEEDS = fc.sample(fc.uuid(), { seed: 1, numRuns: 300 });
 

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from "contracts/timeZones";
 import { getGateWait, getUnlockSeconds } from "src/domain/gate/gatePolicy";
-import { buildGateEvent } from "test/builders";
+import { buildGateEvent } from "test/support/builders/rows";
 
 const NOW = Date.parse("2027-01-10T12:00:00Z");
 const CURRENT_PERIOD = { startAt: NOW - HOUR_MS, endAt: NOW + HOUR_MS };

@@ -1,6 +1,6 @@
 import { HOUR_MS } from "contracts/timeZones";
 import { includesTimeRange, isQuietAt, listQuietPeriods } from "src/domain/gate/quietHours";
-import { buildGateSchedule } from "test/builders";
+import { buildGateSchedule } from "test/support/builders/rows";
 
 const NEW_YORK = "America/New_York";
 const SATURDAY = 0b100_0000;

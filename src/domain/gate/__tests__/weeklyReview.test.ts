@@ -1,5 +1,5 @@
 import { buildWeeklyReview, getPeakGateHours } from "src/domain/gate/weeklyReview";
-import { buildGateEvent, buildPrayerLog } from "test/builders";
+import { buildGateEvent, buildPrayerLog } from "test/support/builders/rows";
 
 const timeZone = "America/New_York";
 const parseTime = (localTime) => Date.parse(`${localTime}:00-05:00`);

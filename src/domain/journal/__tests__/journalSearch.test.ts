@@ -4,7 +4,7 @@ import {
   indexNextBatch,
   searchEntries,
 } from "src/domain/journal/journalSearch";
-import { buildJournalEntry } from "test/builders";
+import { buildJournalEntry } from "test/support/builders/rows";
 
 describe("searchEntries", () => {
   it.each([

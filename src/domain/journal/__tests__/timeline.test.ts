@@ -2,7 +2,7 @@ import fc from "fast-check";
 
 import { getLocalDate } from "contracts/timeZones";
 import { groupTimeline } from "src/domain/journal/timeline";
-import { buildJournalEntry, buildPrayerLog } from "test/builders";
+import { buildJournalEntry, buildPrayerLog } from "test/support/builders/rows";
 
 it("groups each item under its local month in any time zone", () => {
   const instantNearMonthStart = fc

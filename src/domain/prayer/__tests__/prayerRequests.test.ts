@@ -1,6 +1,6 @@
 import { getPrayedSince } from "src/domain/prayer/prayerRequests";
 import { formatRequestDates } from "src/domain/prayer/prayerTexts";
-import { buildPrayerRequest } from "test/builders";
+import { buildPrayerRequest } from "test/support/builders/rows";
 
 const TODAY = "2027-01-10";
 

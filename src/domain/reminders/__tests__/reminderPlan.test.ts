@@ -1,6 +1,9 @@
 import { planReminders } from "src/domain/reminders/reminderPlan";
-import { buildReminder } from "test/builders";
-import { buildHourlyReminders, MONDAY_TO_SATURDAY } from "test/reminderBuilders";
+import {
+  buildHourlyReminders,
+  buildReminder,
+  MONDAY_TO_SATURDAY,
+} from "test/support/builders/rows";
 
 const NEW_YORK = "America/New_York";
 const SUNDAY = 0b000_0001;

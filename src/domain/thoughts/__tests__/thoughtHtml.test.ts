@@ -1,5 +1,5 @@
 import { buildThoughtHtml } from "src/domain/thoughts/thoughtHtml";
-import { buildThought } from "test/builders";
+import { buildThought } from "test/support/builders/thoughts";
 
 const MARKUP = '<img src="x" onerror="alert(1)">';
 

@@ -1,6 +1,6 @@
 import { THOUGHT_TYPES } from "contracts/content";
 import { formatSharedText, formatThoughtCaption } from "src/domain/thoughts/thoughtTexts";
-import { buildThought } from "test/builders";
+import { buildThought } from "test/support/builders/thoughts";
 
 describe("formatSharedText", () => {
   it("returns a free thought as plain text with its source", () => {

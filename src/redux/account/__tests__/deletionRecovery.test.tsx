@@ -7,10 +7,14 @@ import { storeJournalDraft } from "src/redux/journal/journalDraftThunks";
 import { saveRows } from "src/redux/rows/writeRows";
 import { syncNow } from "src/redux/sync/syncThunks";
 import { BackendError } from "src/services/backend/BackendClient";
-import { acceptSyncRequests, createSignedInPhone, openAccount } from "test/accountScenarios";
-import { buildJournalEntry, buildPrayerRequest } from "test/builders";
-import { launchHeadlessApp, runAndSettle } from "test/headlessApp";
-import { launchApp, perform, press, restartApp } from "test/renderApp";
+import { launchHeadlessApp, runAndSettle } from "test/support/app/headlessApp";
+import { launchApp, performAction, press, restartApp } from "test/support/app/renderApp";
+import { buildJournalEntry, buildPrayerRequest } from "test/support/builders/rows";
+import {
+  acceptSyncRequests,
+  createSignedInPhone,
+  openAccount,
+} from "test/support/steps/accountSteps";
 
 const DATA_KEPT_NOTICE = /has been deleted. What you wrote is still/;
 const DATA_ERASED_NOTICE = /this phone’s data erased/;
@@ -38,8 +42,8 @@ async function restartSignedOut() {
 }
 
 async function returnToForeground() {
-  await perform(() => phone.appLifecycle.showApp(LAUNCHER));
-  await perform(() => phone.appLifecycle.showApp(DOORPOST));
+  await performAction(() => phone.appLifecycle.showApp(LAUNCHER));
+  await performAction(() => phone.appLifecycle.showApp(DOORPOST));
 }
 
 beforeEach(async () => {
@@ -128,7 +132,7 @@ describe("when Firebase ends the session", () => {
     beforeEach(deleteAccountOnServer);
 
     it("says that the account was deleted", async () => {
-      await perform(() => phone.auth.setUser(null));
+      await performAction(() => phone.auth.setUser(null));
 
       expect(screen.getByText(DATA_KEPT_NOTICE)).toBeOnTheScreen();
     });

@@ -6,10 +6,11 @@ import { refreshEntitlement } from "src/redux/entitlement/entitlementThunks";
 import { purchasePremium } from "src/redux/entitlement/purchaseThunks";
 import { BackendError } from "src/services/backend/BackendClient";
 import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
-import { launchEntitlementStore, returnAfterBackground } from "test/entitlementSteps";
-import { buildEntitlement, cacheEntitlement } from "test/premium";
-import { createStorePhone } from "test/purchases";
-import { advanceTimeBy, perform } from "test/renderApp";
+import { advanceTimeBy, performAction } from "test/support/app/renderApp";
+import { buildEntitlement } from "test/support/builders/buildEntitlement";
+import { launchEntitlementStore, returnAfterBackground } from "test/support/steps/entitlementSteps";
+import { cacheEntitlement } from "test/support/steps/premiumSteps";
+import { createStorePhone } from "test/support/steps/purchaseSteps";
 
 async function createSubscriberPhone() {
   const phone = await createStorePhone();
@@ -18,13 +19,13 @@ async function createSubscriberPhone() {
 }
 
 const signIn = ({ auth }, idToken = "user@example.com") =>
-  perform(() => auth.signIn({ provider: "google", idToken }));
+  performAction(() => auth.signIn({ provider: "google", idToken }));
 
 /** Delays the next response of `handler`, and returns the function that sends it. */
 function deferResponse(handler) {
   let resolveResponse;
   handler.mockReturnValueOnce(new Promise((resolve) => (resolveResponse = resolve)));
-  return (response) => perform(() => resolveResponse(response));
+  return (response) => performAction(() => resolveResponse(response));
 }
 
 describe("a free, signed-out user", () => {
@@ -90,7 +91,7 @@ describe("the device's purchase", () => {
     phone.networkStatus.state.set({ isOnline: false });
     const { hasPremium } = await launchEntitlementStore(phone);
 
-    await perform(() => phone.networkStatus.state.set({ isOnline: true }));
+    await performAction(() => phone.networkStatus.state.set({ isOnline: true }));
 
     expect(hasPremium()).toBe(true);
   });
@@ -139,8 +140,8 @@ describe("the device's purchase", () => {
     await signIn(phone);
     const { dispatch, hasPremium } = await launchEntitlementStore(phone);
     const respond = deferResponse(phone.server.getEntitlement);
-    await perform(() => void dispatch(refreshEntitlement()));
-    await perform(() => void dispatch(purchasePremium(MONTHLY_PRODUCT_ID)));
+    await performAction(() => void dispatch(refreshEntitlement()));
+    await performAction(() => void dispatch(purchasePremium(MONTHLY_PRODUCT_ID)));
 
     await respond(NO_ENTITLEMENT);
 
@@ -163,7 +164,7 @@ describe("a change of uid", () => {
     await signIn(phone);
     const { hasPremium } = await launchEntitlementStore(phone);
 
-    await perform(() => phone.auth.signOut());
+    await performAction(() => phone.auth.signOut());
 
     expect(hasPremium()).toBe(true);
     expect(await phone.auth.getCurrentUser()).toMatchObject({ isAnonymous: true });

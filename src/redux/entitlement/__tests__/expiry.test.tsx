@@ -1,9 +1,10 @@
 import { DAY_MS, HOUR_MS } from "contracts/timeZones";
 import { selectEntitlement } from "src/redux/entitlement/entitlementSlice";
-import { launchEntitlementStore, returnAfterBackground } from "test/entitlementSteps";
-import { buildEntitlement, cacheEntitlement } from "test/premium";
-import { createStorePhone } from "test/purchases";
-import { advanceTimeBy } from "test/renderApp";
+import { advanceTimeBy } from "test/support/app/renderApp";
+import { buildEntitlement } from "test/support/builders/buildEntitlement";
+import { launchEntitlementStore, returnAfterBackground } from "test/support/steps/entitlementSteps";
+import { cacheEntitlement } from "test/support/steps/premiumSteps";
+import { createStorePhone } from "test/support/steps/purchaseSteps";
 
 describe("expiry", () => {
   // Between two ticks of the clock state.

@@ -7,8 +7,12 @@ import { exportData } from "src/redux/localData/exportData";
 import { importData, pickExport } from "src/redux/localData/importData";
 import { saveRows } from "src/redux/rows/writeRows";
 import { getRowKeyPrefix } from "src/services/database/storageKeys";
-import { buildGateEvent, buildJournalEntry, TEST_INSTALLATION_ID } from "test/builders";
-import { launchStore } from "test/launchStore";
+import { launchStore } from "test/support/app/launchStore";
+import {
+  buildGateEvent,
+  buildJournalEntry,
+  TEST_INSTALLATION_ID,
+} from "test/support/builders/rows";
 
 const ENTRY_PREFIX = getRowKeyPrefix("journalEntries");
 

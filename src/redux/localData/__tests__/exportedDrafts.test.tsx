@@ -5,8 +5,8 @@ import { clearLocalData } from "src/redux/localData/clearLocalData";
 import { exportData } from "src/redux/localData/exportData";
 import { importData, pickExport, previewImport } from "src/redux/localData/importData";
 import { saveRows } from "src/redux/rows/writeRows";
-import { buildJournalEntry } from "test/builders";
-import { launchStore } from "test/launchStore";
+import { launchStore } from "test/support/app/launchStore";
+import { buildJournalEntry } from "test/support/builders/rows";
 
 const ENTRY = buildJournalEntry({ body: "Saved words" });
 

@@ -1,9 +1,9 @@
 import { importData, pickExport, previewImport } from "src/redux/localData/importData";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { lastSyncedAtChanged } from "src/redux/sync/syncSlice";
-import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
-import { buildExport, encodeJson } from "test/exportFiles";
-import { launchStore } from "test/launchStore";
+import { launchStore } from "test/support/app/launchStore";
+import { buildExport, encodeJson } from "test/support/builders/exportFiles";
+import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/support/builders/rows";
 
 const ENTRY = buildJournalEntry({ id: "entry", body: "From the file", updatedAt: 1000 });
 

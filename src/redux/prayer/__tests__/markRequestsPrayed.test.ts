@@ -2,7 +2,7 @@ import { MINUTE_MS } from "contracts/timeZones";
 import { markRequestsPrayed } from "src/redux/prayer/prayerThunks";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { patchRows, saveRows } from "src/redux/rows/writeRows";
-import { buildPrayerRequest } from "test/builders";
+import { buildPrayerRequest } from "test/support/builders/rows";
 import { createInMemoryServer } from "test/sync/createInMemoryServer";
 
 jest.useFakeTimers();

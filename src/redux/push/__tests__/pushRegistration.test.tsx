@@ -12,10 +12,10 @@ import { patchRows } from "src/redux/rows/writeRows";
 import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
 import { mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
 import { BackendError } from "src/services/backend/BackendClient";
-import { buildReminder, TEST_INSTALLATION_ID } from "test/builders";
-import { launchHeadlessApp, runAndSettle } from "test/headlessApp";
-import { cacheEntitlement } from "test/premium";
-import { createTestPhone } from "test/testPhone";
+import { launchHeadlessApp, runAndSettle } from "test/support/app/headlessApp";
+import { buildReminder, TEST_INSTALLATION_ID } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { cacheEntitlement } from "test/support/steps/premiumSteps";
 
 async function createPhone() {
   const phone = await createTestPhone({

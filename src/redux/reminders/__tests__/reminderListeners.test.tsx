@@ -2,9 +2,9 @@ import { DAY_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { startApp } from "src/app/startApp";
 import { localDataCleared } from "src/redux/launch/launchSlice";
-import { buildReminder } from "test/builders";
-import { launchHeadlessApp, runAndSettle } from "test/headlessApp";
-import { createTestPhone } from "test/testPhone";
+import { launchHeadlessApp, runAndSettle } from "test/support/app/headlessApp";
+import { buildReminder } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 async function launchWithReminder() {
   const phone = await createTestPhone({ reminders: [buildReminder()] });

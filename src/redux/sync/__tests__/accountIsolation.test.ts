@@ -2,7 +2,7 @@ import { clearLocalData } from "src/redux/localData/clearLocalData";
 import { saveRows } from "src/redux/rows/writeRows";
 import { selectLastSyncedAt } from "src/redux/sync/syncSlice";
 import { detachFromDeletedAccount, mergeIntoCurrentAccount } from "src/redux/sync/syncThunks";
-import { buildGateEvent } from "test/builders";
+import { buildGateEvent } from "test/support/builders/rows";
 import { createInMemoryServer } from "test/sync/createInMemoryServer";
 
 const SYNC_DOCUMENT_KEY = "doorpost:document:sync";

@@ -1,8 +1,8 @@
 import { startApp } from "src/app/startApp";
 import { syncNow } from "src/redux/sync/syncThunks";
-import { buildJournalEntry, buildReminder } from "test/builders";
+import { buildJournalEntry, buildReminder } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 import { buildUser } from "test/sync/createInMemoryServer";
-import { createTestPhone } from "test/testPhone";
 
 async function createSignedInPhone(options, pulledRows) {
   const phone = await createTestPhone(options);

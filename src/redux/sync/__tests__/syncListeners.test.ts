@@ -4,7 +4,7 @@ import { rowSlices } from "src/redux/rows/rowSlices";
 import { saveRows } from "src/redux/rows/writeRows";
 import { startSyncListeners } from "src/redux/sync/syncListeners";
 import { BackendError } from "src/services/backend/BackendClient";
-import { buildGateEvent } from "test/builders";
+import { buildGateEvent } from "test/support/builders/rows";
 import { createInMemoryServer } from "test/sync/createInMemoryServer";
 
 jest.useFakeTimers();

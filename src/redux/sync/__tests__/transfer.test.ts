@@ -5,7 +5,7 @@ import { rowSlices } from "src/redux/rows/rowSlices";
 import { deleteRows, saveRows } from "src/redux/rows/writeRows";
 import { selectLastSyncedAt } from "src/redux/sync/syncSlice";
 import { countDirtyGateEvents } from "src/redux/sync/syncThunks";
-import * as builders from "test/builders";
+import * as builders from "test/support/builders/rows";
 import { createInMemoryServer } from "test/sync/createInMemoryServer";
 
 jest.useFakeTimers();

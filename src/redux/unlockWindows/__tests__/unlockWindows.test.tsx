@@ -2,15 +2,15 @@ import { screen } from "@testing-library/react-native";
 
 import { MINUTE_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { buildGateSchedule, buildGuardedApp } from "test/builders";
 import {
   advanceTimeBy,
   openSampleApp,
-  perform,
+  performAction,
   press,
   renderApp,
   restartApp,
-} from "test/renderApp";
+} from "test/support/app/renderApp";
+import { buildGateSchedule, buildGuardedApp } from "test/support/builders/rows";
 
 /** Opens a 10-minute window at 12:00, beside a disabled schedule from `startTime` to 14:00. */
 async function openWindow(startTime) {
@@ -20,7 +20,7 @@ async function openWindow(startTime) {
   });
   await openSampleApp(phone);
   await press("Continue to app");
-  await perform(() => phone.appLifecycle.showApp(DOORPOST));
+  await performAction(() => phone.appLifecycle.showApp(DOORPOST));
   return phone;
 }
 
@@ -31,7 +31,7 @@ async function enableSchedule() {
 }
 
 async function opensGate(phone) {
-  await perform(() => phone.appLifecycle.showApp(LAUNCHER));
+  await performAction(() => phone.appLifecycle.showApp(LAUNCHER));
   await openSampleApp(phone);
   return screen.queryByText("Before you open Instagram") !== null;
 }
@@ -80,7 +80,7 @@ describe("the Continue after a revocation", () => {
 
   it("opens a window that survives a restart", async () => {
     const phone = await continueAfterRevocation();
-    await perform(() => phone.appLifecycle.showApp(DOORPOST));
+    await performAction(() => phone.appLifecycle.showApp(DOORPOST));
 
     await restartApp(phone);
 

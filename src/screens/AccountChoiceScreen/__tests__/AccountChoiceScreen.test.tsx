@@ -2,9 +2,13 @@ import { screen } from "@testing-library/react-native";
 
 import { createEditDraft, journalDraftSchema } from "src/domain/journal/journalDrafts";
 import { createSyncDocument, SYNC_DOCUMENT } from "src/redux/sync/syncDocument";
-import { acceptSyncRequests, createSignedInPhone, lockJournal } from "test/accountScenarios";
-import { buildJournalEntry } from "test/builders";
-import { launchApp, press, restartApp } from "test/renderApp";
+import { launchApp, press, restartApp } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
+import {
+  acceptSyncRequests,
+  createSignedInPhone,
+  lockJournal,
+} from "test/support/steps/accountSteps";
 
 const HEADING = "This phone’s data is from another account";
 

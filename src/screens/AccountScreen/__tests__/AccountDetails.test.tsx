@@ -1,10 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { BackendError } from "src/services/backend/BackendClient";
-import { acceptSyncRequests, createSignedInPhone, openAccount } from "test/accountScenarios";
-import { buildJournalEntry } from "test/builders";
-import { goOffline } from "test/phoneSteps";
-import { launchApp, press } from "test/renderApp";
+import { launchApp, press } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
+import {
+  acceptSyncRequests,
+  createSignedInPhone,
+  openAccount,
+} from "test/support/steps/accountSteps";
+import { goOffline } from "test/support/steps/phoneSteps";
 
 /** The backend is unreachable, so the entry stays unsynced. */
 async function renderWithUnsyncedEntry() {

@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
+import { advanceTimeBy, press, renderApp, restartApp, typeText } from "test/support/app/renderApp";
 import {
   delayAuthRequests,
   openAccount,
   renderWithRequestedLink,
   requestLink,
-} from "test/accountScenarios";
-import { advanceTimeBy, press, renderApp, restartApp, typeText } from "test/renderApp";
+} from "test/support/steps/accountSteps";
 
 describe("requesting a link", () => {
   it.each([

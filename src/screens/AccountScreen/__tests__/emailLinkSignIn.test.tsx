@@ -1,6 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import {
+  advanceTimeBy,
+  launchApp,
+  performAction,
+  press,
+  renderApp,
+  typeText,
+} from "test/support/app/renderApp";
+import {
   delayAuthRequests,
   EMAIL,
   openAccount,
@@ -8,9 +16,8 @@ import {
   renderLockedApp,
   renderWithRequestedLink,
   requestLink,
-} from "test/accountScenarios";
-import { isTextStored } from "test/phoneSteps";
-import { advanceTimeBy, launchApp, perform, press, renderApp, typeText } from "test/renderApp";
+} from "test/support/steps/accountSteps";
+import { isTextStored } from "test/support/steps/phoneSteps";
 
 async function openLinkFromAnotherDevice(phone) {
   await phone.auth.sendEmailLink(EMAIL);
@@ -58,7 +65,7 @@ describe("opening a link", () => {
 
   it("replaces an anonymous user", async () => {
     const phone = await renderWithRequestedLink();
-    await perform(() => phone.auth.signInAnonymously());
+    await performAction(() => phone.auth.signInAnonymously());
 
     await openLatestLink(phone);
 
@@ -132,7 +139,7 @@ describe("opening a link", () => {
   it("ignores a URL that is not a sign-in link", async () => {
     const phone = await renderApp();
 
-    await perform(() => phone.links.deliverUrl("doorpost://gate"));
+    await performAction(() => phone.links.deliverUrl("doorpost://gate"));
 
     expect(screen.queryByRole("heading", { name: "Account" })).toBeNull();
   });

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { EMAIL, openAccount, renderLockedApp } from "test/accountScenarios";
-import { advanceTimeBy, press, renderApp } from "test/renderApp";
+import { advanceTimeBy, press, renderApp } from "test/support/app/renderApp";
+import { EMAIL, openAccount, renderLockedApp } from "test/support/steps/accountSteps";
 
 async function renderSignInOptions() {
   const phone = await renderApp({ platform: "ios" });

@@ -1,9 +1,9 @@
 import { fireEvent, screen, within } from "@testing-library/react-native";
 
 import { getSampleApp } from "dev/fakes/sampleApps";
-import { buildGuardedApp } from "test/builders";
-import { launchApp, perform, press, renderApp, typeText } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, performAction, press, renderApp, typeText } from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
 
 const INSTAGRAM = getSampleApp("Instagram").platformToken;
 const getShieldedTokens = (phone) =>
@@ -30,7 +30,7 @@ async function chooseInstagram() {
 async function typeInstagramSetting(label, text) {
   await press(/Instagram/);
   const field = within(screen.getByLabelText("Instagram settings")).getByLabelText(label);
-  await perform(() => fireEvent.changeText(field, text));
+  await performAction(() => fireEvent.changeText(field, text));
 }
 
 describe("on Android", () => {

@@ -4,14 +4,14 @@ import { NO_ENTITLEMENT } from "contracts/entitlement";
 import { DAY_MS } from "contracts/timeZones";
 import { FAKE_AUTHORIZATION_CODE } from "dev/fakes/fakeIdentityProviders";
 import { BackendError } from "src/services/backend/BackendClient";
+import { launchApp, press } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
 import {
   createSignedInPhone,
   lockJournal,
   openAccount,
   openLatestLink,
-} from "test/accountScenarios";
-import { buildJournalEntry } from "test/builders";
-import { launchApp, press } from "test/renderApp";
+} from "test/support/steps/accountSteps";
 
 const KEEP_DATA = "Delete account, keep data";
 const ERASE_DATA = "Delete account, erase data";

@@ -1,13 +1,11 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
 import { compareThoughts } from "contracts/library";
-import starterThoughts from "src/generated/starterThoughts.json";
-import { buildThought, buildThoughts } from "test/builders";
-import { goOffline, goOnline } from "test/phoneSteps";
-import { launchApp, perform, press, restartApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, performAction, press, restartApp } from "test/support/app/renderApp";
+import { buildThought, buildThoughts } from "test/support/builders/thoughts";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { delayNextResponse } from "test/support/phone/thoughtServer";
 import {
-  delayNextResponse,
   getFeedList,
   getFeedTitles,
   openFeed,
@@ -15,7 +13,9 @@ import {
   renderAppWithThoughts,
   renderFeed,
   scrollToFeedEnd,
-} from "test/thoughtLibrary";
+} from "test/support/steps/feedSteps";
+import { goOffline, goOnline } from "test/support/steps/phoneSteps";
+import starterThoughts from "src/generated/starterThoughts.json";
 
 const REFLECTION = buildThought();
 const STORY = buildThought({ id: "harvest", type: "story", title: "Harvest" });
@@ -138,7 +138,7 @@ describe("paging", () => {
     const { phone } = await renderFeed(thoughts);
     await scrollToFeedEnd();
     const viewableItems = [{ item: thoughts[30] }];
-    await perform(() => fireEvent(getFeedList(), "viewableItemsChanged", { viewableItems }));
+    await performAction(() => fireEvent(getFeedList(), "viewableItemsChanged", { viewableItems }));
 
     await goOffline(phone);
     await goOnline(phone);

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildSavedThought, buildSavedVerse, buildThought } from "test/builders";
-import { press, restartApp } from "test/renderApp";
-import { openFeed, openSaved, renderFeed } from "test/thoughtLibrary";
+import { press, restartApp } from "test/support/app/renderApp";
+import { buildSavedThought, buildSavedVerse } from "test/support/builders/rows";
+import { buildThought } from "test/support/builders/thoughts";
+import { openFeed, openSaved, renderFeed } from "test/support/steps/feedSteps";
 
 const THOUGHT = buildThought();
 const buildSavedRow = (overrides) =>

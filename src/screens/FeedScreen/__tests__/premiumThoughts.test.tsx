@@ -1,18 +1,20 @@
 import { screen } from "@testing-library/react-native";
 
 import { NO_ENTITLEMENT } from "contracts/entitlement";
-import { buildSavedThought, buildThought } from "test/builders";
-import { goOffline, isTextStored } from "test/phoneSteps";
-import { activatePremium, buildEntitlement, lapsePremium } from "test/premium";
-import { perform, press, restartApp } from "test/renderApp";
+import { performAction, press, restartApp } from "test/support/app/renderApp";
+import { buildEntitlement } from "test/support/builders/buildEntitlement";
+import { buildSavedThought } from "test/support/builders/rows";
+import { buildThought } from "test/support/builders/thoughts";
+import { delayNextResponse } from "test/support/phone/thoughtServer";
 import {
-  delayNextResponse,
   openFeed,
   openSaved,
   pullToRefresh,
   renderAppWithThoughts,
   renderFeed,
-} from "test/thoughtLibrary";
+} from "test/support/steps/feedSteps";
+import { goOffline, isTextStored } from "test/support/steps/phoneSteps";
+import { activatePremium, lapsePremium } from "test/support/steps/premiumSteps";
 
 const THOUGHT = buildThought({ premium: true, body: "For subscribers only." });
 const LOCKED_CARD = "Morning, Reflection, locked";
@@ -43,8 +45,10 @@ describe("without premium", () => {
   it("opens the locked thought after a purchase that follows a sign-out", async () => {
     const { phone } = await renderFeed([THOUGHT]);
     phone.backend.setHandler("getEntitlement", () => NO_ENTITLEMENT);
-    await perform(() => phone.auth.signIn({ provider: "google", idToken: "user@example.com" }));
-    await perform(() => phone.auth.signOut());
+    await performAction(() =>
+      phone.auth.signIn({ provider: "google", idToken: "user@example.com" }),
+    );
+    await performAction(() => phone.auth.signOut());
     let resolveVerification;
     const verification = new Promise((resolve) => (resolveVerification = resolve));
     phone.backend.setHandler("verifyPurchase", () => verification);
@@ -52,7 +56,7 @@ describe("without premium", () => {
     await press(LOCKED_CARD);
 
     await press(/^Subscribe for/);
-    await perform(() => resolveVerification(buildEntitlement()));
+    await performAction(() => resolveVerification(buildEntitlement()));
 
     expect(screen.getByLabelText("Morning").props.srcDoc).toContain(THOUGHT.body);
   });
@@ -94,7 +98,7 @@ describe("with premium", () => {
     const refund = buildEntitlement({ premium: false, lapseReason: "refunded" });
     phone.backend.setHandler("getEntitlement", () => refund);
 
-    await perform(() => phone.pushChannel.emitMessage({ thoughtId: THOUGHT.id }));
+    await performAction(() => phone.pushChannel.emitMessage({ thoughtId: THOUGHT.id }));
 
     expect(screen.getByText("This thought is in the full library")).toBeVisible();
   });
@@ -104,7 +108,7 @@ describe("with premium", () => {
     const deliverResponse = delayNextResponse(server);
     await pullToRefresh();
     server.isReachable = false;
-    await perform(() => phone.auth.signOut());
+    await performAction(() => phone.auth.signOut());
     phone.storage.writtenEntries = [];
 
     await deliverResponse();

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsThunks";
-import { buildGateSchedule } from "test/builders";
-import { pickDateTime, press, renderApp, typeText } from "test/renderApp";
+import { pickDateTime, press, renderApp, typeText } from "test/support/app/renderApp";
+import { buildGateSchedule } from "test/support/builders/rows";
 
 async function renderGateOptions(options = {}) {
   const phone = await renderApp(options);

@@ -3,24 +3,24 @@ import { fireEvent, screen } from "@testing-library/react-native";
 import { MINUTE_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { getSampleApp } from "dev/fakes/sampleApps";
-import { buildGuardedApp } from "test/builders";
-import { renderGate } from "test/gateSteps";
-import { pressAndroidBack, switchToApp } from "test/phoneSteps";
 import {
   advanceTimeBy,
   openSampleApp,
-  perform,
+  performAction,
   press,
   renderApp,
   restartApp,
-} from "test/renderApp";
+} from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { renderGate } from "test/support/steps/gateSteps";
+import { pressAndroidBack, switchToApp } from "test/support/steps/phoneSteps";
 
 const INSTAGRAM = getSampleApp("Instagram").platformToken;
 
 async function renderIosGate() {
   const guardedApps = [{ ...buildGuardedApp({ waitSeconds: 0 }), label: "" }];
   const phone = await renderGate({ platform: "ios", guardedApps });
-  await perform(() => phone.gateGuard.pressShieldOpenGate());
+  await performAction(() => phone.gateGuard.pressShieldOpenGate());
   return phone;
 }
 
@@ -54,7 +54,7 @@ describe("the wait", () => {
   it("is not shortened by moving the clock forward", async () => {
     const phone = await renderGate();
 
-    await perform(() => phone.clock.skipTime(MINUTE_MS));
+    await performAction(() => phone.clock.skipTime(MINUTE_MS));
 
     expect(getContinueButton()).toBeDisabled();
   });
@@ -91,7 +91,7 @@ describe("Continue", () => {
       await press("Continue to app");
       await switchToApp(phone, LAUNCHER);
 
-      await perform(() => phone.clock.skipTime(minutes * MINUTE_MS));
+      await performAction(() => phone.clock.skipTime(minutes * MINUTE_MS));
       await openSampleApp(phone);
 
       expect(getForegroundApp(phone)).toBe(expectedApp);
@@ -143,7 +143,7 @@ it.each(["Put phone down", "Continue to app"])(
     const phone = await renderGate({ waitSeconds: 0 });
     const button = screen.getByRole("button", { name });
 
-    await perform(() => {
+    await performAction(() => {
       fireEvent.press(button);
       fireEvent.press(button);
     });
@@ -174,7 +174,7 @@ describe("leaving without a choice", () => {
     const phone = await renderGate();
     await switchToApp(phone, LAUNCHER);
 
-    await perform(() => phone.clock.skipTime(2 * MINUTE_MS));
+    await performAction(() => phone.clock.skipTime(2 * MINUTE_MS));
     await switchToApp(phone, DOORPOST);
 
     expect(screen.getByLabelText(/Gates today: 1/)).toBeOnTheScreen();

@@ -2,17 +2,22 @@ import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { DOORPOST } from "dev/fakes/fakeAppLifecycle";
-import { buildGateEvent, buildGateSchedule, buildGuardedApp, buildPrayerLog } from "test/builders";
-import { GUARDED_APP_ID, renderGate } from "test/gateSteps";
-import { backgroundAndResumeApp, pressAndroidBack } from "test/phoneSteps";
 import {
   advanceTimeBy,
   openSampleApp,
-  perform,
+  performAction,
   press,
   renderApp,
   restartApp,
-} from "test/renderApp";
+} from "test/support/app/renderApp";
+import {
+  buildGateEvent,
+  buildGateSchedule,
+  buildGuardedApp,
+  buildPrayerLog,
+} from "test/support/builders/rows";
+import { GUARDED_APP_ID, renderGate } from "test/support/steps/gateSteps";
+import { backgroundAndResumeApp, pressAndroidBack } from "test/support/steps/phoneSteps";
 
 const queryButton = (name) => screen.queryByRole("button", { name });
 const getUnlockExpiry = (phone) => phone.gateGuard.state.get().unlockExpiryByAppId[GUARDED_APP_ID];
@@ -146,9 +151,9 @@ describe("prayer first", () => {
     const phone = await renderApp({ settings, platform: "ios", guardedApps: [buildGuardedApp()] });
     phone.storage.shouldFailWrite = (key) => key.includes("gateEvents:");
     await openSampleApp(phone);
-    await perform(() => phone.gateGuard.pressShieldPutDown());
+    await performAction(() => phone.gateGuard.pressShieldPutDown());
     await openSampleApp(phone);
-    await perform(() => phone.gateGuard.pressShieldOpenGate());
+    await performAction(() => phone.gateGuard.pressShieldOpenGate());
     phone.storage.shouldFailWrite = () => false;
 
     await backgroundAndResumeApp(phone);

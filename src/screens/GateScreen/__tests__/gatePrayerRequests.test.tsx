@@ -1,9 +1,16 @@
 import { screen } from "@testing-library/react-native";
 import { APP_SWITCHER, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { buildGuardedApp, buildPrayerRequest } from "test/builders";
-import { storeJournalLock, switchToApp } from "test/phoneSteps";
-import { advanceTimeBy, launchApp, openSampleApp, perform, press, renderApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import {
+  advanceTimeBy,
+  launchApp,
+  openSampleApp,
+  performAction,
+  press,
+  renderApp,
+} from "test/support/app/renderApp";
+import { buildGuardedApp, buildPrayerRequest } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { storeJournalLock, switchToApp } from "test/support/steps/phoneSteps";
 
 describe("pray for someone", () => {
   const GATE_COUNT = 12;
@@ -89,7 +96,7 @@ describe("pray for someone", () => {
     const { id: guardedAppId } = (await phone.readStoredRows("guardedApps"))[0];
     // `hashString("c")` is a multiple of 3, so this gate names a request.
     const pendingRequest = { requestId: "c", guardedAppId, requestedAt: Date.now() };
-    await perform(() => phone.gateGuard.state.set({ pendingRequest }));
+    await performAction(() => phone.gateGuard.state.set({ pendingRequest }));
     expect(screen.getByText(/My neighbor/)).toBeOnTheScreen();
 
     await switchToApp(phone, APP_SWITCHER);

@@ -3,10 +3,17 @@ import { screen } from "@testing-library/react-native";
 import { DAY_MS, HOUR_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { getDailyVerse } from "src/domain/verses";
-import { buildGateEvent, buildGuardedApp } from "test/builders";
-import { switchToApp } from "test/phoneSteps";
-import { advanceTimeBy, launchApp, perform, press, renderApp, restartApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import {
+  advanceTimeBy,
+  launchApp,
+  performAction,
+  press,
+  renderApp,
+  restartApp,
+} from "test/support/app/renderApp";
+import { buildGateEvent, buildGuardedApp } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { switchToApp } from "test/support/steps/phoneSteps";
 
 const queryVerse = (dayIndex, translation = "WEB") =>
   screen.queryByText(getDailyVerse(dayIndex, translation).text);
@@ -67,7 +74,7 @@ describe("the daily verse", () => {
   it("changes with the time zone", async () => {
     const phone = await renderApp();
 
-    await perform(() => phone.clock.state.set({ timeZone: "Pacific/Auckland" }));
+    await performAction(() => phone.clock.state.set({ timeZone: "Pacific/Auckland" }));
 
     expect(queryVerse(11)).toBeOnTheScreen();
   });

@@ -1,8 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildSavedThought, buildThought } from "test/builders";
-import { press } from "test/renderApp";
-import { getFeedList, renderAppWithThoughts } from "test/thoughtLibrary";
+import { press } from "test/support/app/renderApp";
+import { buildSavedThought } from "test/support/builders/rows";
+import { buildThought } from "test/support/builders/thoughts";
+import { getFeedList, renderAppWithThoughts } from "test/support/steps/feedSteps";
 
 it("shows the most recently saved thought", async () => {
   const savedThoughts = [

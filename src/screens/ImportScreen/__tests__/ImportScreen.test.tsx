@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
-import { buildExport, encodeJson } from "test/exportFiles";
-import { backgroundAndResumeApp, storeJournalLock } from "test/phoneSteps";
-import { launchApp, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, press } from "test/support/app/renderApp";
+import { buildExport, encodeJson } from "test/support/builders/exportFiles";
+import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { backgroundAndResumeApp, storeJournalLock } from "test/support/steps/phoneSteps";
 
 const ENTRIES = [buildJournalEntry({ id: "first" }), buildJournalEntry({ id: "second" })];
 const FILE = encodeJson(buildExport({ journalEntries: ENTRIES }));

@@ -2,11 +2,11 @@ import { screen, within } from "@testing-library/react-native";
 import { ScrollView } from "react-native";
 
 import { BottomFade } from "src/components/Screen/BottomFade";
-import starterThoughts from "src/generated/starterThoughts.json";
 import { JournalEditor } from "src/screens/JournalEditorScreen/JournalEditor";
-import { buildJournalEntry } from "test/builders";
-import { chooseKind, getEditorBody, renderJournal } from "test/journalSteps";
-import { pickDateTime, press, typeText } from "test/renderApp";
+import { pickDateTime, press, typeText } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
+import { chooseKind, getEditorBody, renderJournal } from "test/support/steps/journalSteps";
+import starterThoughts from "src/generated/starterThoughts.json";
 
 async function openNewEntry(body?: string) {
   const phone = await renderJournal();

@@ -1,9 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildJournalEntry } from "test/builders";
-import { chooseKind, getEditorBody, openJournalTab, waitForAutosave } from "test/journalSteps";
-import { advanceTimeBy, launchApp, press, restartApp, typeText } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { advanceTimeBy, launchApp, press, restartApp, typeText } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import {
+  chooseKind,
+  getEditorBody,
+  openJournalTab,
+  waitForAutosave,
+} from "test/support/steps/journalSteps";
 
 const PULL_INTERVAL_MS = 30_000;
 

@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildJournalEntry } from "test/builders";
+import { openSampleApp, press, restartApp, typeText } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
 import {
   chooseKind,
   getDraftKeys,
@@ -8,8 +9,7 @@ import {
   openJournalTab,
   renderJournal,
   waitForAutosave,
-} from "test/journalSteps";
-import { openSampleApp, press, restartApp, typeText } from "test/renderApp";
+} from "test/support/steps/journalSteps";
 
 async function startEntry(body: string) {
   await press("New entry");

@@ -1,9 +1,9 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildJournalEntry, buildPrayerLog } from "test/builders";
-import { openJournalTab, renderJournal } from "test/journalSteps";
-import { launchApp, press, typeText } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, press, typeText } from "test/support/app/renderApp";
+import { buildJournalEntry, buildPrayerLog } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { openJournalTab, renderJournal } from "test/support/steps/journalSteps";
 
 function getTexts(pattern: RegExp) {
   return screen.queryAllByText(pattern).map(({ props }) => props.children);

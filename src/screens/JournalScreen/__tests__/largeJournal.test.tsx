@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "contracts/timeZones";
+import { advanceTimeBy, press, typeText } from "test/support/app/renderApp";
+import { buildJournalEntry } from "test/support/builders/rows";
+import { renderJournal, waitForAutosave } from "test/support/steps/journalSteps";
 import * as journalSearch from "src/domain/journal/journalSearch";
-import { buildJournalEntry } from "test/builders";
-import { renderJournal, waitForAutosave } from "test/journalSteps";
-import { advanceTimeBy, press, typeText } from "test/renderApp";
 
 const ENTRY_COUNT = 5000;
 const MAX_MOUNTED_ROW_COUNT = 30;

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { pressAndroidBack } from "test/phoneSteps";
-import { press, renderApp, restartApp } from "test/renderApp";
+import { press, renderApp, restartApp } from "test/support/app/renderApp";
+import { pressAndroidBack } from "test/support/steps/phoneSteps";
 
 const renderOnboarding = (platform = "ios") =>
   renderApp({ platform, permissions: "undetermined", settings: { hasCompletedOnboarding: false } });

@@ -4,9 +4,10 @@ import { MONTHLY_PRODUCT_ID, YEARLY_PRODUCT_ID } from "contracts/storeProducts";
 import { MINUTE_MS } from "contracts/timeZones";
 import { BackendError } from "src/services/backend/BackendClient";
 import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
-import { buildEntitlement, cacheEntitlement } from "test/premium";
-import { createStorePhone, openPaywall } from "test/purchases";
-import { advanceTimeBy, perform, press } from "test/renderApp";
+import { advanceTimeBy, performAction, press } from "test/support/app/renderApp";
+import { buildEntitlement } from "test/support/builders/buildEntitlement";
+import { cacheEntitlement } from "test/support/steps/premiumSteps";
+import { createStorePhone, openPaywall } from "test/support/steps/purchaseSteps";
 
 const HEADING = "Open the whole library";
 const UNVERIFIED_NOTICE = /Your purchase is safe with Google Play/;
@@ -132,7 +133,7 @@ describe("a purchase", () => {
     await press(/^Subscribe/);
     expect(screen.getByText(/waiting for approval or payment/)).toBeVisible();
 
-    await perform(() => storeBilling.approvePurchase());
+    await performAction(() => storeBilling.approvePurchase());
 
     expect(screen.getByText("Premium is active")).toBeVisible();
   });
@@ -213,7 +214,7 @@ describe("a paid purchase that is not verified", () => {
     await press(/^Subscribe/);
     backend.setHandler("verifyPurchase", undefined);
 
-    await perform(() => storeBilling.approvePurchase());
+    await performAction(() => storeBilling.approvePurchase());
 
     expect(screen.getByText(UNVERIFIED_NOTICE)).toBeVisible();
   });

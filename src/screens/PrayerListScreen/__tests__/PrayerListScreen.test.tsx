@@ -1,10 +1,10 @@
 import { screen } from "@testing-library/react-native";
 
 import { PRAYER_REQUEST_NAME_MAX_LENGTH } from "contracts/rows";
-import { lockJournal } from "test/accountScenarios";
-import { buildPrayerRequest } from "test/builders";
-import { launchApp, press, renderApp, typeText } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, press, renderApp, typeText } from "test/support/app/renderApp";
+import { buildPrayerRequest } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { lockJournal } from "test/support/steps/accountSteps";
 
 /** Already January 4 in UTC. */
 const CREATED_AT = Date.parse("2027-01-03T22:00:00-05:00");

@@ -3,9 +3,15 @@ import { screen } from "@testing-library/react-native";
 import { hasPremium } from "contracts/entitlement";
 import { DAY_MS } from "contracts/timeZones";
 import { lockPremiumSessions } from "src/domain/prayer/publishedSessions";
-import { goOffline, isTextStored } from "test/phoneSteps";
-import { activatePremium, lapsePremium, renderPremiumApp } from "test/premium";
-import { advanceTimeBy, perform, press, renderApp, restartApp } from "test/renderApp";
+import {
+  advanceTimeBy,
+  performAction,
+  press,
+  renderApp,
+  restartApp,
+} from "test/support/app/renderApp";
+import { goOffline, isTextStored } from "test/support/steps/phoneSteps";
+import { activatePremium, lapsePremium, renderPremiumApp } from "test/support/steps/premiumSteps";
 
 const PREMIUM_STEP_TEXT = "A step for subscribers.";
 
@@ -84,7 +90,7 @@ describe("published sessions", () => {
     publishSessions(phone, []);
 
     await press("Home");
-    await perform(() => phone.clock.skipTime(DAY_MS));
+    await performAction(() => phone.clock.skipTime(DAY_MS));
     await press("Prayer");
 
     expect(querySession(/^At Noon/)).toBeNull();

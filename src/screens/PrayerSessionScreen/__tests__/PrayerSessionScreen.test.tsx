@@ -2,10 +2,17 @@ import { screen } from "@testing-library/react-native";
 
 import { DAY_MS, MINUTE_MS } from "contracts/timeZones";
 import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { buildGuardedApp } from "test/builders";
-import { pressAndroidBack, switchToApp } from "test/phoneSteps";
-import { FIRST_STEP, SECOND_STEP, SESSION, startSession } from "test/prayerSteps";
-import { advanceTimeBy, openSampleApp, perform, press, renderApp, typeText } from "test/renderApp";
+import {
+  advanceTimeBy,
+  openSampleApp,
+  performAction,
+  press,
+  renderApp,
+  typeText,
+} from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import { pressAndroidBack, switchToApp } from "test/support/steps/phoneSteps";
+import { FIRST_STEP, SECOND_STEP, SESSION, startSession } from "test/support/steps/prayerSteps";
 
 const getTimer = () => screen.getByRole("timer");
 
@@ -20,7 +27,7 @@ describe("Home's quick start", () => {
     await press("Kind of prayer: Focus");
     await press("Intercession", "radio");
 
-    await perform(() => phone.clock.skipTime(DAY_MS));
+    await performAction(() => phone.clock.skipTime(DAY_MS));
 
     expect(screen.getByRole("button", { name: "Kind of prayer: Thanksgiving" })).toBeOnTheScreen();
   });
@@ -107,7 +114,7 @@ describe("the timer", () => {
   it("ignores a change of the clock", async () => {
     const phone = await startSession();
 
-    await perform(() => phone.clock.skipTime(DAY_MS));
+    await performAction(() => phone.clock.skipTime(DAY_MS));
 
     expect(getTimer()).toHaveTextContent("0:20");
   });

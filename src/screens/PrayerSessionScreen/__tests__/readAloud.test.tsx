@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { switchToApp } from "test/phoneSteps";
-import { FIRST_STEP, SECOND_STEP, startSession } from "test/prayerSteps";
-import { advanceTimeBy, press } from "test/renderApp";
+import { advanceTimeBy, press } from "test/support/app/renderApp";
+import { switchToApp } from "test/support/steps/phoneSteps";
+import { FIRST_STEP, SECOND_STEP, startSession } from "test/support/steps/prayerSteps";
 
 const getSpokenText = (phone) => phone.speech.state.get().spokenText;
 

@@ -2,10 +2,10 @@ import { screen } from "@testing-library/react-native";
 
 import { APP_SWITCHER } from "dev/fakes/fakeAppLifecycle";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
-import { buildPrayerRequest } from "test/builders";
-import { switchToApp } from "test/phoneSteps";
-import { advanceTimeBy, launchApp, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { advanceTimeBy, launchApp, press } from "test/support/app/renderApp";
+import { buildPrayerRequest } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { switchToApp } from "test/support/steps/phoneSteps";
 
 const ANY_NAME = /^(Recent|Older|Never|Archived|Answered)$/;
 

@@ -1,12 +1,21 @@
 import { screen } from "@testing-library/react-native";
 
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { buildReminder } from "test/builders";
-import { switchToApp } from "test/phoneSteps";
-import { activatePremium, lapsePremium, renderPremiumApp } from "test/premium";
-import { buildHourlyReminders, MONDAY_TO_SATURDAY } from "test/reminderBuilders";
-import { launchApp, perform, pickDateTime, press, renderApp } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import {
+  launchApp,
+  performAction,
+  pickDateTime,
+  press,
+  renderApp,
+} from "test/support/app/renderApp";
+import {
+  buildHourlyReminders,
+  buildReminder,
+  MONDAY_TO_SATURDAY,
+} from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { switchToApp } from "test/support/steps/phoneSteps";
+import { activatePremium, lapsePremium, renderPremiumApp } from "test/support/steps/premiumSteps";
 
 const VERSE_SWITCH = "Verse reminder at 9:00 AM";
 const THOUGHT_SWITCH = "Thought reminder at 9:00 AM";
@@ -153,7 +162,7 @@ describe("the list", () => {
   it("follows the 24-hour setting", async () => {
     const phone = await renderReminders({ reminders: [buildReminder({ time: "21:30" })] });
 
-    await perform(() => phone.clock.state.set({ uses24HourClock: true }));
+    await performAction(() => phone.clock.state.set({ uses24HourClock: true }));
 
     expect(screen.getByText("21:30")).toBeVisible();
   });

@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { findVerse } from "src/domain/verses";
-import { renderPremiumApp } from "test/premium";
-import { perform, press, renderApp, restartApp } from "test/renderApp";
+import { performAction, press, renderApp, restartApp } from "test/support/app/renderApp";
+import { renderPremiumApp } from "test/support/steps/premiumSteps";
 
 async function openSettings(options?) {
   const phone = await renderApp(options);
@@ -13,7 +13,7 @@ async function openSettings(options?) {
 it("shows the address of a signed-in user", async () => {
   const phone = await openSettings();
 
-  await perform(() => phone.auth.signIn({ provider: "google", idToken: "me@example.com" }));
+  await performAction(() => phone.auth.signIn({ provider: "google", idToken: "me@example.com" }));
 
   expect(screen.getByRole("button", { name: "Account, me@example.com" })).toBeOnTheScreen();
 });
@@ -21,7 +21,7 @@ it("shows the address of a signed-in user", async () => {
 it("shows an anonymous user as signed out", async () => {
   const phone = await openSettings();
 
-  await perform(() => phone.auth.signInAnonymously());
+  await performAction(() => phone.auth.signInAnonymously());
 
   expect(screen.getByRole("button", { name: "Account, Signed out" })).toBeOnTheScreen();
 });

@@ -3,9 +3,10 @@ import { screen } from "@testing-library/react-native";
 import { MONTHLY_PRODUCT_ID } from "contracts/storeProducts";
 import { DAY_MS } from "contracts/timeZones";
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
-import { buildEntitlement, cacheEntitlement } from "test/premium";
-import { createStorePhone, openSubscription } from "test/purchases";
-import { perform, press } from "test/renderApp";
+import { performAction, press } from "test/support/app/renderApp";
+import { buildEntitlement } from "test/support/builders/buildEntitlement";
+import { cacheEntitlement } from "test/support/steps/premiumSteps";
+import { createStorePhone, openSubscription } from "test/support/steps/purchaseSteps";
 
 async function renderSubscription(fields?) {
   const phone = await createStorePhone();
@@ -66,10 +67,10 @@ it("shows an error if the subscription management cannot be opened", async () =>
 
 it("shows a cancellation on return from the store", async () => {
   const { appLifecycle, backend } = await renderSubscription();
-  await perform(() => appLifecycle.showApp(LAUNCHER));
+  await performAction(() => appLifecycle.showApp(LAUNCHER));
   backend.setHandler("getEntitlement", () => buildEntitlement({ willRenew: false }));
 
-  await perform(() => appLifecycle.showApp(DOORPOST));
+  await performAction(() => appLifecycle.showApp(DOORPOST));
 
   expect(screen.getByText("Ends on February 9, 2027 and won’t renew.")).toBeVisible();
 });

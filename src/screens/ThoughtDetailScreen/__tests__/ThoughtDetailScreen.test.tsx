@@ -2,12 +2,14 @@ import { screen } from "@testing-library/react-native";
 
 import { FakeHtmlView } from "dev/fakes/FakeHtmlView";
 import { darkColors } from "src/style/colors";
-import { buildSavedThought, buildThought } from "test/builders";
-import { goOnline } from "test/phoneSteps";
-import { activatePremium, lapsePremium } from "test/premium";
-import { launchApp, perform, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
-import { renderFeed, serveThoughts } from "test/thoughtLibrary";
+import { launchApp, performAction, press } from "test/support/app/renderApp";
+import { buildSavedThought } from "test/support/builders/rows";
+import { buildThought } from "test/support/builders/thoughts";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { serveThoughts } from "test/support/phone/thoughtServer";
+import { renderFeed } from "test/support/steps/feedSteps";
+import { goOnline } from "test/support/steps/phoneSteps";
+import { activatePremium, lapsePremium } from "test/support/steps/premiumSteps";
 
 const THOUGHT = buildThought();
 const PREMIUM_THOUGHT = buildThought({ premium: true });
@@ -31,7 +33,7 @@ async function renderUncachedDetail(publishedThoughts) {
 
 const getDocumentHtml = () => screen.getByLabelText("Morning").props.srcDoc;
 const pressLink = (url) =>
-  perform(() => screen.UNSAFE_getByType(FakeHtmlView).props.onLinkPress(url));
+  performAction(() => screen.UNSAFE_getByType(FakeHtmlView).props.onLinkPress(url));
 
 describe("a readable thought", () => {
   it("shows the body as HTML, with its source", async () => {

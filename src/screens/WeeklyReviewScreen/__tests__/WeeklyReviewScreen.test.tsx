@@ -1,8 +1,8 @@
 import { screen } from "@testing-library/react-native";
 
 import { DAY_MS } from "contracts/timeZones";
-import { buildGateEvent, buildGateSchedule, buildPrayerLog } from "test/builders";
-import { press, renderApp } from "test/renderApp";
+import { press, renderApp } from "test/support/app/renderApp";
+import { buildGateEvent, buildGateSchedule, buildPrayerLog } from "test/support/builders/rows";
 
 const subtractDays = (dayCount) => Date.now() - dayCount * DAY_MS;
 

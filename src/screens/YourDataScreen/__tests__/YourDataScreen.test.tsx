@@ -1,11 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
 import { getRowKeyPrefix } from "src/services/database/storageKeys";
-import { lockJournal } from "test/accountScenarios";
-import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/builders";
-import { goOffline, isTextStored } from "test/phoneSteps";
-import { launchApp, perform, press } from "test/renderApp";
-import { createTestPhone } from "test/testPhone";
+import { launchApp, performAction, press } from "test/support/app/renderApp";
+import { buildGuardedApp, buildJournalEntry, buildReminder } from "test/support/builders/rows";
+import { createTestPhone } from "test/support/phone/testPhone";
+import { lockJournal } from "test/support/steps/accountSteps";
+import { goOffline, isTextStored } from "test/support/steps/phoneSteps";
 
 function createPhone() {
   return createTestPhone({
@@ -35,7 +35,7 @@ async function deleteAllData() {
 }
 
 function signIn(phone) {
-  return perform(() => phone.auth.signIn({ provider: "google", idToken: "me@example.com" }));
+  return performAction(() => phone.auth.signIn({ provider: "google", idToken: "me@example.com" }));
 }
 
 describe("export", () => {
@@ -159,7 +159,7 @@ describe("delete all", () => {
     const phone = await openYourData();
     phone.storage.shouldFailWrite = (key) => key.includes("gateEvents:");
     const event = { requestId: "a", guardedAppId: "b", requestedAt: Date.now(), verseId: "c" };
-    await perform(() =>
+    await performAction(() =>
       phone.gateGuard.state.set({
         queuedEvents: [{ ...event, outcome: "put_down", waitedSeconds: 0 }],
       }),

@@ -2,8 +2,8 @@ import * as v from "valibot";
 
 import { DAY_MS } from "contracts/timeZones";
 import { createDatabase, NewerFormatError } from "src/services/database/Database";
-import { buildGateEvent, buildGuardedApp, buildJournalEntry } from "test/builders";
-import { createMemoryStorage } from "test/memoryStorage";
+import { buildGateEvent, buildGuardedApp, buildJournalEntry } from "test/support/builders/rows";
+import { createMemoryStorage } from "test/support/phone/memoryStorage";
 
 const NOW = Date.parse("2027-01-10T12:00:00Z");
 const TODAY_KEY = "doorpost:gateEvents:2027-01-10";

@@ -1,7 +1,7 @@
 import { createTaskQueue } from "src/services/concurrency/taskQueue";
 import { createThoughtCache } from "src/services/database/thoughtCache";
-import { buildThought } from "test/builders";
-import { createMemoryStorage } from "test/memoryStorage";
+import { buildThought } from "test/support/builders/thoughts";
+import { createMemoryStorage } from "test/support/phone/memoryStorage";
 
 const FIRST = buildThought({ id: "first" });
 const SECOND = buildThought({ id: "second" });

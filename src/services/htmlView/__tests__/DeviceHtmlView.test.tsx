@@ -2,7 +2,7 @@ import { render, screen } from "@testing-library/react-native";
 
 import { DeviceHtmlView } from "src/services/htmlView/DeviceHtmlView";
 import { consoleLogger } from "src/services/logger/consoleLogger";
-import { advanceTimeBy, perform } from "test/renderApp";
+import { advanceTimeBy, performAction } from "test/support/app/renderApp";
 
 const mockReadBase64 = jest.fn();
 
@@ -79,7 +79,7 @@ it("mounts a new web view after the web process has ended", async () => {
   const { onContentProcessDidTerminate } = await renderView();
   const firstWebView = getWebView();
 
-  await perform(onContentProcessDidTerminate);
+  await performAction(onContentProcessDidTerminate);
 
   expect(getWebView() === firstWebView).toBe(false);
 });

@@ -1,7 +1,7 @@
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { selectHasPremium } from "src/redux/entitlement/entitlementSlice";
-import { launchHeadlessApp } from "test/headlessApp";
-import { perform } from "test/renderApp";
+import { launchHeadlessApp } from "test/support/app/headlessApp";
+import { performAction } from "test/support/app/renderApp";
 
 /** Starts the store and its listeners without screens. */
 export async function launchEntitlementStore(phone) {
@@ -10,7 +10,7 @@ export async function launchEntitlementStore(phone) {
 }
 
 export async function returnAfterBackground({ appLifecycle, clock }, backgroundDurationMs = 0) {
-  await perform(() => appLifecycle.showApp(LAUNCHER));
-  await perform(() => clock.skipTime(backgroundDurationMs));
-  await perform(() => appLifecycle.showApp(DOORPOST));
+  await performAction(() => appLifecycle.showApp(LAUNCHER));
+  await performAction(() => clock.skipTime(backgroundDurationMs));
+  await performAction(() => appLifecycle.showApp(DOORPOST));
 }

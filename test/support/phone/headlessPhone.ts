@@ -4,7 +4,7 @@ import { createEmulatorIdToken } from "dev/authEmulator";
 import { createFakePhone } from "dev/fakes/createFakePhone";
 import { createFakeFiles } from "dev/fakes/fakeFiles";
 import { createObservableState } from "dev/fakes/observableState";
-import { createMemoryStorage } from "test/memoryStorage";
+import { createMemoryStorage } from "test/support/phone/memoryStorage";
 
 /**
  * Returns a fake phone that needs neither React Native nor Jest. `options` must have `authClient` and

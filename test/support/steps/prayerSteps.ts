@@ -1,6 +1,6 @@
 import { getBundledSession } from "src/domain/prayer/prayerSessions";
-import { press, renderApp } from "test/renderApp";
-import type { TestPhoneOptions } from "test/testPhone";
+import { press, renderApp } from "test/support/app/renderApp";
+import type { TestPhoneOptions } from "test/support/phone/testPhone";
 
 export const SESSION = getBundledSession("thanks", 2);
 export const [FIRST_STEP, SECOND_STEP] = SESSION.steps;

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { advanceTimeBy, press, renderApp } from "test/renderApp";
-import type { TestPhone, TestPhoneOptions } from "test/testPhone";
+import { advanceTimeBy, press, renderApp } from "test/support/app/renderApp";
+import type { TestPhone, TestPhoneOptions } from "test/support/phone/testPhone";
 
 export async function openJournalTab() {
   await press("Journal");

@@ -1,7 +1,11 @@
 import { NO_ENTITLEMENT } from "contracts/entitlement";
-import { buildEntitlement } from "test/premium";
-import { launchApp, press } from "test/renderApp";
-import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
+import { launchApp, press } from "test/support/app/renderApp";
+import { buildEntitlement } from "test/support/builders/buildEntitlement";
+import {
+  createTestPhone,
+  type TestPhone,
+  type TestPhoneOptions,
+} from "test/support/phone/testPhone";
 
 /** Returns a phone whose server grants every purchase. `server` holds the two handlers as mocks. */
 export async function createStorePhone(options?: TestPhoneOptions) {

@@ -6,15 +6,15 @@ import { createFakeFiles } from "dev/fakes/fakeFiles";
 import { DEFAULT_SETTINGS, type Settings } from "src/domain/settings";
 import { SETTINGS_DOCUMENT } from "src/redux/settings/settingsThunks";
 import { createDatabase } from "src/services/database/Database";
-import { TEST_INSTALLATION_ID } from "test/builders";
-import { createHeadlessPhone } from "test/headlessPhone";
-import { createMemoryStorage } from "test/memoryStorage";
+import { TEST_INSTALLATION_ID } from "test/support/builders/rows";
+import { createHeadlessPhone } from "test/support/phone/headlessPhone";
+import { createMemoryStorage } from "test/support/phone/memoryStorage";
 
 export type TestPhoneOptions = { [Table in TableName]?: Row<Table>[] } & {
   platform?: "android" | "ios";
   /** The state of every permission. The default is `granted`. */
   permissions?: "granted" | "denied" | "undetermined";
-  /** Onboarding is complete unless this says otherwise. */
+  /** `hasCompletedOnboarding` defaults to true. */
   settings?: Partial<Settings>;
   installationId?: string;
 };

@@ -1,6 +1,6 @@
-import { buildGuardedApp } from "test/builders";
-import { openSampleApp, renderApp } from "test/renderApp";
-import type { TestPhoneOptions } from "test/testPhone";
+import { openSampleApp, renderApp } from "test/support/app/renderApp";
+import { buildGuardedApp } from "test/support/builders/rows";
+import type { TestPhoneOptions } from "test/support/phone/testPhone";
 
 export const GUARDED_APP_ID = "guarded-app";
 

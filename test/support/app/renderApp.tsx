@@ -5,7 +5,11 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { getSampleApp } from "dev/fakes/sampleApps";
 import { App } from "src/app/App";
 import { startApp } from "src/app/startApp";
-import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
+import {
+  createTestPhone,
+  type TestPhone,
+  type TestPhoneOptions,
+} from "test/support/phone/testPhone";
 
 const METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -18,7 +22,7 @@ export async function advanceTimeBy(durationMs: number) {
 }
 
 /** Runs `action`, such as an event from the operating system, and settles its effects. */
-export async function perform(action: () => unknown) {
+export async function performAction(action: () => unknown) {
   await act(async () => void (await action()));
   await advanceTimeBy(0);
 }
@@ -34,7 +38,7 @@ export async function launchApp(phone: TestPhone) {
   const runtime = startApp(phone);
   let activityCount = 0;
 
-  /** Android can replace the React tree while the JavaScript runtime and the store live on. */
+  /** Android can replace the React tree while the JavaScript runtime and the store keep running. */
   async function createActivity(renderTree) {
     activityCount += 1;
     renderTree(
@@ -56,27 +60,27 @@ export async function renderApp(options?: TestPhoneOptions) {
   return phone;
 }
 
-/** Kills the app and starts it again on the same phone. */
+/** Terminates the app and starts it again on the same phone. */
 export async function restartApp(phone: TestPhone) {
   screen.unmount();
   await launchApp(phone);
 }
 
 export async function press(name: string | RegExp, role = "button") {
-  await perform(() => fireEvent.press(screen.getByRole(role, { name })));
+  await performAction(() => fireEvent.press(screen.getByRole(role, { name })));
 }
 
 export async function typeText(label: string | RegExp, text: string) {
-  await perform(() => fireEvent.changeText(screen.getByLabelText(label), text));
+  await performAction(() => fireEvent.changeText(screen.getByLabelText(label), text));
 }
 
 /** Sets the value of the DateTimeRow that has `label`. */
 export async function pickDateTime(label: string, value: string) {
   await press(new RegExp(`^${label}`));
   const picker = screen.getByLabelText(`${label} picker`);
-  await perform(() => picker.props.onChange({ target: { value } }));
+  await performAction(() => picker.props.onChange({ target: { value } }));
 }
 
 export async function openSampleApp(phone: TestPhone, label = "Instagram") {
-  await perform(() => phone.appLifecycle.showApp(getSampleApp(label).platformToken));
+  await performAction(() => phone.appLifecycle.showApp(getSampleApp(label).platformToken));
 }

@@ -1,6 +1,6 @@
 import { startApp } from "src/app/startApp";
 import { firstFrameRendered } from "src/redux/launch/launchSlice";
-import type { TestPhone } from "test/testPhone";
+import type { TestPhone } from "test/support/phone/testPhone";
 
 /** Runs `action` and settles the promises that it starts. */
 export async function runAndSettle(action: () => unknown) {

@@ -1,10 +1,14 @@
 import { pullRows } from "functions/src/sync/pullRows";
 import { pushRows } from "functions/src/sync/pushRows";
 import type { AuthUser, SignInProvider } from "src/services/auth/AuthClient";
-import { storeJournalLock } from "test/phoneSteps";
-import { launchApp, perform, press, renderApp, typeText } from "test/renderApp";
+import { launchApp, performAction, press, renderApp, typeText } from "test/support/app/renderApp";
+import {
+  createTestPhone,
+  type TestPhone,
+  type TestPhoneOptions,
+} from "test/support/phone/testPhone";
+import { storeJournalLock } from "test/support/steps/phoneSteps";
 import { createInMemoryRowStore } from "test/sync/createInMemoryRowStore";
-import { createTestPhone, type TestPhone, type TestPhoneOptions } from "test/testPhone";
 
 export const EMAIL = "first@example.com";
 
@@ -23,7 +27,7 @@ export async function requestLink(email = EMAIL) {
 }
 
 export async function openLatestLink(phone: TestPhone) {
-  await perform(() => phone.links.deliverUrl(phone.auth.sentLinks.at(-1).link));
+  await performAction(() => phone.links.deliverUrl(phone.auth.sentLinks.at(-1).link));
 }
 
 /** Turns the journal lock on for the next launch, and makes every system prompt fail. */

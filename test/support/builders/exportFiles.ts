@@ -1,7 +1,7 @@
 import { TABLE_NAMES } from "contracts/rows";
 import { EXPORT_FORMAT, EXPORT_VERSION, serializeRow } from "src/domain/dataExport/exportFormat";
 
-/** Returns an export as an object. The rows come from `test/builders`. */
+/** Returns an export as an object. The rows come from the builders in rows.ts. */
 export function buildExport(rowsByTable = {}, overrides = {}) {
   return {
     format: EXPORT_FORMAT,

@@ -3,6 +3,8 @@ import { getSampleApp } from "dev/fakes/sampleApps";
 
 export const TEST_INSTALLATION_ID = "test-installation";
 
+export const MONDAY_TO_SATURDAY = 0b111_1110;
+
 let rowCount = 0;
 
 function buildRow(content, overrides) {
@@ -96,37 +98,17 @@ export function buildReminder(overrides = {}) {
   );
 }
 
+/** Returns `count` reminders, one for each hour from 00:15, oldest first. */
+export function buildHourlyReminders(count: number, overrides = {}) {
+  return Array.from({ length: count }, (_item, hour) =>
+    buildReminder({ time: `${String(hour).padStart(2, "0")}:15`, createdAt: hour, ...overrides }),
+  );
+}
+
 export function buildSavedThought(overrides = {}) {
   return buildRow({ type: "reflection", title: "A saved thought", savedAt: Date.now() }, overrides);
 }
 
 export function buildSavedVerse(overrides = {}) {
   return buildRow({ id: "Psalm.90.2", savedAt: Date.now() }, overrides);
-}
-
-const PUBLISHED_AT = Date.parse("2027-01-01T00:00:00Z");
-
-export function buildThought(overrides = {}) {
-  return {
-    id: "morning",
-    type: "reflection",
-    title: "Morning",
-    body: "The day begins quietly.",
-    source: "Doorpost",
-    premium: false,
-    publishedAt: PUBLISHED_AT,
-    ...overrides,
-  };
-}
-
-/** Returns `count` thoughts in feed order, titled "Thought 0" onward. */
-export function buildThoughts(count: number, overrides = {}) {
-  return Array.from({ length: count }, (_, index) =>
-    buildThought({
-      id: `thought-${index}`,
-      title: `Thought ${index}`,
-      publishedAt: PUBLISHED_AT - index,
-      ...overrides,
-    }),
-  );
 }

@@ -1,11 +1,11 @@
 import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { JOURNAL_LOCK_DOCUMENT } from "src/redux/journalLock/journalLockThunks";
-import { perform } from "test/renderApp";
-import type { TestPhone } from "test/testPhone";
+import { performAction } from "test/support/app/renderApp";
+import type { TestPhone } from "test/support/phone/testPhone";
 
 /** `appId` is a platform token, DOORPOST, LAUNCHER or APP_SWITCHER. */
 export async function switchToApp(phone: TestPhone, appId: string) {
-  await perform(() => phone.appLifecycle.showApp(appId));
+  await performAction(() => phone.appLifecycle.showApp(appId));
 }
 
 export async function backgroundAndResumeApp(phone: TestPhone) {
@@ -14,15 +14,15 @@ export async function backgroundAndResumeApp(phone: TestPhone) {
 }
 
 export async function pressAndroidBack(phone: TestPhone) {
-  await perform(() => phone.appLifecycle.pressBack());
+  await performAction(() => phone.appLifecycle.pressBack());
 }
 
 export async function goOffline(phone: TestPhone) {
-  await perform(() => phone.networkStatus.state.set({ isOnline: false }));
+  await performAction(() => phone.networkStatus.state.set({ isOnline: false }));
 }
 
 export async function goOnline(phone: TestPhone) {
-  await perform(() => phone.networkStatus.state.set({ isOnline: true }));
+  await performAction(() => phone.networkStatus.state.set({ isOnline: true }));
 }
 
 /** Turns the journal lock on for the next launch. */
