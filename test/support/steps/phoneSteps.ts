@@ -8,8 +8,11 @@ export async function switchToApp(phone: TestPhone, appId: string) {
   await performAction(() => phone.appLifecycle.showApp(appId));
 }
 
-export async function backgroundAndResumeApp(phone: TestPhone) {
+export async function backgroundAndResumeApp(phone: TestPhone, backgroundDurationMs = 0) {
   await switchToApp(phone, LAUNCHER);
+  if (backgroundDurationMs !== 0) {
+    await performAction(() => phone.clock.skipTime(backgroundDurationMs));
+  }
   await switchToApp(phone, DOORPOST);
 }
 

@@ -1,6 +1,5 @@
 import type { Entitlement } from "contracts/entitlement";
 import { MINUTE_MS } from "contracts/timeZones";
-import { DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
 import { ENTITLEMENT_DOCUMENT } from "src/redux/entitlement/entitlementSlice";
 import { launchApp, performAction } from "test/support/app/renderApp";
 import { buildEntitlement } from "test/support/builders/buildEntitlement";
@@ -9,6 +8,7 @@ import {
   type TestPhone,
   type TestPhoneOptions,
 } from "test/support/phone/testPhone";
+import { backgroundAndResumeApp } from "test/support/steps/phoneSteps";
 
 /**
  * Call before the launch. Caches `entitlement` for the current user, or for a new anonymous one,
@@ -28,12 +28,10 @@ export async function renderPremiumApp(options?: TestPhoneOptions) {
 }
 
 /** Makes the running app fetch `entitlement`, by returning to it after 15 minutes. */
-export async function changeEntitlement(phone: TestPhone, entitlement: Entitlement) {
+async function changeEntitlement(phone: TestPhone, entitlement: Entitlement) {
   phone.backend.setHandler("getEntitlement", () => entitlement);
   await performAction(() => phone.auth.signInAnonymously());
-  await performAction(() => phone.appLifecycle.showApp(LAUNCHER));
-  await performAction(() => phone.clock.skipTime(15 * MINUTE_MS));
-  await performAction(() => phone.appLifecycle.showApp(DOORPOST));
+  await backgroundAndResumeApp(phone, 15 * MINUTE_MS);
 }
 
 export async function activatePremium(phone: TestPhone) {

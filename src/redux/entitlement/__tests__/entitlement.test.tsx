@@ -8,7 +8,8 @@ import { BackendError } from "src/services/backend/BackendClient";
 import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
 import { advanceTimeBy, performAction } from "test/support/app/renderApp";
 import { buildEntitlement } from "test/support/builders/buildEntitlement";
-import { launchEntitlementStore, returnAfterBackground } from "test/support/steps/entitlementSteps";
+import { launchEntitlementStore } from "test/support/steps/entitlementSteps";
+import { backgroundAndResumeApp } from "test/support/steps/phoneSteps";
 import { cacheEntitlement } from "test/support/steps/premiumSteps";
 import { createStorePhone } from "test/support/steps/purchaseSteps";
 
@@ -33,7 +34,7 @@ describe("a free, signed-out user", () => {
     const phone = await createStorePhone();
 
     await launchEntitlementStore(phone);
-    await returnAfterBackground(phone, DAY_MS);
+    await backgroundAndResumeApp(phone, DAY_MS);
 
     expect(await phone.auth.getCurrentUser()).toBeNull();
   });
@@ -42,7 +43,7 @@ describe("a free, signed-out user", () => {
     const phone = await createStorePhone();
 
     await launchEntitlementStore(phone);
-    await returnAfterBackground(phone, DAY_MS);
+    await backgroundAndResumeApp(phone, DAY_MS);
 
     expect(phone.server.getEntitlement).not.toHaveBeenCalled();
     expect(phone.server.verifyPurchase).not.toHaveBeenCalled();
@@ -115,7 +116,7 @@ describe("the device's purchase", () => {
     const { hasPremium } = await launchEntitlementStore(phone);
     phone.storeBilling.addSubscription(MONTHLY_PRODUCT_ID);
 
-    await returnAfterBackground(phone);
+    await backgroundAndResumeApp(phone);
 
     expect(hasPremium()).toBe(true);
   });
@@ -129,7 +130,7 @@ describe("the device's purchase", () => {
       const phone = await createSubscriberPhone();
       await launchEntitlementStore(phone);
 
-      await returnAfterBackground(phone, minuteCount * MINUTE_MS);
+      await backgroundAndResumeApp(phone, minuteCount * MINUTE_MS);
 
       expect(phone.server.verifyPurchase).toHaveBeenCalledTimes(expectedCount);
     },

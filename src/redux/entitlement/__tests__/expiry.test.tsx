@@ -2,7 +2,8 @@ import { DAY_MS, HOUR_MS } from "contracts/timeZones";
 import { selectEntitlement } from "src/redux/entitlement/entitlementSlice";
 import { advanceTimeBy } from "test/support/app/renderApp";
 import { buildEntitlement } from "test/support/builders/buildEntitlement";
-import { launchEntitlementStore, returnAfterBackground } from "test/support/steps/entitlementSteps";
+import { launchEntitlementStore } from "test/support/steps/entitlementSteps";
+import { backgroundAndResumeApp } from "test/support/steps/phoneSteps";
 import { cacheEntitlement } from "test/support/steps/premiumSteps";
 import { createStorePhone } from "test/support/steps/purchaseSteps";
 
@@ -52,7 +53,7 @@ describe("expiry", () => {
     const phone = await startWithExpiry(Date.now() + HOUR_MS);
     phone.backend.setHandler("getEntitlement", undefined);
 
-    await returnAfterBackground(phone, HOUR_MS + 3 * DAY_MS);
+    await backgroundAndResumeApp(phone, HOUR_MS + 3 * DAY_MS);
 
     expect(phone.hasPremium()).toBe(false);
   });
