@@ -38,6 +38,11 @@ export function fillField(label: string, text: string): Step {
   return ({ phone }) => phone.getByLabel(label, { exact: true }).fill(text);
 }
 
+/** Opens the DateTimeRow named `label` and enters `value` in its picker. */
+export function pickDateTime(label: string, value: string): Step {
+  return combineSteps(new RegExp(`^${label}`), fillField(`${label} picker`, value));
+}
+
 export function waitForText(text: string | RegExp): Step {
   return ({ phone }) => phone.getByText(text).filter({ visible: true }).first().waitFor();
 }

@@ -1,8 +1,43 @@
-import { openAccount, openEmailLink, requestEmailLink } from "test/e2e/support/accountSteps";
+import {
+  openAccount,
+  openEmailLink,
+  requestEmailLink,
+  signIn,
+} from "test/e2e/support/accountSteps";
+import type { Simulator } from "test/e2e/support/browser";
 import type { Flow } from "test/screenshots/Scene";
-import { fillField, restartWith, toggleInPanel, waitForText } from "test/screenshots/steps";
+import {
+  fillField,
+  restartWith,
+  tapInPanel,
+  toggleInPanel,
+  waitForText,
+} from "test/screenshots/steps";
 
 const EMAIL = "a.rather.long.address.for.one.line@example.com";
+
+const SUBSCRIBER_EMAIL = "subscriber@example.com";
+
+function openExpiredLink({ page }: Simulator) {
+  return page.evaluate(() =>
+    globalThis.phone.links.deliverUrl(`${location.origin}/?mode=signIn&apiKey=key&oobCode=expired`),
+  );
+}
+
+/** Ends the session as Firebase does for a revoked user, without the app's sign-out. */
+function endSession({ page }: Simulator) {
+  return page.evaluate(() => globalThis.phone.authClient.signOut());
+}
+
+/** Answers the next deletion as the server does when the sign-in is not recent. */
+function requireRecentSignIn({ page }: Simulator) {
+  const error = { status: "FAILED_PRECONDITION", details: { reason: "recent-sign-in-required" } };
+  return page.route(
+    "**/deleteAccount",
+    (route) => route.fulfill({ status: 400, json: { error } }),
+    { times: 1 },
+  );
+}
 
 export const accountFlows: Flow[] = [
   [
@@ -40,6 +75,48 @@ export const accountFlows: Flow[] = [
       waitForText("Email me a link"),
       restartWith("iOS"),
       openAccount,
+    ],
+  ],
+  [
+    [
+      "account-expired-link",
+      "Skip",
+      openAccount,
+      (simulator) => requestEmailLink(simulator, SUBSCRIBER_EMAIL),
+      openExpiredLink,
+      waitForText("That link no longer works"),
+    ],
+    [
+      "account-signed-out-notice",
+      "Sign in another way",
+      "Back",
+      (simulator) => signIn(simulator, SUBSCRIBER_EMAIL),
+      openAccount,
+      endSession,
+      waitForText(/You’ve been signed out/),
+    ],
+    [
+      "account-delete-subscriber",
+      "Back",
+      (simulator) => signIn(simulator, SUBSCRIBER_EMAIL),
+      tapInPanel("Active"),
+      openAccount,
+      "Delete account",
+      waitForText(/doesn’t cancel your subscription/),
+    ],
+    [
+      "account-reauthentication",
+      requireRecentSignIn,
+      "Delete my account",
+      "Delete account, keep data",
+      waitForText("Confirm it’s you"),
+    ],
+    ["account-reauthentication-link-sent", "Email me a link", waitForText("Check your email")],
+    [
+      "account-deleted-notice",
+      (simulator) => openEmailLink(simulator, SUBSCRIBER_EMAIL),
+      "Delete account, keep data",
+      waitForText(/has been deleted/),
     ],
   ],
 ];

@@ -1,5 +1,7 @@
 import { addDays } from "contracts/timeZones";
 import { listVerses } from "src/domain/verses";
+import { FORMAT_VERSION_KEY } from "src/services/database/storageKeys";
+import type { Simulator } from "test/e2e/support/browser";
 import type { Flow } from "test/screenshots/Scene";
 import {
   breakReads,
@@ -15,6 +17,13 @@ const [longestVerse] = listVerses("WEB").sort(
   (first, second) => second.text.length - first.text.length,
 );
 const longestVerseDate = addDays("2028-01-01", longestVerse.dayIndex - 1);
+
+function storeNewerFormat({ page }: Simulator) {
+  return page.evaluate(
+    (key) => globalThis.phone.storage.multiSet([[key, "999"]]),
+    FORMAT_VERSION_KEY,
+  );
+}
 
 export const homeFlows: Flow[] = [
   [
@@ -37,4 +46,5 @@ export const homeFlows: Flow[] = [
     ["review-empty", /Weekly review/],
     ["launch-error", breakReads(/document:/, "reject"), restartApp],
   ],
+  [["launch-newer-format", "Skip", storeNewerFormat, restartApp]],
 ];

@@ -2,9 +2,12 @@ import type { Simulator } from "test/e2e/support/browser";
 import type { Flow } from "test/screenshots/Scene";
 import {
   LONG_TEXT,
+  breakCallable,
+  breakWrites,
   fillField,
   loadSampleData,
   scrollToText,
+  tapInPanel,
   tapTab,
   toggleInPanel,
   waitForText,
@@ -39,5 +42,26 @@ export const prayerFlows: Flow[] = [
   [
     ["prayer-list-empty", "Skip", tapTab("Prayer"), /^Prayer list/],
     ["prayer-offline", "Back", toggleInPanel("Airplane mode"), scrollToText(/You’re offline/)],
+  ],
+  [
+    [
+      "prayer-session-unavailable",
+      "Skip",
+      tapTab("Prayer"),
+      waitForText("After Sharp Words"),
+      breakCallable("listPrayerSessions", "reject"),
+      tapInPanel("Active"),
+      "After Sharp Words, 5 minutes",
+      waitForText("This session isn’t on your phone"),
+    ],
+    [
+      "prayer-session-save-error",
+      "Back",
+      "Three Small Gifts, 2 minutes",
+      waitForText(/^Step/),
+      breakWrites,
+      finishSession,
+      waitForText(/couldn’t be added/),
+    ],
   ],
 ];

@@ -1,5 +1,6 @@
 import type { Flow } from "test/screenshots/Scene";
 import {
+  breakCallable,
   breakService,
   tapInPanel,
   tapTab,
@@ -26,6 +27,32 @@ export const premiumFlows: Flow[] = [
       tapInPanel("Lapsed"),
       breakService("storeBilling", "listProducts", "hang"),
       "See plans",
+    ],
+  ],
+  [
+    [
+      "paywall-pending",
+      "Skip",
+      tapTab("Settings"),
+      /^Premium/,
+      "See plans",
+      toggleInPanel("Purchases need approval"),
+      /^Subscribe for/,
+      "Buy",
+      waitForText(/waiting for approval/),
+    ],
+    [
+      "paywall-failed",
+      toggleInPanel("Purchases restricted"),
+      /^Subscribe for/,
+      waitForText(/wasn’t allowed/),
+    ],
+    [
+      "paywall-unverified",
+      toggleInPanel("Purchases restricted"),
+      breakCallable("verifyPurchase", "reject"),
+      tapInPanel("Approve purchase"),
+      waitForText(/couldn’t confirm it yet/),
     ],
   ],
 ];

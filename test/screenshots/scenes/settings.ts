@@ -1,9 +1,13 @@
+import { MAX_LOCAL_REMINDER_COUNT } from "src/domain/reminders/reminderRules";
 import type { Simulator } from "test/e2e/support/browser";
 import type { Flow } from "test/screenshots/Scene";
 import {
   breakReads,
   loadSampleData,
+  pickDateTime,
   restartApp,
+  runSteps,
+  tapInPanel,
   tapTab,
   toggleInPanel,
   waitForText,
@@ -25,6 +29,12 @@ async function importOwnExport({ page, tap }: Simulator) {
   await tap(/^Import/);
   const [chooser] = await Promise.all([page.waitForEvent("filechooser"), tap("Choose a file")]);
   await chooser.setFiles(await download.path());
+}
+
+async function addMaxReminders(simulator: Simulator) {
+  for (let index = 0; index < MAX_LOCAL_REMINDER_COUNT; index += 1) {
+    await runSteps(simulator, ["Add a reminder", pickDateTime("Time", `06:${10 + index}`), "Save"]);
+  }
 }
 
 export const settingsFlows: Flow[] = [
@@ -56,5 +66,22 @@ export const settingsFlows: Flow[] = [
       tapTab("Settings"),
       /^Reminders/,
     ],
+  ],
+  [
+    [
+      "reminders-thought-unavailable",
+      "Skip",
+      toggleInPanel("Notifications"),
+      toggleInPanel("Push registration fails"),
+      tapInPanel("Active"),
+      tapTab("Settings"),
+      /^Reminders/,
+      "Add a reminder",
+      tapTab("Thought"),
+      "Save",
+      waitForText(/Thought reminders are unavailable/),
+    ],
+    ["reminders-thought-lapsed", tapInPanel("Lapsed"), waitForText("Paused without Premium")],
+    ["reminder-editor-limit", addMaxReminders, "Add a reminder", waitForText(/Turn one off first/)],
   ],
 ];
