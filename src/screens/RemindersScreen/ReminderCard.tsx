@@ -15,11 +15,15 @@ import { exceedsReminderLimit } from "src/domain/reminders/reminderRules";
 import { getReminderLimitMessage, REMINDER_TYPE_LABELS } from "src/domain/reminders/reminderTexts";
 import { useAppDispatch, useAppSelector } from "src/hooks/store";
 import { useAsyncAction } from "src/hooks/useAsyncAction";
+import { useFontScale } from "src/hooks/useFontScale";
 import { selectHourFormat } from "src/redux/device/deviceSlice";
 import { type ReminderStatus, selectReminderStatus } from "src/redux/reminders/reminderStatus";
 import { saveReminder } from "src/redux/reminders/reminderThunks";
 import { rowSlices } from "src/redux/rows/rowSlices";
 import { styles } from "src/screens/RemindersScreen/RemindersScreen.styles";
+
+/** Larger text needs the width of the icon. */
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 const STATUS_NOTES: Partial<Record<ReminderStatus, string>> = {
   premiumRequired: "Paused without Premium",
@@ -35,6 +39,7 @@ interface Props {
 export function ReminderCard({ reminder, onPress }: Props): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
+  const fontScale = useFontScale();
   const time = formatTime(reminder.time, useAppSelector(selectHourFormat));
   const status = useAppSelector((state) => selectReminderStatus(state, reminder));
   const isLimitReached = useAppSelector((state) =>
@@ -67,7 +72,7 @@ export function ReminderCard({ reminder, onPress }: Props): ReactElement {
     <Card style={styles.card}>
       <View style={styles.row}>
         <Touchable role="button" onPress={onPress} style={styles.rowContent}>
-          <ReminderIcon type={reminder.type} />
+          {fontScale <= MAX_FONT_SCALE_WITH_ICON && <ReminderIcon type={reminder.type} />}
           <View style={styles.rowTexts}>
             <AppText variant="verse" color={isOn ? "text" : "textSecondary"}>
               {time}
