@@ -9,6 +9,20 @@ import typescript from "typescript-eslint";
 
 const TEST_FILES = ["**/__tests__/**", "test/**"];
 const UI_DIRECTORIES = ["src/screens", "src/components", "src/hooks", "src/navigation"];
+/** Built-ins that Hermes lacks, or has only in some versions. */
+const UNVERIFIED_HERMES_METHODS = [
+  "difference",
+  "fromAsync",
+  "groupBy",
+  "intersection",
+  "isDisjointFrom",
+  "isSubsetOf",
+  "isSupersetOf",
+  "symmetricDifference",
+  "throwIfAborted",
+  "toSorted",
+  "withResolvers",
+];
 
 /** Forbids `files` to import from `directories` or from `dev/` and `test/`. */
 function restrictImports(files, directories) {
@@ -70,6 +84,20 @@ export default defineConfig(
           ].join(", "),
           message: "Read the current time from the Clock service.",
         },
+      ],
+    },
+  },
+  {
+    // Tests and the simulator run on V8, so they cannot detect an API that Hermes lacks.
+    files: ["index.ts", "src/**", "contracts/**", "modules/**"],
+    ignores: TEST_FILES,
+    rules: {
+      "no-restricted-globals": ["error", "Buffer", "crypto", "Iterator"],
+      "no-restricted-properties": [
+        "error",
+        { object: "Intl", allowProperties: ["Collator", "DateTimeFormat", "NumberFormat"] },
+        { property: "union", allowObjects: ["v"] },
+        ...UNVERIFIED_HERMES_METHODS.map((property) => ({ property })),
       ],
     },
   },
