@@ -8,7 +8,7 @@ const SEGMENT_HEIGHT = 3;
 
 export const sceneStyles = StyleSheet.create({
   scene: { flex: 1 },
-  // The text starts on the flat foot of the nearest hill.
+  // The text starts on the flat lower part of the nearest hill.
   sky: { marginBottom: -spacing.sm },
 });
 

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { AppText } from "src/components/AppText/AppText";
-import { Icon, type IconName } from "src/components/Icon/Icon";
-import { createStyles } from "src/components/PremiumBenefits/PremiumBenefits.styles";
-import { useStyles } from "src/hooks/useStyles";
+import { ArchIcon } from "src/components/ArchIcon/ArchIcon";
+import type { IconName } from "src/components/Icon/Icon";
+import { styles } from "src/components/PremiumBenefits/PremiumBenefits.styles";
 
 const BENEFITS: { icon: IconName; title: string; description: string }[] = [
   { icon: "book", title: "The full library", description: "Every story, reflection and sermon" },
@@ -13,14 +13,11 @@ const BENEFITS: { icon: IconName; title: string; description: string }[] = [
 ];
 
 export function PremiumBenefits(): ReactElement {
-  const styles = useStyles(createStyles);
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ icon, title, description }) => (
         <View key={title} style={styles.benefit}>
-          <View style={styles.icon}>
-            <Icon name={icon} color="accent" />
-          </View>
+          <ArchIcon name={icon} />
           <View style={styles.texts}>
             <AppText variant="bodyStrong">{title}</AppText>
             <AppText variant="secondary" color="textSecondary">

@@ -6,6 +6,7 @@ import { useAppSelector } from "src/hooks/store";
 import type { PurchaseActions } from "src/hooks/usePurchaseActions";
 import { useServices } from "src/hooks/useServices";
 import { selectPurchaseStep, selectRefreshStatus } from "src/redux/entitlement/entitlementSlice";
+import type { RootState } from "src/redux/rootReducer";
 
 type NoticeName = NonNullable<PurchaseActions["outcome"]> | "unverified" | "rejected";
 
@@ -61,22 +62,31 @@ function getNotices(
   };
 }
 
-/** Shows the state of a purchase that the server has not confirmed, or else the latest outcome. */
-export function PurchaseNotice({ actions }: { actions: PurchaseActions }): ReactElement | null {
-  const { storeBilling } = useServices();
-  const step = useAppSelector(selectPurchaseStep);
-  const isRejected = useAppSelector((state) => selectRefreshStatus(state) === "rejected");
-  const notices = getNotices(STORE_NAMES[storeBilling.getStore()], actions);
-  const { outcome } = actions;
-
+/** Prefers the state of a purchase that the server has not confirmed to the latest `outcome`. */
+function selectNoticeName(
+  state: RootState,
+  outcome: PurchaseActions["outcome"],
+): NoticeName | null {
+  const step = selectPurchaseStep(state);
   // A background refresh can supersede these two outcomes.
   const isProvisional = outcome === "inactive" || outcome === "pending";
+
   if (step === "confirm") {
-    return <Banner {...notices.unverified} />;
+    return "unverified";
   }
-  if (step !== "none" && isRejected && (outcome === null || isProvisional)) {
-    return <Banner {...notices.rejected} />;
+  if (step === "none") {
+    return isProvisional ? null : outcome;
   }
-  const isObsolete = step === "none" ? isProvisional : outcome === "active";
-  return outcome && !isObsolete ? <Banner {...notices[outcome]} /> : null;
+  if (selectRefreshStatus(state) === "rejected" && (outcome === null || isProvisional)) {
+    return "rejected";
+  }
+  return outcome === "active" ? null : outcome;
+}
+
+export function PurchaseNotice({ actions }: { actions: PurchaseActions }): ReactElement | null {
+  const { storeBilling } = useServices();
+  const noticeName = useAppSelector((state) => selectNoticeName(state, actions.outcome));
+  const notices = getNotices(STORE_NAMES[storeBilling.getStore()], actions);
+
+  return noticeName && <Banner {...notices[noticeName]} />;
 }

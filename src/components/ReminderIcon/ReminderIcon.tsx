@@ -1,10 +1,8 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import type { ReminderType } from "contracts/rows";
-import { Icon, type IconName } from "src/components/Icon/Icon";
-import { createStyles } from "src/components/ReminderIcon/ReminderIcon.styles";
-import { useStyles } from "src/hooks/useStyles";
+import { ArchIcon } from "src/components/ArchIcon/ArchIcon";
+import type { IconName } from "src/components/Icon/Icon";
 
 const ICONS: Record<ReminderType, IconName> = {
   verse: "book",
@@ -13,10 +11,5 @@ const ICONS: Record<ReminderType, IconName> = {
 };
 
 export function ReminderIcon({ type }: { type: ReminderType }): ReactElement {
-  const styles = useStyles(createStyles);
-  return (
-    <View style={styles.arch}>
-      <Icon name={ICONS[type]} color="accent" />
-    </View>
-  );
+  return <ArchIcon name={ICONS[type]} />;
 }

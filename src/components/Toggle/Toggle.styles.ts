@@ -4,14 +4,14 @@ import { opacity, radius, size, spacing } from "src/style/layout";
 import type { AppTheme } from "src/style/themes";
 
 const THUMB_SIZE = 26;
-export const THUMB_TRAVEL = 20;
+export const MAX_THUMB_OFFSET = 20;
 
 export const createStyles = ({ colors }: AppTheme) =>
   StyleSheet.create({
     target: { minHeight: size.touchTarget, justifyContent: "center" },
     disabled: { opacity: opacity.disabled },
     track: {
-      width: THUMB_SIZE + THUMB_TRAVEL + 2 * spacing.xxs,
+      width: THUMB_SIZE + MAX_THUMB_OFFSET + 2 * spacing.xxs,
       padding: spacing.xxs - size.border,
       borderWidth: size.border,
       borderColor: colors.controlBorder,

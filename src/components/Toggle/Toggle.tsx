@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useState } from "react";
 import { Animated, View } from "react-native";
 
-import { createStyles, THUMB_TRAVEL } from "src/components/Toggle/Toggle.styles";
+import { createStyles, MAX_THUMB_OFFSET } from "src/components/Toggle/Toggle.styles";
 import { Touchable } from "src/components/Touchable/Touchable";
 import { useReduceMotion } from "src/hooks/useReduceMotion";
 import { useStyles } from "src/hooks/useStyles";
@@ -19,11 +19,11 @@ interface Props {
 export function Toggle({ label, isOn, onChange, disabled = false }: Props): ReactElement {
   const styles = useStyles(createStyles);
   const duration = useReduceMotion() ? 0 : SLIDE_DURATION_MS;
-  const thumbOffset = isOn ? THUMB_TRAVEL : 0;
+  const thumbOffset = isOn ? MAX_THUMB_OFFSET : 0;
   const [translateX] = useState(() => new Animated.Value(thumbOffset));
 
   const scale = translateX.interpolate({
-    inputRange: [0, THUMB_TRAVEL],
+    inputRange: [0, MAX_THUMB_OFFSET],
     outputRange: [OFF_THUMB_SCALE, 1],
   });
 

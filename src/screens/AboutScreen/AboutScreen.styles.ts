@@ -5,7 +5,7 @@ import { spacing } from "src/style/layout";
 export const ILLUSTRATION_WIDTH = 96;
 
 export const styles = StyleSheet.create({
-  identity: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.sm },
+  hero: { alignItems: "center", gap: spacing.xs, paddingBottom: spacing.sm },
   name: { marginTop: spacing.md },
-  origin: { marginTop: spacing.sm, paddingHorizontal: spacing.md },
+  description: { marginTop: spacing.sm, paddingHorizontal: spacing.md },
 });

@@ -32,7 +32,7 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">): ReactElem
 
   return (
     <Screen header={<ScreenHeader onBack={navigation.goBack} />}>
-      <View style={styles.identity}>
+      <View style={styles.hero}>
         <ArchLandscape timeOfDay={timeOfDay} width={ILLUSTRATION_WIDTH} />
         <AppText role="heading" variant="screenTitle" style={styles.name}>
           Doorpost
@@ -42,7 +42,7 @@ export function AboutScreen({ navigation }: RootScreenProps<"About">): ReactElem
             Version {version}
           </AppText>
         )}
-        <AppText variant="prayer" color="textSecondary" align="center" style={styles.origin}>
+        <AppText variant="prayer" color="textSecondary" align="center" style={styles.description}>
           Named for Deuteronomy 6:9, where God’s words are written on the doorposts, to be met on
           the way in and on the way out.
         </AppText>

@@ -20,6 +20,7 @@ export function PaywallButton({ actions, catalog, product }: Props): ReactElemen
   const navigation = useNavigation();
   const step = useAppSelector(selectPurchaseStep);
   const { purchase, refresh, isBusy } = actions;
+
   if (step === "none") {
     return <Button title="Done" onPress={() => navigation.goBack()} />;
   }

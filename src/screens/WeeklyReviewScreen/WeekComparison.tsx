@@ -23,14 +23,14 @@ export function WeekComparison({
   return (
     <ListSection>
       <View aria-hidden style={styles.tableRow}>
-        <View style={styles.measure} />
+        <View style={styles.metricLabel} />
         {["This week", "Last week"].map((title) => (
           <AppText
             key={title}
             variant="tab"
             color="textSecondary"
             align="right"
-            style={styles.figure}
+            style={styles.metricValue}
           >
             {title}
           </AppText>
@@ -43,11 +43,11 @@ export function WeekComparison({
           aria-label={`${label}: ${thisWeek[key]} this week, ${lastWeek[key]} last week`}
           style={styles.tableRow}
         >
-          <AppText style={styles.measure}>{label}</AppText>
-          <AppText variant="bodyStrong" align="right" style={styles.figure}>
+          <AppText style={styles.metricLabel}>{label}</AppText>
+          <AppText variant="bodyStrong" align="right" style={styles.metricValue}>
             {thisWeek[key]}
           </AppText>
-          <AppText color="textSecondary" align="right" style={styles.figure}>
+          <AppText color="textSecondary" align="right" style={styles.metricValue}>
             {lastWeek[key]}
           </AppText>
         </View>

@@ -41,7 +41,7 @@ export const createStyles = ({ colors }: AppTheme) =>
       gap: spacing.xs,
       paddingVertical: spacing.sm + spacing.xxs,
     },
-    measure: { flex: 2 },
-    figure: { flex: 1 },
+    metricLabel: { flex: 2 },
+    metricValue: { flex: 1 },
     link: { alignSelf: "flex-start", marginLeft: -spacing.md, marginBottom: -spacing.sm },
   });

@@ -7,7 +7,7 @@ import { StoreBillingError } from "src/services/storeBilling/StoreBilling";
 import { advanceTimeBy, performAction, press } from "test/support/app/renderApp";
 import { buildEntitlement } from "test/support/builders/buildEntitlement";
 import { cacheEntitlement } from "test/support/steps/premiumSteps";
-import { createStorePhone, openPaywall } from "test/support/steps/purchaseSteps";
+import { createStorePhone, openPaywall, openSubscription } from "test/support/steps/purchaseSteps";
 
 const HEADING = "Open the whole library";
 const UNVERIFIED_NOTICE = /Your purchase is safe with Google Play/;
@@ -93,6 +93,19 @@ it.each([
   await press(linkName);
 
   expect(screen.getByRole("heading", { name: expectedHeading })).toBeVisible();
+});
+
+it("returns to the Subscription screen if the subscription is suspended", async () => {
+  const phone = await createStorePhone();
+  await cacheEntitlement(phone, buildEntitlement({ premium: false, lapseReason: "expired" }));
+  await openSubscription(phone);
+  const entitlement = buildEntitlement({ premium: false, lapseReason: "suspended" });
+  phone.backend.setHandler("getEntitlement", () => entitlement);
+  await press("See plans");
+
+  await press("View subscription");
+
+  expect(screen.getByRole("button", { name: "Manage subscription" })).toBeVisible();
 });
 
 describe("a purchase", () => {
