@@ -22,6 +22,9 @@ const journalLockSlice = createSlice({
     ownerAuthenticated(state) {
       state.isOwnerAuthenticated = true;
     },
+    authenticationExpired(state) {
+      state.isOwnerAuthenticated = false;
+    },
   },
   extraReducers(builder) {
     builder.addCase(lifecycleChanged, (state, action) => {
@@ -34,7 +37,8 @@ const journalLockSlice = createSlice({
 });
 
 export const journalLockReducer = journalLockSlice.reducer;
-export const { journalLockStored, ownerAuthenticated } = journalLockSlice.actions;
+export const { authenticationExpired, journalLockStored, ownerAuthenticated } =
+  journalLockSlice.actions;
 
 export const selectIsJournalLockEnabled = (state: RootState): boolean =>
   state.journalLock.isEnabled;

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { APP_SWITCHER } from "dev/fakes/fakeAppLifecycle";
-import { launchApp, press, renderApp, typeText } from "test/support/app/renderApp";
+import { APP_SWITCHER, DOORPOST, LAUNCHER } from "dev/fakes/fakeAppLifecycle";
+import { advanceTimeBy, launchApp, press, renderApp, typeText } from "test/support/app/renderApp";
 import { buildJournalEntry } from "test/support/builders/rows";
 import { createTestPhone } from "test/support/phone/testPhone";
 import {
@@ -120,6 +120,31 @@ describe("the locked journal", () => {
     await openJournal(phone);
 
     expect(queryEntry()).toBeOnTheScreen();
+  });
+});
+
+describe("an authentication that succeeds in the background", () => {
+  async function authenticateAndReturnAfter(durationMs) {
+    const phone = await createLockedPhone();
+    phone.systemUi.showPrompt.mockImplementation(async () => {
+      phone.appLifecycle.showApp(LAUNCHER);
+      return true;
+    });
+    await openJournal(phone);
+    await advanceTimeBy(durationMs);
+    await switchToApp(phone, DOORPOST);
+  }
+
+  it("unlocks if the app returns at once, as after Android's passcode screen", async () => {
+    await authenticateAndReturnAfter(500);
+
+    expect(queryEntry()).toBeOnTheScreen();
+  });
+
+  it("does not unlock a later visit", async () => {
+    await authenticateAndReturnAfter(60_000);
+
+    expect(queryEntry()).toBeNull();
   });
 });
 
