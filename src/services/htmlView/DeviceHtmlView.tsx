@@ -46,6 +46,13 @@ export function DeviceHtmlView(props: HtmlViewProps): ReactElement | null {
     return false;
   }
 
+  // Android loads a link anyway if `handleLoadRequest` has not answered within 250 ms.
+  function restoreDocument({ url }: { url: string }): void {
+    if (url.startsWith("https:")) {
+      remount();
+    }
+  }
+
   if (fontFaces === null) {
     return null;
   }
@@ -58,6 +65,7 @@ export function DeviceHtmlView(props: HtmlViewProps): ReactElement | null {
       // The library passes a URL outside the whitelist to Linking without asking the handler.
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={handleLoadRequest}
+      onNavigationStateChange={restoreDocument}
       allowsLinkPreview={false}
       dataDetectorTypes={["none"]}
       // Android would otherwise apply the system text size on top of the style sheet's.

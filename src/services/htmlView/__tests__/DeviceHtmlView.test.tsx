@@ -75,6 +75,18 @@ it("reports a link instead of navigating", async () => {
   expect(onLinkPress).toHaveBeenCalledWith("https://example.com/");
 });
 
+it.each([
+  ["https://example.com/", false],
+  ["about:blank", true],
+])("after a navigation to %s keeps its web view: %s", async (url, isKept) => {
+  const { onNavigationStateChange } = await renderView();
+  const firstWebView = getWebView();
+
+  await performAction(() => onNavigationStateChange({ url }));
+
+  expect(getWebView() === firstWebView).toBe(isKept);
+});
+
 it("mounts a new web view after the web process has ended", async () => {
   const { onContentProcessDidTerminate } = await renderView();
   const firstWebView = getWebView();
